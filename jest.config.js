@@ -1,0 +1,41 @@
+const ignoredPaths = ['/node_modules/', '/dist/', '/e2e/browser/'];
+
+/** Protocol, service and rule tests: plain JavaScript in Node. */
+const nodeProject = {
+    displayName: 'node',
+    testEnvironment: 'node',
+    testMatch: ['**/*.test.js'],
+    testPathIgnorePatterns: [...ignoredPaths, '/services/platform/'],
+    transform: {
+        '\\.js$': ['babel-jest', { plugins: ['@babel/plugin-transform-modules-commonjs'] }],
+    },
+    transformIgnorePatterns: ['/node_modules/(?!(d3-|internmap))'],
+};
+
+/** Screen and adapter tests: React Native's iOS module resolution and mocks. */
+const phoneProject = {
+    displayName: 'phone',
+    preset: 'jest-expo/ios',
+    testMatch: ['**/*.test.jsx', '**/services/platform/**/*.test.js'],
+    testPathIgnorePatterns: ignoredPaths,
+    transform: {
+        '\\.[jt]sx?$': [
+            'babel-jest',
+            {
+                presets: ['expo/internal/babel-preset'],
+                caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+            },
+        ],
+    },
+    transformIgnorePatterns: [
+        '/node_modules/(?!(react-native|@react-native|expo|@expo|@gorhom|standard-navigation|d3-|internmap))',
+        '/node_modules/react-native-reanimated/plugin/',
+        '/node_modules/@react-native/babel-preset/',
+    ],
+};
+
+export default {
+    projects: [nodeProject, phoneProject],
+    // A cold Babel transform of React Native exceeds the default of 5 s.
+    testTimeout: 120_000,
+};
