@@ -1,0 +1,60 @@
+/**
+ * Comparisons by meaning. A controller may store an equivalent encoding of what it was sent (for
+ * example, a date with its day of the week filled in), so `sourceBytes` takes no part.
+ */
+
+function listEntryFields(entries) {
+    return entries.map(({ time, value }) => [time, value === null ? null : String(value)]);
+}
+
+/** Returns a string that is equal for equal periods. */
+export function getPeriodKey({ start, end, recurrence, calendarRef }) {
+    return JSON.stringify([start, end, recurrence, calendarRef]);
+}
+
+/** Returns a string that is equal for equal exceptions. */
+export function getExceptionKey(exception) {
+    const { priority, entries } = exception;
+    return JSON.stringify([getPeriodKey(exception), priority, listEntryFields(entries)]);
+}
+
+/** Returns true when two lists have the same times and values in the same order. */
+export function areEntriesEqual(first, second) {
+    return JSON.stringify(listEntryFields(first)) === JSON.stringify(listEntryFields(second));
+}
+
+/** Returns the indexes (0 is Monday) of the days on which two schedules differ. */
+export function listChangedDays(first, second) {
+    return (first.weekly ?? [])
+        .filter(({ day, entries }) => !areEntriesEqual(entries, second.weekly?.[day].entries ?? []))
+        .map(({ day }) => day);
+}
+
+/** Returns true when two schedules have the same exceptions in the same order. */
+export function areExceptionsEqual(first, second) {
+    const listKeys = ({ exceptions }) => JSON.stringify(exceptions?.map(getExceptionKey));
+    return listKeys(first) === listKeys(second);
+}
+
+/** Returns the exceptions of `schedule` that `other` does not have. */
+export function listMissingExceptions(schedule, other) {
+    const otherKeys = new Set(other.exceptions?.map(getExceptionKey));
+    return (schedule.exceptions ?? []).filter((each) => !otherKeys.has(getExceptionKey(each)));
+}
+
+/** Returns true when the two properties that Plenum writes are equal. */
+export function haveEqualEntries(first, second) {
+    return listChangedDays(first, second).length === 0 && areExceptionsEqual(first, second);
+}
+
+/** Returns true when the properties that give the entries their meaning are equal. */
+export function haveEqualSettings(first, second) {
+    const listSettings = ({ defaultValue, effectivePeriod, targets, weekly }) =>
+        JSON.stringify([
+            defaultValue,
+            getPeriodKey(effectivePeriod),
+            targets.map(({ ref }) => ref),
+            weekly === null,
+        ]);
+    return listSettings(first) === listSettings(second);
+}
