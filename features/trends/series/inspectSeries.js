@@ -29,7 +29,10 @@ function findSpike(samples, index, toleranceMs) {
     const getExcess = ({ v }) => Math.max(0, lowValue - v, v - highValue);
     return samples
         .slice(firstIndex + 1, lastIndex + 1)
-        .reduce((spike, sample) => (getExcess(sample) > getExcess(spike) ? sample : spike), samples[index]);
+        .reduce(
+            (spike, sample) => (getExcess(sample) > getExcess(spike) ? sample : spike),
+            samples[index],
+        );
 }
 
 /**
