@@ -1,0 +1,47 @@
+import {
+    DAYS_PER_WEEK,
+    NEW_EXCEPTION_PRIORITY,
+} from '../../../services/controller/schedules/scheduleModel.js';
+
+/** Builders of the schedule model, for sample data and tests. */
+
+export const UNBOUNDED_PERIOD = Object.freeze({ start: null, end: null });
+
+/** Turns `{ '08:00': 1, '17:00': 0 }` into entries, in the order given. */
+export function buildEntries(valuesByTime = {}) {
+    return Object.entries(valuesByTime).map(([time, value]) => ({ time, value }));
+}
+
+/** Builds a week from one `valuesByTime` a day, Monday first. Days that are left out are empty. */
+export function buildWeek(...days) {
+    return Array.from({ length: DAYS_PER_WEEK }, (_, day) => ({
+        day,
+        entries: buildEntries(days[day]),
+    }));
+}
+
+/** Builds a week in which Monday to Friday are the same. */
+export function buildWorkWeek(weekday, saturday, sunday) {
+    return buildWeek(...Array(5).fill(weekday), saturday, sunday);
+}
+
+/** Builds an exception. `period` is one 'YYYY-MM-DD' date, or the fields of a Period. */
+export function buildException(period, valuesByTime, priority = NEW_EXCEPTION_PRIORITY) {
+    const fields = typeof period === 'string' ? { start: period, end: period } : period;
+    return { ...UNBOUNDED_PERIOD, ...fields, entries: buildEntries(valuesByTime), priority };
+}
+
+/** Builds an analog schedule with a range of 55 to 85 and a default of 60. */
+export function buildSchedule(fields = {}) {
+    return {
+        weekly: buildWeek(),
+        exceptions: [],
+        defaultValue: 60,
+        effectivePeriod: UNBOUNDED_PERIOD,
+        calendars: {},
+        targets: [],
+        datatype: 'real',
+        valueFormat: { type: 'analog', units: null, states: null, min: 55, max: 85 },
+        ...fields,
+    };
+}
