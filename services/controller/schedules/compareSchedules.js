@@ -1,15 +1,12 @@
+import { getPeriodKey } from '../../bacnet/codec/schedulePeriod.js';
+
 /**
  * Comparisons by meaning. A controller may store an equivalent encoding of what it was sent (for
- * example, a date with its day of the week filled in), so `sourceBytes` takes no part.
+ * example, a date with its day of the week filled in), so `source` takes no part.
  */
 
 function listEntryFields(entries) {
     return entries.map(({ time, value }) => [time, value === null ? null : String(value)]);
-}
-
-/** Returns a string that is equal for equal periods. */
-export function getPeriodKey({ start, end, recurrence, calendarRef }) {
-    return JSON.stringify([start, end, recurrence, calendarRef]);
 }
 
 /** Returns a string that is equal for equal exceptions. */

@@ -1,4 +1,5 @@
-import { getExceptionKey, getPeriodKey } from './compareSchedules.js';
+import { getPeriodKey } from '../../bacnet/codec/schedulePeriod.js';
+import { getExceptionKey } from './compareSchedules.js';
 
 /**
  * Returns a function that identifies an exception across a save: by its content when it is

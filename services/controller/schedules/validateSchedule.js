@@ -1,4 +1,5 @@
-import { getExceptionKey, getPeriodKey, listChangedDays } from './compareSchedules.js';
+import { getPeriodKey } from '../../bacnet/codec/schedulePeriod.js';
+import { getExceptionKey, listChangedDays } from './compareSchedules.js';
 import { MAX_ENTRIES_PER_DAY, MAX_EXCEPTIONS, parseIsoDate, toIsoDate } from './scheduleModel.js';
 
 export const ProblemType = Object.freeze({
