@@ -7,7 +7,7 @@ const nodeProject = {
     testMatch: ['**/*.test.js'],
     testPathIgnorePatterns: [...ignoredPaths, '/services/platform/'],
     transform: {
-        '\\.js$': ['babel-jest', { plugins: ['@babel/plugin-transform-modules-commonjs'] }],
+        '\\.m?js$': ['babel-jest', { plugins: ['@babel/plugin-transform-modules-commonjs'] }],
     },
     transformIgnorePatterns: ['/node_modules/(?!(d3-|internmap))'],
 };
@@ -19,7 +19,7 @@ const phoneProject = {
     testMatch: ['**/*.test.jsx', '**/services/platform/**/*.test.js'],
     testPathIgnorePatterns: ignoredPaths,
     transform: {
-        '\\.[jt]sx?$': [
+        '\\.m?[jt]sx?$': [
             'babel-jest',
             {
                 presets: ['expo/internal/babel-preset'],

@@ -37,6 +37,9 @@ export const ErrorCode = Object.freeze({
     INVALID_PRIORITY: 'invalidPriority',
     RELEASE_NOT_ALLOWED: 'releaseNotAllowed',
     SLOT_CHANGED: 'slotChanged',
+    SCHEDULE_CHANGED: 'scheduleChanged',
+    SCHEDULE_INVALID: 'scheduleInvalid', // { problems }
+    ALARM_CHANGED: 'alarmChanged',
 
     // Phone
     STORAGE_FAILED: 'storageFailed',

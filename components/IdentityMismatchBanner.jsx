@@ -1,0 +1,35 @@
+import { useServices } from '../hooks/useServices.js';
+import Banner from './Banner';
+import Button from './Button';
+
+const IDENTITY_LABELS = { name: 'Name', deviceInstance: 'Device instance', vendorId: 'Vendor' };
+
+function describeDifferences(expected, actual) {
+    return Object.entries(IDENTITY_LABELS)
+        .filter(([field]) => (expected[field] ?? actual[field]) !== actual[field])
+        .map(([field, label]) => `${label}: was ${expected[field]}, now ${actual[field]}.`);
+}
+
+/** Lists what differs between the saved identity and that of the device at the address. */
+export default function IdentityMismatchBanner({ expected, actual }) {
+    const { session } = useServices();
+    const lines = [
+        ...describeDifferences(expected, actual),
+        'Changes are blocked until you accept it.',
+    ];
+    return (
+        <Banner
+            tone="alarm"
+            icon="swap-horizontal"
+            title="Another controller answers at this address"
+            message={lines.join('\n')}
+        >
+            <Button
+                label="Use this controller"
+                variant="secondary"
+                isCompact
+                onPress={() => session.acceptIdentity()}
+            />
+        </Banner>
+    );
+}

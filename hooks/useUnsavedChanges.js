@@ -1,0 +1,41 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+
+import { useConfirm } from './useConfirm.js';
+
+/**
+ * Asks before the screen is removed (back, swipe or disconnect) while `hasChanges`.
+ * `confirmDiscard()` asks the same question for a change within the screen, and resolves to true
+ * when it may proceed. `allowLeaving()` lifts the guard for a navigation that follows a save.
+ */
+export function useUnsavedChanges(hasChanges) {
+    const navigation = useNavigation();
+    const confirm = useConfirm();
+    const isLeavingAllowed = useRef(false);
+
+    async function confirmDiscard() {
+        if (!hasChanges) {
+            return true;
+        }
+        return confirm({
+            title: 'Discard your changes?',
+            message: 'They have not been saved.',
+            confirmLabel: 'Discard',
+            cancelLabel: 'Keep editing',
+            isDestructive: true,
+        });
+    }
+
+    function allowLeaving() {
+        isLeavingAllowed.current = true;
+    }
+
+    usePreventRemove(hasChanges, async ({ data }) => {
+        if (isLeavingAllowed.current || (await confirmDiscard())) {
+            navigation.dispatch(data.action);
+        }
+    });
+
+    return { confirmDiscard, allowLeaving };
+}

@@ -1,0 +1,25 @@
+export const PRIORITY_COUNT = 16;
+export const MANUAL_OPERATOR_PRIORITY = 8;
+export const RESERVED_PRIORITY = 6;
+
+/** The levels to which the standard assigns a use. */
+const PRIORITY_NAMES = {
+    1: 'Manual life safety',
+    2: 'Automatic life safety',
+    5: 'Critical equipment',
+    [RESERVED_PRIORITY]: 'Minimum on/off',
+    [MANUAL_OPERATOR_PRIORITY]: 'Manual operator',
+    [PRIORITY_COUNT]: 'Lowest priority',
+};
+
+/** Returns the name of a priority level, or null when the standard leaves it free. */
+export function getPriorityName(priority) {
+    return PRIORITY_NAMES[priority] ?? null;
+}
+
+/** True for a level at which a person holds a point: 1-8, or the configured write priority. */
+export function isOverridePriority(priority, writePriority) {
+    return (
+        priority !== null && (priority <= MANUAL_OPERATOR_PRIORITY || priority === writePriority)
+    );
+}
