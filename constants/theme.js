@@ -59,6 +59,17 @@ export function getTintStyle(tone) {
     };
 }
 
+/** Opaque fills and outlines of the equipment schematics. */
+export const schematicColors = {
+    outsideAir: '#1C2345',
+    returnAir: '#272245',
+    supplyAir: '#1B4A5A',
+    heating: '#47262B',
+    cooling: '#173F4C',
+    ductEdge: '#454A73',
+    symbolOutline: '#6B7199',
+};
+
 export const gradients = {
     action: ['#602FBE', '#8947CA'],
     brand: ['#7B2FBE', '#3981B9', '#44C8CA'],
