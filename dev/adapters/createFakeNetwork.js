@@ -1,0 +1,40 @@
+import { createStore } from 'zustand/vanilla';
+
+import { ErrorCode } from '../../constants/errorCodes.js';
+import { PlenumError } from '../../utils/PlenumError.js';
+
+/** The phone's network. `setStatus({ connectionType, ipAddress, isPermissionDenied })` changes it. */
+export function createFakeNetwork() {
+    const status = createStore(() => ({
+        connectionType: 'wifi',
+        ipAddress: '10.0.0.57',
+        isPermissionDenied: false,
+    }));
+
+    function requirePermission(call) {
+        return async (...parameters) => {
+            if (status.getState().isPermissionDenied) {
+                throw new PlenumError(ErrorCode.NETWORK_PERMISSION_DENIED, 'Denied by the fake');
+            }
+            return call(...parameters);
+        };
+    }
+
+    return {
+        setStatus: status.setState,
+        subscribe: status.subscribe,
+        runWithMulticastLock: (task) => task(),
+
+        async readStatus() {
+            const { connectionType, ipAddress } = status.getState();
+            return { connectionType, ipAddress: connectionType === 'none' ? null : ipAddress };
+        },
+
+        /** Returns `client` with the first sends of a session subject to the permission. */
+        applyPermission: (client) => ({
+            ...client,
+            reach: requirePermission(client.reach),
+            discover: requirePermission(client.discover),
+        }),
+    };
+}

@@ -1,0 +1,60 @@
+import { waitForDelay } from '../../utils/abortSignals.js';
+import { isNoAnswerError } from './runAttempts.js';
+
+const RENEWAL_LIFETIME_FRACTION = 0.75;
+// setTimeout fires at once for a delay above 2^31 ms.
+const MAX_RENEWAL_DELAY_MS = 24 * 60 * 60 * 1000;
+const MIN_RENEWAL_DELAY_MS = 1000;
+
+/** One session's login. The password exists only in this closure, until `clearCredentials`. */
+export function createLogin({ client, onRoleGranted }) {
+    let credentials = null;
+    let renewalDelayMs = MAX_RENEWAL_DELAY_MS;
+
+    async function authenticate(signal) {
+        const { username, password } = credentials;
+        const { role, lifetimeMs } = await client.authenticate(username, password, { signal });
+        renewalDelayMs = Math.min(
+            Math.max(lifetimeMs * RENEWAL_LIFETIME_FRACTION, MIN_RENEWAL_DELAY_MS),
+            MAX_RENEWAL_DELAY_MS,
+        );
+        onRoleGranted(role);
+    }
+
+    /** Logs in again, if this session logged in. Resolves with false when there is no answer. */
+    async function restoreLogin(signal) {
+        try {
+            if (credentials) {
+                await authenticate(signal);
+            }
+            return true;
+        } catch (error) {
+            if (!isNoAnswerError(error)) {
+                throw error;
+            }
+            return false;
+        }
+    }
+
+    return {
+        authenticate,
+        restoreLogin,
+
+        /** Renews the login before each expiry. Resolves when a renewal gets no answer. */
+        async runRenewals(signal) {
+            do {
+                await waitForDelay(renewalDelayMs, signal);
+            } while (await restoreLogin(signal));
+        },
+
+        getUsername: () => credentials?.username ?? null,
+
+        setCredentials({ username, password }) {
+            credentials = { username, password };
+        },
+
+        clearCredentials() {
+            credentials = null;
+        },
+    };
+}
