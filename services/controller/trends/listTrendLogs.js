@@ -1,0 +1,86 @@
+import { WILDCARD_INSTANCE } from '../../../constants/bacnetObjects.js';
+import { PropertyId } from '../../../constants/bacnetProperties.js';
+import { LoggingType, readLogSource } from '../../bacnet/codec/logRecordSource.js';
+import { getObjectInstance, getObjectTypeName } from '../../bacnet/codec/objectRef.js';
+
+const MS_PER_HUNDREDTH = 10;
+const LOG_SOURCE_LENGTH_BYTES = 12;
+const LOG_PROPERTIES = [
+    { propertyId: PropertyId.OBJECT_NAME },
+    {
+        propertyId: PropertyId.LOG_DEVICE_OBJECT_PROPERTY,
+        decode: readLogSource,
+        valueLength: LOG_SOURCE_LENGTH_BYTES,
+    },
+    { propertyId: PropertyId.LOG_INTERVAL },
+    { propertyId: PropertyId.LOGGING_TYPE },
+    { propertyId: PropertyId.ENABLE },
+];
+const POINT_TYPES_BY_PREFIX = { analog: 'analog', binary: 'binary', multi: 'multistate' };
+
+/** Returns the type of point whose Present_Value `source` names, or null. */
+function getSourcePointType(source) {
+    if (source?.propertyId !== PropertyId.PRESENT_VALUE) {
+        return null;
+    }
+    return POINT_TYPES_BY_PREFIX[getObjectTypeName(source.ref).split('-')[0]] ?? null;
+}
+
+function isOwnPoint(source, deviceRef) {
+    const isOwnDevice =
+        source.deviceRef === null ||
+        source.deviceRef === deviceRef ||
+        getObjectInstance(source.deviceRef) === WILDCARD_INSTANCE;
+    return isOwnDevice && getObjectInstance(source.ref) !== WILDCARD_INSTANCE;
+}
+
+function createLog(ref, results, deviceRef) {
+    const [name, source, logInterval, loggingType, isEnabled] = results.map(
+        ({ value }) => value ?? null,
+    );
+    const pointType = getSourcePointType(source);
+    // Devices older than Logging_Type mark a change-of-value log with a Log_Interval of 0.
+    const isChangeOfValue =
+        loggingType === null ? logInterval === 0 : loggingType === LoggingType.COV;
+    const isPolled = (loggingType ?? LoggingType.POLLED) === LoggingType.POLLED && logInterval > 0;
+    return {
+        ref,
+        name: (typeof name === 'string' && name.trim()) || ref,
+        pointRef: pointType !== null && isOwnPoint(source, deviceRef) ? source.ref : null,
+        point: { name: null, type: pointType ?? 'analog', units: null, states: null },
+        intervalMs: isPolled ? logInterval * MS_PER_HUNDREDTH : null,
+        isChangeOfValue,
+        isEnabled: isEnabled !== false,
+    };
+}
+
+function addPointDescription(log, point) {
+    if (point === undefined || point.errorCode !== null) {
+        return log;
+    }
+    const { name, type, units, states } = point;
+    return { ...log, point: { name, type, units, states } };
+}
+
+/** Implements `listTrendLogs` (see createTrendCalls.js). */
+export async function listTrendLogs(connection, readPoints, { signal }) {
+    const objectRefs = await connection.listObjects({ signal });
+    const logRefs = objectRefs.filter((ref) => getObjectTypeName(ref) === 'trend-log');
+    const results = await connection.readProperties(
+        logRefs.flatMap((ref) => LOG_PROPERTIES.map((property) => ({ ref, ...property }))),
+        { signal },
+    );
+    const logs = logRefs.map((ref, index) => {
+        const start = index * LOG_PROPERTIES.length;
+        return createLog(
+            ref,
+            results.slice(start, start + LOG_PROPERTIES.length),
+            connection.deviceRef,
+        );
+    });
+
+    const pointRefs = new Set(logs.map((log) => log.pointRef).filter((ref) => ref !== null));
+    const points = await readPoints([...pointRefs], { signal });
+    const pointsByRef = new Map(points.map((point) => [point.ref, point]));
+    return logs.map((log) => addPointDescription(log, pointsByRef.get(log.pointRef)));
+}
