@@ -1,3 +1,5 @@
+import { controllerSchema } from '../services/storage/controllerSchema.js';
+import { CONTROLLERS_DOCUMENT } from '../services/storage/documents.js';
 import { createFakeAppState } from './adapters/createFakeAppState.js';
 import { createFakeNetwork } from './adapters/createFakeNetwork.js';
 import { createMemoryFileSystem } from './adapters/createMemoryFileSystem.js';
@@ -6,12 +8,28 @@ import { createFakeController } from './fakeController.js';
 
 let nextIdNumber = 1;
 
+function createControllerFiles(controllers) {
+    const data = controllers.map((fields, index) =>
+        controllerSchema.parse({
+            id: `controller-${index + 1}`,
+            port: 47808,
+            identity: null,
+            lastConnectedAt: null,
+            lastResult: null,
+            ...fields,
+        }),
+    );
+    const { name, schemaVersion } = CONTROLLERS_DOCUMENT;
+    return new Map([[`${name}.json`, JSON.stringify({ schemaVersion, data })]]);
+}
+
 /**
  * Stand-ins for every platform adapter, joined to the simulated site. `recorded` collects what the
- * app sent to them. To restart the app, pass an earlier result's `fakeController`, `fileSystem`
+ * app sent to them. `controllers` (each at least `{ name, host }`) are already saved.
+ * To restart the app, pass an earlier result's `fakeController`, `fileSystem`
  * and `secureStore`; any other adapter can be replaced in the same way.
  */
-export function createDevServices({ switches, ...adapters } = {}) {
+export function createDevServices({ switches, controllers, ...adapters } = {}) {
     const fakeController = adapters.fakeController ?? createFakeController(switches);
     const network = createFakeNetwork();
     const recorded = {
@@ -33,7 +51,7 @@ export function createDevServices({ switches, ...adapters } = {}) {
         recorded,
         network,
         createControllerClient: () => network.applyPermission(fakeController.createClient()),
-        fileSystem: createMemoryFileSystem(),
+        fileSystem: createMemoryFileSystem(controllers && createControllerFiles(controllers)),
         secureStore: createMemorySecureStore(),
         appState: createFakeAppState(),
         createId: () => `${Date.now().toString(36)}-${nextIdNumber++}`,

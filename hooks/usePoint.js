@@ -1,8 +1,6 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { getViewSettings, isPointRenamed } from '../services/session/commandRules.js';
-import { useServices, useSessionStore } from './useStores.js';
+import { useServices } from './useStores.js';
 
 /**
  * Returns the latest Point with `isStale`, or undefined before its first read. A read that changes
@@ -10,13 +8,4 @@ import { useServices, useSessionStore } from './useStores.js';
  */
 export function usePoint(ref) {
     return useStore(useServices().stores.points, ({ pointsByRef }) => pointsByRef[ref]);
-}
-
-/** Returns what the active view says about a point: `{ min, max, isDifference, isRenamed }`. */
-export function usePointSettings(ref) {
-    const settings = useSessionStore(({ view }) => getViewSettings(view, ref));
-    const isRenamed = useStore(useServices().stores.points, ({ pointsByRef }) =>
-        isPointRenamed(pointsByRef[ref], settings),
-    );
-    return useMemo(() => ({ ...settings, isRenamed }), [settings, isRenamed]);
 }

@@ -10,12 +10,19 @@ const SCREEN_NAME_PATTERN = /^[a-z/()[\]+_-]{1,80}$/i;
  * @param {((event: object) => Promise<void>)|null} dependencies.sender null without an endpoint.
  */
 export function createDiagnostics({ sender, appVersion, isEnabled }) {
+    let currentScreenName = null;
+
     return {
+        /** Names the screen of later events that have no `screenName`. */
+        setScreenName(screenName) {
+            currentScreenName = screenName;
+        },
+
         /**
          * @param {{screenName?: string, errorCode?: string}} event Other fields are ignored.
          * @returns {Promise<boolean>} Whether the event was delivered. It never rejects.
          */
-        async send({ screenName, errorCode }) {
+        async send({ screenName = currentScreenName, errorCode }) {
             if (!sender || !isEnabled()) {
                 return false;
             }

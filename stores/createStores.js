@@ -5,6 +5,7 @@ import { createDiagnostics } from '../services/diagnostics.js';
 import { createSession } from '../services/session/createSession.js';
 import { INITIAL_SESSION } from '../services/session/sessionState.js';
 import { createStorage } from '../services/storage/createStorage.js';
+import { createAlarmsStore } from './alarmsStore.js';
 import { createControllersStore } from './createControllersStore.js';
 import { createPreferencesStore } from './createPreferencesStore.js';
 
@@ -27,6 +28,7 @@ export function createStores(platform) {
         })),
         session: createStore(() => INITIAL_SESSION),
         points: createStore(() => ({ pointsByRef: {} })),
+        alarms: createAlarmsStore(),
     };
     const diagnostics = createDiagnostics({
         sender: platform.diagnosticsSender,

@@ -2,7 +2,7 @@ import { ErrorCode } from '../../constants/errorCodes.js';
 import { createLinkedAbortController, throwIfAborted } from '../../utils/abortSignals.js';
 import { createLogin } from './createLogin.js';
 import { runHeartbeat, waitForReconnection } from './heartbeat.js';
-import { assertControllerIdentity } from './identity.js';
+import { assertControllerIdentity, getIdentityMismatch } from './identity.js';
 import { loadViews } from './loadViews.js';
 import { runAttempts } from './runAttempts.js';
 
@@ -44,12 +44,15 @@ export function createConnection(dependencies, { controller, skipNetworkCheck })
     }
 
     function failConnection(error) {
-        const isMismatch = error.code === ErrorCode.IDENTITY_MISMATCH;
         closeConnection();
         recordResult({
             lastResult: LOGIN_ERROR_CODES.includes(error.code) ? 'authFailed' : 'unreachable',
         });
-        dispatch({ type: 'failed', error, identityMismatch: isMismatch ? error.details : null });
+        dispatch({
+            type: 'failed',
+            error,
+            identityMismatch: getIdentityMismatch(error, controller),
+        });
     }
 
     function startTask(run) {

@@ -24,3 +24,12 @@ export function assertControllerIdentity(controller, actual) {
         actual,
     );
 }
+
+/** Returns `{ expected, actual }` for IDENTITY_MISMATCH, else null. The client knows only instances. */
+export function getIdentityMismatch(error, controller) {
+    if (error.code !== ErrorCode.IDENTITY_MISMATCH) {
+        return null;
+    }
+    const { expected, actual } = error.details;
+    return { expected: { ...actual, ...controller.identity, ...expected }, actual };
+}

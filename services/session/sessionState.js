@@ -112,8 +112,12 @@ function hasWriteAccess({ isViewOnly, isLoginRequired, role }) {
 export function transitionSession(session, event) {
     if (event.type === 'started') {
         const { sessionId, controllerId, isViewOnly, startedAt } = event;
+        // Screens stay mounted while the user connects again after a failure.
+        const { view, viewSource, createdScreens, clockOffsetMs } = session;
+        const isSameDevice = controllerId === session.controllerId && !session.identityMismatch;
         return {
             ...INITIAL_SESSION,
+            ...(isSameDevice && { view, viewSource, createdScreens, clockOffsetMs }),
             state: 'reaching',
             sessionId,
             controllerId,

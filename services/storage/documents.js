@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
-import { parseView } from '../controller/views/viewSchema.js';
+import { viewSchema } from '../controller/views/viewSchema.js';
 import { controllerSchema } from './controllerSchema.js';
 import { DocumentScope } from './createStorage.js';
 
 const prioritySchema = z.int().min(1).max(16);
-const viewSchema = z.unknown().transform((json) => parseView(json));
 
 export const CONTROLLERS_DOCUMENT = {
     name: 'controllers',
@@ -79,6 +78,7 @@ export const AUDIT_LOG_DOCUMENT = {
             targetRef: z.string().nullable(),
             targetName: z.string().nullable(),
             detail: z.string().nullable(),
+            note: z.string().nullable(),
             status: z.string(),
             error: z.object({ code: z.string(), details: z.looseObject({}) }).nullable(),
             // Set when a later read showed whether a command of unknown status is in effect.

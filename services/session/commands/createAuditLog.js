@@ -12,7 +12,8 @@ function truncateText(text) {
 export function createAuditLog({ storage, createId }) {
     return {
         /** Saves a new entry and resolves with its id. */
-        async addEntry(controllerId, { kind, targetRef, targetName, detail, status, change }) {
+        async addEntry(controllerId, fields) {
+            const { kind, targetRef, targetName, detail, note, status, change } = fields;
             const entry = {
                 id: createId(),
                 recordedAt: Date.now(),
@@ -20,6 +21,7 @@ export function createAuditLog({ storage, createId }) {
                 targetRef: targetRef ?? null,
                 targetName: truncateText(targetName),
                 detail: truncateText(detail),
+                note: truncateText(note),
                 status,
                 error: null,
                 check: null,

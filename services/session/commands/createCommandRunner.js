@@ -73,15 +73,16 @@ export function createCommandRunner(dependencies) {
 
         /**
          * Runs a schedule save or an acknowledgement. `send(client, { signal })` resolves with a
-         * result that has `writeStatus`. System Screens allow acknowledgements only.
+         * result that has `writeStatus`. `detail` and `note` are text for the audit log.
+         * System Screens allow acknowledgements only.
          */
-        runCommand({ kind, targetRef, targetName, detail, signal, send }) {
+        runCommand({ kind, targetRef, targetName, detail, note, signal, send }) {
             return runExclusively(targetRef, signal, (connection) => {
                 if (kind !== 'acknowledge' && !sessionStore.getState().view) {
                     throw new PlenumError(ErrorCode.VIEW_ONLY, `${kind} needs a view`);
                 }
                 return recordAndSend(connection, {
-                    entry: { kind, targetRef, targetName, detail },
+                    entry: { kind, targetRef, targetName, detail, note },
                     send: () => send(connection.client, { signal: connection.signal }),
                     getErrorStatus: ({ code }) =>
                         REFUSAL_CODES.includes(code) ? 'refused' : 'unknown',
