@@ -39,7 +39,7 @@ export function buildSchedule(fields = {}) {
         defaultValue: 60,
         effectivePeriod: UNBOUNDED_PERIOD,
         calendars: {},
-        targets: [],
+        targetRefs: [],
         datatype: 'real',
         valueFormat: { type: 'analog', units: null, states: null, min: 55, max: 85 },
         ...fields,

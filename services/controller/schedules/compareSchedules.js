@@ -46,11 +46,11 @@ export function haveEqualEntries(first, second) {
 
 /** Returns true when the properties that give the entries their meaning are equal. */
 export function haveEqualSettings(first, second) {
-    const listSettings = ({ defaultValue, effectivePeriod, targets, weekly }) =>
+    const listSettings = ({ defaultValue, effectivePeriod, targetRefs, weekly }) =>
         JSON.stringify([
             defaultValue,
             getPeriodKey(effectivePeriod),
-            targets.map(({ ref }) => ref),
+            targetRefs,
             weekly === null,
         ]);
     return listSettings(first) === listSettings(second);

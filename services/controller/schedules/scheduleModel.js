@@ -28,7 +28,8 @@
  * @property {Period} effectivePeriod
  * @property {Object<string, {name: string, periods: Period[]}|null>} calendars By ref; null when
  *     the Calendar object cannot be read.
- * @property {{ref: string, name: string}[]} targets The objects that the schedule commands.
+ * @property {string[]} targetRefs The points of this controller that the schedule commands.
+ * @property {string[]} targetNames
  * @property {string|null} datatype The datatype of its values; null when Plenum cannot edit them.
  * @property {{type, units, states, min, max, isInteger}} valueFormat The fields of a Point.
  */
