@@ -1,0 +1,12 @@
+const MODULUS = 2 ** 32;
+
+/** Returns a seeded generator of numbers in [0, 1): the Mulberry32 algorithm. */
+export function createRandom(seed) {
+    let state = seed >>> 0;
+    return function getRandom() {
+        state = (state + 0x6d2b79f5) >>> 0;
+        let mixed = Math.imul(state ^ (state >>> 15), state | 1);
+        mixed ^= mixed + Math.imul(mixed ^ (mixed >>> 7), mixed | 61);
+        return ((mixed ^ (mixed >>> 14)) >>> 0) / MODULUS;
+    };
+}

@@ -1,0 +1,56 @@
+import { clampPercent, getWave, moveSensor } from './physics.js';
+import {
+    DISABLED_ENABLED,
+    FAHRENHEIT,
+    PERCENT,
+    PSI,
+    STOPPED_RUNNING,
+    STOP_START,
+    addPoints,
+    defineActuator,
+    defineCommand,
+    defineSensor,
+    defineSetpoint,
+    defineState,
+} from './pointDefinitions.js';
+
+const IDLE_WATER_TEMP = 62;
+
+const POINTS = {
+    supplyTemp: defineSensor(1, 'Chilled water supply temp', 44.2, FAHRENHEIT),
+    returnTemp: defineSensor(2, 'Chilled water return temp', 54.1, FAHRENHEIT),
+    outsideTemp: defineSensor(3, 'Outside air temp', 84.6, FAHRENHEIT),
+    pressure: defineSensor(4, 'Differential pressure', 12, PSI),
+    load: defineSensor(5, 'Chiller load', 68, PERCENT),
+    pumpSpeed: defineActuator(1, 'Pump speed', 72),
+    setpoint: defineSetpoint(1, 'Chilled water setpoint', 44, FAHRENHEIT, [40, 55]),
+    chillerStatus: defineState('binary-input:1', 'Chiller status', 1, STOPPED_RUNNING),
+    pumpStatus: defineState('binary-input:2', 'Pump status', 1, STOPPED_RUNNING),
+    chillerEnable: defineCommand(1, 'Chiller enable', 1, DISABLED_ENABLED),
+    pumpCommand: defineCommand(2, 'Pump command', 1, STOP_START),
+};
+
+/** One chiller, which runs only while its pump does. */
+export function installChillerPlant(device) {
+    const points = addPoints(device, POINTS);
+
+    device.addTickListener(({ tickCount }) => {
+        const pumpStatus = points.pumpCommand.getValue();
+        const chillerStatus = pumpStatus * points.chillerEnable.getValue();
+        const setpoint = points.setpoint.getValue();
+        const load = clampPercent(68 + 4 * (44 - setpoint) + 3 * getWave(tickCount, 90));
+        const supplyTemp = setpoint + 0.2 + 0.3 * getWave(tickCount, 40);
+
+        points.pumpStatus.setValue(pumpStatus);
+        points.chillerStatus.setValue(chillerStatus);
+        moveSensor(points.load, load * chillerStatus, 0.2);
+        moveSensor(points.pressure, 12 * pumpStatus * (points.pumpSpeed.getValue() / 72) ** 2, 0.4);
+        moveSensor(points.supplyTemp, chillerStatus ? supplyTemp : IDLE_WATER_TEMP, 0.1);
+        moveSensor(
+            points.returnTemp,
+            points.supplyTemp.getValue() + 0.145 * points.load.getValue(),
+            0.1,
+        );
+        moveSensor(points.outsideTemp, 84.6 + 1.2 * getWave(tickCount, 1800), 0.1);
+    });
+}

@@ -1,0 +1,73 @@
+import { commandOutput, getWave, moveActuator, moveSensor } from './physics.js';
+import {
+    FAHRENHEIT,
+    INCHES_OF_WATER,
+    OCCUPANCY_STATES,
+    OFF_ON,
+    PERCENT,
+    STOP_START,
+    addPoints,
+    defineActuator,
+    defineCommand,
+    defineSensor,
+    defineSetpoint,
+    defineState,
+} from './pointDefinitions.js';
+
+const IDLE_ZONE_TEMP = 82;
+
+const POINTS = {
+    supplyTemp: defineSensor(1, 'SA-T', 57.2, FAHRENHEIT),
+    returnTemp: defineSensor(2, 'RA-T', 74.9, FAHRENHEIT),
+    mixedTemp: defineSensor(3, 'MA-T', 76.8, FAHRENHEIT),
+    outsideTemp: defineSensor(4, 'OA-T', 84.6, FAHRENHEIT),
+    zoneTemp: defineSensor(5, 'ZN-T', 74.2, FAHRENHEIT),
+    ductStatic: defineSensor(6, 'SA-SP', 1.1, INCHES_OF_WATER),
+    coolingOutput: defineActuator(1, 'CLG-O', 58),
+    heatingOutput: defineActuator(2, 'HTG-O', 0),
+    outsideDamper: defineActuator(3, 'OAD-O', 20),
+    fanSpeed: defineActuator(4, 'SF-SPD', 70),
+    zoneSetpoint: defineSetpoint(1, 'ZN-T-SP', 74, FAHRENHEIT, [60, 85]),
+    minimumOutsideAir: defineSetpoint(2, 'OAD-MINPOS', 20, PERCENT, [0, 100]),
+    fanStatus: defineState('binary-input:1', 'SF-S', 1, OFF_ON),
+    filterStatus: defineState('binary-input:2', 'FILT-S', 0, ['Clean', 'Dirty']),
+    fanCommand: defineCommand(1, 'SF-C', 1, STOP_START),
+    occupancy: defineState('binary-value:1', 'OCC-C', 1, OCCUPANCY_STATES),
+};
+
+function controlUnit(points) {
+    commandOutput(points.fanCommand, points.occupancy.getValue());
+    const fanStatus = points.fanCommand.getValue();
+    const zoneError = points.zoneTemp.getValue() - points.zoneSetpoint.getValue();
+    const demand = fanStatus * (56 + 10 * zoneError);
+    points.fanStatus.setValue(fanStatus);
+    moveActuator(points.fanSpeed, 70 * fanStatus);
+    moveActuator(points.coolingOutput, demand);
+    moveActuator(points.heatingOutput, -demand);
+    moveActuator(points.outsideDamper, points.minimumOutsideAir.getValue() * fanStatus);
+}
+
+function updateSensors(points, tickCount) {
+    const fanStatus = points.fanStatus.getValue();
+    const returnTemp = points.returnTemp.getValue();
+    const mixedTemp =
+        returnTemp +
+        ((points.outsideTemp.getValue() - returnTemp) * points.outsideDamper.getValue()) / 100;
+    const supplyTemp =
+        mixedTemp - 0.338 * points.coolingOutput.getValue() + 0.3 * points.heatingOutput.getValue();
+    moveSensor(points.outsideTemp, 84.6 + 1.2 * getWave(tickCount, 1800), 0.1);
+    moveSensor(points.mixedTemp, mixedTemp, 0.2);
+    moveSensor(points.supplyTemp, supplyTemp + 0.4 * getWave(tickCount, 36), 0.3);
+    moveSensor(points.zoneTemp, fanStatus ? supplyTemp + 17 : IDLE_ZONE_TEMP, 0.004);
+    moveSensor(points.returnTemp, points.zoneTemp.getValue() + 0.7, 0.05);
+    moveSensor(points.ductStatic, 1.1 * fanStatus * (points.fanSpeed.getValue() / 70) ** 2, 0.4);
+}
+
+/** A packaged single-zone unit. */
+export function installRooftopUnit(device) {
+    const points = addPoints(device, POINTS);
+    device.addTickListener(({ tickCount }) => {
+        controlUnit(points);
+        updateSensors(points, tickCount);
+    });
+}

@@ -1,0 +1,64 @@
+import { getWave, moveActuator, moveSensor } from './physics.js';
+import {
+    CFM,
+    FAHRENHEIT,
+    OCCUPANCY_STATES,
+    addPoints,
+    defineActuator,
+    defineSensor,
+    defineSetpoint,
+    defineState,
+} from './pointDefinitions.js';
+
+const PRIMARY_AIR_TEMP = 55.4;
+const OPEN_DAMPER_CFM = 1000;
+
+function definePoints(zoneTemp) {
+    return {
+        zoneTemp: defineSensor(1, 'ZN-T', zoneTemp, FAHRENHEIT),
+        dischargeTemp: defineSensor(2, 'DA-T', PRIMARY_AIR_TEMP, FAHRENHEIT),
+        airflow: defineSensor(3, 'SA-F', 480, CFM),
+        zoneCo2: defineSensor(4, 'ZN-CO2', 610, 'parts-per-million'),
+        damper: defineActuator(1, 'DPR-O', 48),
+        reheatValve: defineActuator(2, 'HTG-O', 0),
+        zoneSetpoint: defineSetpoint(1, 'ZN-SP', 72, FAHRENHEIT, [60, 85]),
+        minimumAirflow: defineSetpoint(2, 'CLG-MINFLOW', 200, CFM, [0, OPEN_DAMPER_CFM]),
+        maximumAirflow: defineSetpoint(3, 'CLG-MAXFLOW', 800, CFM, [0, OPEN_DAMPER_CFM]),
+        airflowSetpoint: {
+            ...defineSetpoint(4, 'SAFLOW-SP', 480, CFM, [0, OPEN_DAMPER_CFM]),
+            isCommandable: false,
+        },
+        occupancySensor: defineState('binary-input:1', 'OCC-S', 1, OCCUPANCY_STATES),
+        occupancy: defineState('multi-state-value:1', 'OCC-MODE', 1, [
+            'Occupied',
+            'Unoccupied',
+            'Standby',
+        ]),
+    };
+}
+
+/** A pressure-independent VAV box with reheat, whose zone starts at `zoneTemp` (°F). */
+export function installVavBox(device, zoneTemp) {
+    const points = addPoints(device, definePoints(zoneTemp));
+
+    device.addTickListener(({ tickCount }) => {
+        const zoneError = points.zoneTemp.getValue() - points.zoneSetpoint.getValue();
+        const isOccupied = points.occupancy.getValue() === 1;
+        const coolingAirflow = Math.min(points.maximumAirflow.getValue(), 450 + 60 * zoneError);
+        const airflowSetpoint = Math.max(
+            points.minimumAirflow.getValue(),
+            isOccupied ? coolingAirflow : 0,
+        );
+
+        points.airflowSetpoint.setValue(Math.round(airflowSetpoint));
+        moveActuator(points.damper, (100 * airflowSetpoint) / OPEN_DAMPER_CFM);
+        moveActuator(points.reheatValve, isOccupied ? -20 * (zoneError + 2) : 0);
+
+        const airflow = (OPEN_DAMPER_CFM * points.damper.getValue()) / 100;
+        const reheatRise = 0.35 * points.reheatValve.getValue();
+        moveSensor(points.airflow, airflow * (1 + 0.02 * getWave(tickCount, 19)), 0.4);
+        moveSensor(points.dischargeTemp, PRIMARY_AIR_TEMP + reheatRise, 0.2);
+        moveSensor(points.zoneTemp, zoneTemp + (480 - airflow) / 40 + reheatRise / 3, 0.004);
+        moveSensor(points.zoneCo2, 610 + 25 * getWave(tickCount, 240), 0.1);
+    });
+}
