@@ -1,0 +1,41 @@
+import { createLink } from './network/createLink.js';
+import { openNodeSocket } from './network/openNodeSocket.js';
+import { createDatagramHandler } from './transport/createDatagramHandler.js';
+
+function reportSocketError(error) {
+    console.error(`Simulator socket: ${error.message}`);
+}
+
+/**
+ * Serves `device` on real UDP, in Node. `conditions` (see createLink) apply in each direction.
+ * Resolves to `{ port, stop() }`; the default port 0 is ephemeral.
+ */
+export async function serveDevice(
+    device,
+    { host = '127.0.0.1', port = 0, routedNetwork, conditions } = {},
+) {
+    const link = createLink(conditions);
+    let handleDatagram;
+    const socket = await openNodeSocket({
+        host,
+        port,
+        onDatagram: (bytes, sender) => link.transmit(() => handleDatagram(bytes, sender)),
+        onError: reportSocketError,
+    });
+    const broadcastHost = host.startsWith('127.') ? '127.255.255.255' : '255.255.255.255';
+    handleDatagram = createDatagramHandler(device, {
+        sendDatagram: (bytes, address) =>
+            link.transmit(() => socket.sendDatagram(bytes, address).catch(reportSocketError)),
+        broadcastAddress: { host: broadcastHost, port: socket.port },
+        routedNetwork,
+    });
+
+    function stop() {
+        device.stop();
+        routedNetwork?.stations.forEach((station) => station.device.stop());
+        link.stop();
+        socket.closeSocket();
+    }
+
+    return { port: socket.port, stop };
+}
