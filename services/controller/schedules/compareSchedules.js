@@ -1,12 +1,19 @@
 import { getPeriodKey } from '../../bacnet/codec/schedulePeriod.js';
+import { normalizeEntryTime } from './scheduleModel.js';
 
 /**
  * Comparisons by meaning. A controller may store an equivalent encoding of what it was sent (for
  * example, a date with its day of the week filled in), so `source` takes no part.
  */
 
+/** A fraction compares as float32, so that 72.3 equals the Real that it is stored as. */
+function getValueKey(value) {
+    const isFraction = typeof value === 'number' && !Number.isInteger(value);
+    return isFraction ? String(Math.fround(value)) : JSON.stringify(value);
+}
+
 function listEntryFields(entries) {
-    return entries.map(({ time, value }) => [time, value === null ? null : String(value)]);
+    return entries.map(({ time, value }) => [normalizeEntryTime(time), getValueKey(value)]);
 }
 
 /** Returns a string that is equal for equal exceptions. */
@@ -47,11 +54,6 @@ export function haveEqualEntries(first, second) {
 /** Returns true when the properties that give the entries their meaning are equal. */
 export function haveEqualSettings(first, second) {
     const listSettings = ({ defaultValue, effectivePeriod, targetRefs, weekly }) =>
-        JSON.stringify([
-            defaultValue,
-            getPeriodKey(effectivePeriod),
-            targetRefs,
-            weekly === null,
-        ]);
+        JSON.stringify([defaultValue, getPeriodKey(effectivePeriod), targetRefs, weekly === null]);
     return listSettings(first) === listSettings(second);
 }

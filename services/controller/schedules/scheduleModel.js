@@ -46,6 +46,11 @@ export function parseEntryTime(time) {
     return Math.round(((hours * 60 + minutes) * 60 + seconds) * 1000);
 }
 
+/** Removes zero seconds and hundredths, so that equal times are equal strings. */
+export function normalizeEntryTime(time) {
+    return time.replace(/\.00$/, '').replace(/^(\d\d:\d\d):00$/, '$1');
+}
+
 /** Returns 'YYYY-MM-DD' for a wall-clock time. */
 export function toIsoDate(wallClockMs) {
     return new Date(wallClockMs).toISOString().slice(0, 10);

@@ -1,6 +1,12 @@
 import { getPeriodKey } from '../../bacnet/codec/schedulePeriod.js';
 import { getExceptionKey, listChangedDays } from './compareSchedules.js';
-import { MAX_ENTRIES_PER_DAY, MAX_EXCEPTIONS, parseIsoDate, toIsoDate } from './scheduleModel.js';
+import {
+    MAX_ENTRIES_PER_DAY,
+    MAX_EXCEPTIONS,
+    normalizeEntryTime,
+    parseIsoDate,
+    toIsoDate,
+} from './scheduleModel.js';
 
 export const ProblemType = Object.freeze({
     TIME_ORDER: 'timeOrder',
@@ -42,16 +48,11 @@ function isValidValue(value, { datatype, valueFormat }) {
     );
 }
 
-/** Entry times as the codec spells them, without trailing zero seconds or hundredths. */
-function normalizeTime(time) {
-    return time.replace(/\.00$/, '').replace(/^(\d\d:\d\d):00$/, '$1');
-}
-
 function findEntryProblem(entry, previousEntry, original) {
     if (!TIME_PATTERN.test(entry.time)) {
         return ProblemType.INVALID_TIME;
     }
-    if (previousEntry && normalizeTime(entry.time) <= normalizeTime(previousEntry.time)) {
+    if (previousEntry && normalizeEntryTime(entry.time) <= normalizeEntryTime(previousEntry.time)) {
         return ProblemType.TIME_ORDER;
     }
     return isValidValue(entry.value, original) ? null : ProblemType.INVALID_VALUE;

@@ -1,0 +1,139 @@
+import { PropertyId } from '../../../constants/bacnetProperties.js';
+import { ErrorCode } from '../../../constants/errorCodes.js';
+import { createMalformedError } from '../../bacnet/codec/createMalformedError.js';
+import {
+    hasDeviceReason,
+    isDeviceFailure,
+    isUnknownObject,
+} from '../../bacnet/codec/deviceErrors.js';
+import { readLogSource } from '../../bacnet/codec/logRecordSource.js';
+import { decodeDay, decodeException, decodeScheduleValue } from '../../bacnet/codec/schedule.js';
+import { decodeDateRange } from '../../bacnet/codec/schedulePeriod.js';
+import { DAYS_PER_WEEK } from './scheduleModel.js';
+
+/** `valueLength` is a typical encoded length in bytes, for sizing batches. */
+const REQUESTS = {
+    name: { propertyId: PropertyId.OBJECT_NAME },
+    presentValue: { propertyId: PropertyId.PRESENT_VALUE, decode: decodeScheduleValue },
+    scheduleDefault: { propertyId: PropertyId.SCHEDULE_DEFAULT, decode: decodeScheduleValue },
+    outOfService: { propertyId: PropertyId.OUT_OF_SERVICE },
+    effectivePeriod: { propertyId: PropertyId.EFFECTIVE_PERIOD, decode: decodeDateRange },
+    references: {
+        propertyId: PropertyId.LIST_OF_OBJECT_PROPERTY_REFERENCES,
+        decode: (reader) => reader.readList(readLogSource),
+    },
+    weekly: {
+        propertyId: PropertyId.WEEKLY_SCHEDULE,
+        decode: (reader) => reader.readList(decodeDay),
+        valueLength: 160,
+    },
+    exceptionCount: { propertyId: PropertyId.EXCEPTION_SCHEDULE, arrayIndex: 0 },
+    exceptions: {
+        propertyId: PropertyId.EXCEPTION_SCHEDULE,
+        decode: (reader) => reader.readList(decodeException),
+        valueLength: 160,
+    },
+};
+const REQUEST_KEYS = Object.keys(REQUESTS);
+
+function isAbsent({ error }) {
+    return hasDeviceReason(error, 'unknown-property');
+}
+
+/** Returns null for an absent property. Any other failure throws, so nothing is guessed. */
+function getOptionalValue(result) {
+    if (result.error && !isAbsent(result)) {
+        throw result.error;
+    }
+    return result.value ?? null;
+}
+
+/** Reads an array again, by index, when the batch could not carry it or returned part of it. */
+async function completeArray(result, expectedLength, readArray) {
+    if (isAbsent(result)) {
+        return null;
+    }
+    const isComplete = !result.error && result.value.length >= expectedLength;
+    return isComplete ? result.value : readArray();
+}
+
+function listTargetRefs(references, deviceRef) {
+    return references
+        .filter((reference) => reference.deviceRef === null || reference.deviceRef === deviceRef)
+        .filter(({ propertyId }) => propertyId === PropertyId.PRESENT_VALUE)
+        .map(({ ref }) => ref);
+}
+
+async function assembleProperties(connection, ref, results, options) {
+    if (isUnknownObject(results.name.error)) {
+        throw results.name.error;
+    }
+    const days = await completeArray(results.weekly, DAYS_PER_WEEK, () =>
+        connection.readArray(ref, PropertyId.WEEKLY_SCHEDULE, {
+            ...options,
+            decodeElement: decodeDay,
+            elementLength: 62,
+        }),
+    );
+    if (days && days.length !== DAYS_PER_WEEK) {
+        throw createMalformedError(`Weekly_Schedule of ${ref} has ${days.length} elements`);
+    }
+    const exceptions = await completeArray(
+        results.exceptions,
+        results.exceptionCount.value ?? 0,
+        () =>
+            connection.readArray(ref, PropertyId.EXCEPTION_SCHEDULE, {
+                ...options,
+                decodeElement: decodeException,
+                elementLength: 50,
+            }),
+    );
+    const scheduleDefault = getOptionalValue(results.scheduleDefault);
+    return {
+        ref,
+        name: results.name.value || ref,
+        weekly: days?.map((entries, day) => ({ day, entries })) ?? null,
+        exceptions,
+        defaultValue: scheduleDefault?.value ?? null,
+        defaultDatatype: scheduleDefault?.datatype ?? null,
+        presentValue: results.presentValue.value?.value ?? null,
+        isOutOfService: results.outOfService.value === true,
+        effectivePeriod: getOptionalValue(results.effectivePeriod) ?? { start: null, end: null },
+        targetRefs: listTargetRefs(
+            getOptionalValue(results.references) ?? [],
+            connection.deviceRef,
+        ),
+    };
+}
+
+/**
+ * Reads the properties of Schedule objects, without their calendars and targets.
+ * @returns {Promise<object[]>} In the order of `refs`. A schedule that the controller refuses or
+ *     garbles is `{ref, name, error}`; a timeout rejects.
+ */
+export async function readScheduleProperties(connection, refs, options) {
+    const requests = refs.flatMap((ref) => REQUEST_KEYS.map((key) => ({ ref, ...REQUESTS[key] })));
+    const allResults = await connection.readProperties(requests, options);
+    const schedules = refs.map(async (ref, refIndex) => {
+        const offset = refIndex * REQUEST_KEYS.length;
+        const results = Object.fromEntries(
+            REQUEST_KEYS.map((key, keyIndex) => [key, allResults[offset + keyIndex]]),
+        );
+        try {
+            return await assembleProperties(connection, ref, results, options);
+        } catch (error) {
+            if (!isDeviceFailure(error) && error.code !== ErrorCode.MALFORMED_MESSAGE) {
+                throw error;
+            }
+            return { ref, name: results.name.value || ref, error };
+        }
+    });
+    return Promise.all(schedules);
+}
+
+/** Reads the Present_Value of Schedule objects. An unreadable one is null. */
+export async function readPresentValues(connection, refs, options) {
+    const requests = refs.map((ref) => ({ ref, ...REQUESTS.presentValue }));
+    const results = await connection.readProperties(requests, options);
+    return results.map((result) => result.value?.value ?? null);
+}
