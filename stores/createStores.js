@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { ErrorCode } from '../constants/errorCodes.js';
 import { createDiagnostics } from '../services/diagnostics.js';
+import { createAlarmMonitor } from '../services/session/alarms/createAlarmMonitor.js';
 import { createSession } from '../services/session/createSession.js';
 import { INITIAL_SESSION } from '../services/session/sessionState.js';
 import { createStorage } from '../services/storage/createStorage.js';
@@ -11,7 +12,8 @@ import { createPreferencesStore } from './createPreferencesStore.js';
 
 /**
  * Builds the app's state and services on the injected `platform` adapters.
- * @returns `platform` with `{ stores, storage, session, diagnostics, loadStoredData, dispose }`.
+ * @returns `platform` with `{ stores, storage, session, alarmMonitor, diagnostics,
+ *     loadStoredData, dispose }`.
  */
 export function createStores(platform) {
     const storage = createStorage({
@@ -36,6 +38,13 @@ export function createStores(platform) {
         isEnabled: () => stores.preferences.getState().diagnosticsOn,
     });
     const session = createSession({ platform, stores, storage, reportError, reportStorageError });
+    const alarmMonitor = createAlarmMonitor({
+        session,
+        stores,
+        storage,
+        reportError,
+        reportStorageError,
+    });
 
     function reportError(error) {
         if (error.code !== ErrorCode.CANCELLED) {
@@ -60,6 +69,7 @@ export function createStores(platform) {
         stores,
         storage,
         session,
+        alarmMonitor,
         diagnostics,
         loadStoredData,
         dispose: session.dispose,

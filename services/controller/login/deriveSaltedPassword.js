@@ -1,8 +1,8 @@
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import { ErrorCode } from '../../../constants/errorCodes.js';
-import { PlenumError } from '../../../utils/PlenumError.js';
+
+import { waitForDelay } from '../../../utils/abortSignals.js';
 import { xorBytes } from './scram.js';
 
 /** The longest time for which the derivation holds the JavaScript thread. */
@@ -28,10 +28,7 @@ export async function deriveSaltedPassword({ password, salt, iterationCount }, {
         saltedPassword = xorBytes(saltedPassword, block);
 
         if (Date.now() - sliceStartedAt >= TIME_SLICE_MS) {
-            await new Promise((resolve) => setTimeout(resolve, 0));
-            if (signal?.aborted) {
-                throw new PlenumError(ErrorCode.CANCELLED, 'The key derivation was cancelled.');
-            }
+            await waitForDelay(0, signal);
             sliceStartedAt = Date.now();
         }
     }
