@@ -38,6 +38,7 @@ export function createLocalNetwork({ platform, networkStore }) {
 
     /** iOS fails sends while its permission prompt shows, during which the app is inactive. */
     async function sendAfterPrompt(send, signal) {
+        throwIfAborted(signal);
         try {
             return await send();
         } catch (error) {
@@ -51,8 +52,11 @@ export function createLocalNetwork({ platform, networkStore }) {
         return send();
     }
 
+    /** Runs a first exchange with the network, whose answer (I-Am) can be a broadcast. */
     function runWithPermission(send, signal) {
-        return runAndRecordPermission(() => sendAfterPrompt(send, signal));
+        return network.runWithMulticastLock(() =>
+            runAndRecordPermission(() => sendAfterPrompt(send, signal)),
+        );
     }
 
     /**
@@ -65,11 +69,9 @@ export function createLocalNetwork({ platform, networkStore }) {
         const client = platform.createControllerClient();
         discoveries.add(discovery);
         try {
-            const devices = await network.runWithMulticastLock(() =>
-                runWithPermission(
-                    () => client.discover(DISCOVERY_TIMEOUT_MS, { ...options, signal }),
-                    signal,
-                ),
+            const devices = await runWithPermission(
+                () => client.discover(DISCOVERY_TIMEOUT_MS, { ...options, signal }),
+                signal,
             );
             throwIfAborted(signal);
             return devices;

@@ -1,0 +1,55 @@
+import {
+    addNetworkStateListener,
+    getIpAddressAsync,
+    getNetworkStateAsync,
+    NetworkStateType,
+} from 'expo-network';
+import { Platform } from 'react-native';
+
+import { closeNativeSocket, openNativeSocket } from './nativeSocket.js';
+
+const CONNECTION_TYPES = {
+    [NetworkStateType.WIFI]: 'wifi',
+    [NetworkStateType.ETHERNET]: 'ethernet',
+    [NetworkStateType.NONE]: 'none',
+};
+/** What expo-network reports without an address, and on Android for a wired adapter. */
+const UNKNOWN_IP_ADDRESS = '0.0.0.0';
+/** Every host is already in this group, so joining it sends nothing. */
+const ALL_HOSTS_GROUP = '224.0.0.1';
+
+export const network = {
+    /** Resolves with `{ connectionType: 'wifi'|'ethernet'|'other'|'none', ipAddress }`. */
+    async readStatus() {
+        const [{ type }, ipAddress] = await Promise.all([
+            getNetworkStateAsync(),
+            getIpAddressAsync(),
+        ]);
+        return {
+            connectionType: CONNECTION_TYPES[type] ?? 'other',
+            ipAddress: ipAddress === UNKNOWN_IP_ADDRESS ? null : ipAddress,
+        };
+    },
+
+    subscribe(listener) {
+        const subscription = addNetworkStateListener(listener);
+        return () => subscription.remove();
+    },
+
+    /**
+     * Runs `task` while broadcast replies can arrive. Android's Wi-Fi filters them unless a multicast
+     * lock is held, and react-native-udp holds one from `addMembership` until that socket closes.
+     */
+    async runWithMulticastLock(task) {
+        if (Platform.OS !== 'android') {
+            return task();
+        }
+        const socket = await openNativeSocket(0);
+        socket.addMembership(ALL_HOSTS_GROUP);
+        try {
+            return await task();
+        } finally {
+            await closeNativeSocket(socket);
+        }
+    },
+};
