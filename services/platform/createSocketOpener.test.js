@@ -2,21 +2,16 @@ import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 import { createFakeAppState } from '../../dev/adapters/createFakeAppState.js';
 import { createFakeNetwork } from '../../dev/adapters/createFakeNetwork.js';
-import { createSocketOpener } from './createSocketOpener.js';
-import { network } from './network.js';
+import { createUdpNativeModule } from '../../dev/adapters/createUdpNativeModule.js';
 
-jest.mock('react-native/Libraries/BatchedBridge/NativeModules', () => {
-    const { createUdpNativeModule } = require('../../dev/adapters/createUdpNativeModule.js');
-    const modules = jest.requireActual('@react-native/jest-preset/jest/mocks/NativeModules');
-    return {
-        __esModule: true,
-        default: { ...modules.default, UdpSockets: createUdpNativeModule() },
-    };
-});
+// The library looks up its native module when it is first imported.
+const native = createUdpNativeModule();
+NativeModules.UdpSockets = native;
+const { createSocketOpener } = require('./createSocketOpener.js');
+const { network } = require('./network.js');
 
 const CONTROLLER = { host: '10.0.0.20', port: 47808 };
 const BYTES = Uint8Array.of(0x81, 0x0a);
-const native = NativeModules.UdpSockets;
 
 function createOpener(operatingSystem = 'ios') {
     native.resetModule(operatingSystem);
