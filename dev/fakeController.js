@@ -2,6 +2,7 @@ import { attachDevice } from './simulator/attachDevice.js';
 import { createSimulatedClient } from './simulator/createSimulatedClient.js';
 import { createNetwork } from './simulator/network/createNetwork.js';
 import { createSite } from './site/createSite.js';
+import { setLoginRequired } from './site/setLoginRequired.js';
 import { setViewFile } from './site/setViewFile.js';
 
 const VIEW_FILE_STATES = ['present', 'absent', 'corrupt'];
@@ -42,6 +43,7 @@ export function createFakeController(initialSwitches = {}) {
                 }
                 setViewFile(node.device, node.view ?? site.ahuPanel.view, state);
             },
+            isLoginRequired: (isRequired) => setLoginRequired(node.device, isRequired),
             latencyMs: (roundTripMs) => network.setConditions({ latencyMs: roundTripMs / 2 }),
             isOffline: (isOffline) => setOptions({ isOffline }),
             isRefusingWrites: (isRefusing) =>

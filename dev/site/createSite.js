@@ -1,10 +1,12 @@
 import { createDevice } from '../simulator/createDevice.js';
 import { addStructuredView } from '../simulator/objects/addStructuredView.js';
+import { installSiteAlarms } from './alarms.js';
 import { installAirHandler } from './equipment/installAirHandler.js';
 import { installBoilerPlant } from './equipment/installBoilerPlant.js';
 import { installChillerPlant } from './equipment/installChillerPlant.js';
 import { installRooftopUnit } from './equipment/installRooftopUnit.js';
 import { installVavBox } from './equipment/installVavBox.js';
+import { setLoginRequired } from './setLoginRequired.js';
 import { setViewFile } from './setViewFile.js';
 import { ahuPanelView } from './views/ahuPanelView.js';
 import { chillerPlantView } from './views/chillerPlantView.js';
@@ -122,5 +124,10 @@ export function createSite() {
         rooftopUnit: createController(CONTROLLERS.rooftopUnit),
         router: createRouter(),
     };
+    const devices = Object.fromEntries(
+        Object.entries(site).map(([name, { device }]) => [name, device]),
+    );
+    installSiteAlarms(devices);
+    setLoginRequired(devices.chillerPlant, true);
     return site;
 }

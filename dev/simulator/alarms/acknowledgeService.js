@@ -3,7 +3,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { EventState } from '../../../constants/bacnetEvents.js';
 import { readTimestamp } from '../../../services/bacnet/codec/alarmTimestamp.js';
 import { getTransition } from '../../../services/controller/alarms/eventRules.js';
-import { createErrorReply } from '../refusals.js';
+import { assertEndOfRequest, createErrorReply } from '../refusals.js';
 
 /** @returns {{ref: string, eventState: number, timestampHex: string, source: string}} */
 export function readAcknowledgement(reader) {
@@ -13,6 +13,7 @@ export function readAcknowledgement(reader) {
     const timestampHex = bytesToHex(reader.readEnclosedBytes(3));
     const source = reader.readCharacterString(4);
     reader.readList(readTimestamp, 5); // timeOfAcknowledgment
+    assertEndOfRequest(reader);
     return { ref, eventState, timestampHex, source };
 }
 

@@ -2,6 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { PropertyId } from '../../../constants/bacnetProperties.js';
 import { ConfirmedService } from '../../../constants/bacnetProtocol.js';
+import { createErrorReply } from '../refusals.js';
 import { applyAcknowledgement, readAcknowledgement } from './acknowledgeService.js';
 import { createEvent } from './createEvent.js';
 import { evaluateEventState } from './evaluateEventState.js';
@@ -117,6 +118,9 @@ export function installAlarms(device, definitions) {
         const { ref } = acknowledgement;
         acknowledgements.push(acknowledgement);
         device.checkWriteAccess({ source, serviceChoice: ConfirmedService.ACKNOWLEDGE_ALARM, ref });
+        if (device.options.writeHandling === 'deny') {
+            throw createErrorReply('services', 'service-request-denied');
+        }
         applyAcknowledgement(findEvent(ref), acknowledgement, options);
     });
 
