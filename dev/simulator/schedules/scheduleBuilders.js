@@ -45,3 +45,16 @@ export function buildSchedule(fields = {}) {
         ...fields,
     };
 }
+
+/** Builds `count` all-day exceptions, on 1 January of 2030 and the years after it. */
+export function buildYearlyExceptions(count) {
+    return Array.from({ length: count }, (_, index) =>
+        buildException(`${2030 + index}-01-01`, { '00:00': 60 }),
+    );
+}
+
+/** Builds the `valuesByTime` of `count` entries, one an hour from midnight. */
+export function buildHourlyValues(count, value) {
+    const times = Array.from({ length: count }, (_, hour) => `${String(hour).padStart(2, '0')}:00`);
+    return Object.fromEntries(times.map((time) => [time, value]));
+}

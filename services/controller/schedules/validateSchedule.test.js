@@ -1,23 +1,15 @@
 import {
     buildException,
+    buildHourlyValues,
     buildSchedule,
     buildWeek,
+    buildYearlyExceptions,
 } from '../../../dev/simulator/schedules/scheduleBuilders.js';
 import { listScheduleProblems } from './validateSchedule.js';
 
 function listProblems(editedFields, originalFields = {}) {
     const original = buildSchedule(originalFields);
     return listScheduleProblems({ ...original, ...editedFields }, original);
-}
-
-function buildHourlyValues(count, value) {
-    return Object.fromEntries(Array.from({ length: count }, (_, hour) => [`0${hour}:00`, value]));
-}
-
-function buildExceptions(count) {
-    return Array.from({ length: count }, (_, index) =>
-        buildException(`${2030 + index}-01-01`, { '00:00': 60 }),
-    );
 }
 
 test.each([
@@ -59,13 +51,13 @@ test('accepts an edit to a day that already exceeds 6 entries', () => {
 });
 
 test('reports a twenty-first exception', () => {
-    const problems = listProblems({ exceptions: buildExceptions(21) });
+    const problems = listProblems({ exceptions: buildYearlyExceptions(21) });
     expect(problems).toEqual([{ type: 'tooManyExceptions' }]);
 });
 
 test('accepts a deletion from a schedule that already exceeds 20 exceptions', () => {
-    const original = { exceptions: buildExceptions(25) };
-    expect(listProblems({ exceptions: buildExceptions(24) }, original)).toEqual([]);
+    const original = { exceptions: buildYearlyExceptions(25) };
+    expect(listProblems({ exceptions: buildYearlyExceptions(24) }, original)).toEqual([]);
 });
 
 test.each([
