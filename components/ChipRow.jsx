@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../constants/theme.js';
@@ -14,10 +14,18 @@ export default function ChipRow({ options, value, onChange }) {
     const scrollViewRef = useRef(null);
     const offsetsByValue = useRef(new Map());
 
-    useEffect(() => {
+    const scrollToSelection = useCallback(() => {
         const offset = offsetsByValue.current.get(value) ?? 0;
         scrollViewRef.current.scrollTo({ x: Math.max(0, offset - PREVIOUS_CHIP_VISIBLE_WIDTH) });
     }, [value]);
+    useEffect(scrollToSelection, [scrollToSelection]);
+
+    function handleChipLayout(chipValue, event) {
+        offsetsByValue.current.set(chipValue, event.nativeEvent.layout.x);
+        if (chipValue === value) {
+            scrollToSelection();
+        }
+    }
 
     return (
         <ScrollView
@@ -36,9 +44,7 @@ export default function ChipRow({ options, value, onChange }) {
                     count={option.count}
                     isSelected={option.value === value}
                     onPress={() => onChange(option.value)}
-                    onLayout={(event) =>
-                        offsetsByValue.current.set(option.value, event.nativeEvent.layout.x)
-                    }
+                    onLayout={(event) => handleChipLayout(option.value, event)}
                 />
             ))}
         </ScrollView>

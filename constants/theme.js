@@ -68,6 +68,7 @@ export const schematicColors = {
     cooling: '#173F4C',
     ductEdge: '#454A73',
     symbolOutline: '#6B7199',
+    rotor: '#D3ECF4',
 };
 
 export const gradients = {
@@ -112,6 +113,7 @@ export const fonts = {
 /** Text styles for each value of AppText's `variant` prop. */
 export const typography = {
     micro: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 14 },
+    label: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
     caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
     captionStrong: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
     body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },

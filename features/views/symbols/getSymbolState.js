@@ -1,10 +1,8 @@
+import { getStateText } from '../../../utils/valueFormat.js';
+
 const STOPPED_TEXT_PATTERN = /^(off|stop|stopped|closed|disabled|idle|standby)$/i;
 const RUNNING_TEXT_PATTERN = /^(on|run|running|open|low|med|medium|high|stage ?[1-9])$/i;
 const DIRTY_TEXT_PATTERN = /^(dirty|clogged|replace|change|alarm)\b/i;
-
-function getStateText({ type, states, value }) {
-    return states?.[type === 'binary' ? value : value - 1]?.trim() ?? '';
-}
 
 function hasValidReading(point) {
     return (
@@ -20,7 +18,7 @@ function getIsActive(point) {
     if (point.type !== 'multistate') {
         return point.value > 0;
     }
-    const text = getStateText(point);
+    const text = getStateText(point, point.value).trim();
     if (STOPPED_TEXT_PATTERN.test(text)) {
         return false;
     }
@@ -51,7 +49,7 @@ export function getSymbolState({ point, statusPoint }) {
         isDirty: validPoints.some(
             (validPoint) =>
                 validPoint.statusFlags.includes('in-alarm') ||
-                DIRTY_TEXT_PATTERN.test(getStateText(validPoint)),
+                DIRTY_TEXT_PATTERN.test(getStateText(validPoint, validPoint.value)),
         ),
     };
 }

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import ViewHostScreen from '../../../../features/views/ViewHostScreen';
+
+export default function LinkedPageRoute() {
+    const { pageId, display } = useLocalSearchParams();
+    return <ViewHostScreen linkedPageId={pageId} display={display} />;
+}

@@ -1,0 +1,5 @@
+import ViewHostScreen from '../../../../features/views/ViewHostScreen';
+
+export default function EquipmentRoute() {
+    return <ViewHostScreen />;
+}

@@ -1,0 +1,18 @@
+import PageText from './PageText';
+
+/** A point's own name. A long one loses its start, which the points of one unit usually share. */
+export default function PointName({ name, style }) {
+    if (!name) {
+        return null;
+    }
+    return (
+        <PageText
+            variant="micro"
+            tone="muted"
+            ellipsizeMode="head"
+            style={[{ maxWidth: '100%' }, style]}
+        >
+            {name}
+        </PageText>
+    );
+}

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import Icon from '../../../components/Icon';
+import { spacing } from '../../../constants/theme.js';
+import { getPointIcon } from '../../../utils/pointStatus.js';
+import PageReading from './PageReading';
+import PageText from './PageText';
+import PointName from './PointName';
+import StatusLine from './StatusLine';
+import ValueCard from './ValueCard';
+
+export default function TileValue({ element, display }) {
+    const { point } = display;
+    return (
+        <ValueCard display={display} style={styles.tile}>
+            <View>
+                <View style={styles.header}>
+                    <PageText
+                        variant="caption"
+                        tone="neutral"
+                        ellipsizeMode={element.text ? 'tail' : 'head'}
+                        style={styles.label}
+                    >
+                        {display.label}
+                    </PageText>
+                    {point && point.value !== null && (
+                        <Icon
+                            name={getPointIcon(point)}
+                            tone={point.writable ? 'accent' : 'muted'}
+                            size={18}
+                        />
+                    )}
+                </View>
+                <PointName name={element.pointName && display.ownName} />
+            </View>
+            <PageReading display={display} variant="reading" />
+            <StatusLine display={display} />
+        </ValueCard>
+    );
+}
+
+const styles = StyleSheet.create({
+    tile: { justifyContent: 'space-evenly', paddingVertical: 6 },
+    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    label: { flex: 1 },
+});
