@@ -1,0 +1,5 @@
+import AlarmsScreen from '../../features/alarms/AlarmsScreen';
+
+export default function SystemAlarmsRoute() {
+    return <AlarmsScreen isSystemScreen />;
+}

@@ -1,0 +1,41 @@
+import ErrorPlaceholder from '../../components/ErrorPlaceholder';
+import Placeholder from '../../components/Placeholder';
+import { ErrorCode } from '../../constants/errorCodes.js';
+import { useIsConnected, useServices } from '../../hooks/useStores.js';
+
+/** Says why there is no list of alarms. None of these states means that there are no alarms. */
+export default function AlarmsPlaceholder({ error }) {
+    const { alarmMonitor } = useServices();
+    const isConnected = useIsConnected();
+
+    if (error?.code === ErrorCode.NOT_SUPPORTED) {
+        return (
+            <Placeholder
+                icon="bell-off-outline"
+                tone="neutral"
+                title="Alarms not supported"
+                message="This controller does not list its alarms, so there may be some. Check the status of its points, or the building’s workstation."
+            />
+        );
+    }
+    if (!isConnected) {
+        return (
+            <Placeholder
+                icon="lan-pending"
+                tone="warning"
+                title="Alarms not read yet"
+                message="They will appear when the controller answers again."
+            />
+        );
+    }
+    if (error) {
+        return (
+            <ErrorPlaceholder
+                title="Alarms could not be read"
+                error={error}
+                onRetry={alarmMonitor.refreshAlarms}
+            />
+        );
+    }
+    return <Placeholder isLoading title="Reading alarms" />;
+}

@@ -1,0 +1,124 @@
+import { useRouter } from 'expo-router';
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import ChipRow from '../../components/ChipRow';
+import ConnectionBanner from '../../components/ConnectionBanner';
+import ConnectionStatus from '../../components/ConnectionStatus';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import ScrollArea from '../../components/ScrollArea';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
+import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { useOpenPoint } from '../../hooks/useOpenPoint.js';
+import { useIsConnected, useServices, useSessionStore } from '../../hooks/useStores.js';
+import { describeError } from '../../utils/describeError.js';
+import AcknowledgeSheet from './AcknowledgeSheet';
+import AlarmBrowser from './AlarmBrowser';
+import {
+    ALL_FILTER,
+    filterAlarms,
+    isAcknowledgeable,
+    listFilterOptions,
+} from './alarmListRules.js';
+import AlarmsPlaceholder from './AlarmsPlaceholder';
+import NoAlarmsPlaceholder from './NoAlarmsPlaceholder';
+
+/** The Alarms tab. With `isSystemScreen` it has a back button, and nothing opens a point. */
+export default function AlarmsScreen({ isSystemScreen = false }) {
+    const { alarmMonitor, stores } = useServices();
+    const router = useRouter();
+    const openPoint = useOpenPoint();
+    const isTablet = useIsTablet();
+    const isScreenVisible = useIsScreenVisible();
+    const isConnected = useIsConnected();
+    const canWrite = useSessionStore((session) => session.canWrite);
+    const { alarms, error } = useStore(stores.alarms);
+    const [selectedFilter, setSelectedFilter] = useState(ALL_FILTER);
+    const [alarmsToAcknowledge, setAlarmsToAcknowledge] = useState(null);
+
+    const hasAlarms = alarms?.length > 0;
+    const filter = hasAlarms ? selectedFilter : ALL_FILTER;
+    const visibleAlarms = useMemo(() => filterAlarms(alarms ?? [], filter), [alarms, filter]);
+    const acknowledgeableAlarms = visibleAlarms.filter(isAcknowledgeable);
+
+    useEffect(() => {
+        if (isScreenVisible) {
+            alarmMonitor.refreshAlarms();
+        }
+    }, [alarmMonitor, isScreenVisible]);
+
+    const acknowledgeAllButton = canWrite && acknowledgeableAlarms.length > 0 && (
+        <Button
+            label="Acknowledge all visible"
+            icon="check-all"
+            variant="secondary"
+            isCompact
+            isDisabled={!isConnected}
+            onPress={() => setAlarmsToAcknowledge(acknowledgeableAlarms)}
+        />
+    );
+    // Beside a back button, a phone's header has no room for the button.
+    const isButtonInFooter = isSystemScreen && !isTablet;
+    const status = <ConnectionStatus showsName />;
+    const headerProps = isSystemScreen
+        ? { subtitle: status, onBack: router.back }
+        : { eyebrow: status };
+
+    return (
+        <Screen
+            isWide
+            header={
+                <ScreenHeader title="Alarms" {...headerProps}>
+                    {!isButtonInFooter && acknowledgeAllButton}
+                </ScreenHeader>
+            }
+            footer={isButtonInFooter && acknowledgeAllButton}
+        >
+            <ConnectionBanner />
+            {isConnected && alarms && error && (
+                <Banner
+                    tone="warning"
+                    title="This list may be out of date"
+                    message={describeError(error)}
+                />
+            )}
+            {hasAlarms && (
+                <ChipRow
+                    options={listFilterOptions(alarms)}
+                    value={filter}
+                    onChange={setSelectedFilter}
+                />
+            )}
+            {visibleAlarms.length > 0 ? (
+                <AlarmBrowser
+                    key={filter}
+                    alarms={visibleAlarms}
+                    isConnected={isConnected}
+                    onOpenPoint={isSystemScreen ? null : openPoint}
+                    onAcknowledge={canWrite ? setAlarmsToAcknowledge : null}
+                />
+            ) : (
+                <ScrollArea>
+                    {alarms ? (
+                        <NoAlarmsPlaceholder
+                            filter={filter}
+                            isCurrent={isConnected && !error}
+                            onShowAll={() => setSelectedFilter(ALL_FILTER)}
+                        />
+                    ) : (
+                        <AlarmsPlaceholder error={error} />
+                    )}
+                </ScrollArea>
+            )}
+            {alarmsToAcknowledge && (
+                <AcknowledgeSheet
+                    alarms={alarmsToAcknowledge}
+                    onClose={() => setAlarmsToAcknowledge(null)}
+                />
+            )}
+        </Screen>
+    );
+}
