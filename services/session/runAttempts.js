@@ -2,7 +2,7 @@ import { ErrorCode } from '../../constants/errorCodes.js';
 import { throwIfAborted } from '../../utils/abortSignals.js';
 import { PlenumError } from '../../utils/PlenumError.js';
 
-export const CONNECT_ATTEMPT_COUNT = 3;
+const CONNECT_ATTEMPT_COUNT = 3;
 const NO_ANSWER_CODES = [ErrorCode.TIMEOUT, ErrorCode.UNREACHABLE, ErrorCode.SEND_FAILED];
 
 /** Returns whether `error` means that the controller did not answer. */

@@ -79,7 +79,7 @@ export const AUDIT_LOG_DOCUMENT = {
             targetName: z.string().nullable(),
             detail: z.string().nullable(),
             note: z.string().nullable(),
-            status: z.string(),
+            status: z.enum(['applied', 'preempted', 'mismatch', 'refused', 'unknown', 'notSent']),
             error: z.object({ code: z.string(), details: z.looseObject({}) }).nullable(),
             // Set when a later read showed whether a command of unknown status is in effect.
             check: z.object({ checkedAt: z.number(), isInEffect: z.boolean() }).nullable(),

@@ -4,10 +4,13 @@ import { PlenumError } from '../../../utils/PlenumError.js';
 
 const REFUSAL_CODES = [ErrorCode.DEVICE_ERROR, ErrorCode.DEVICE_REJECTED, ErrorCode.DEVICE_ABORTED];
 
+/** Keeps what `describeError` needs. Other details can hold a whole schedule. */
 function summarizeError(error) {
-    return error
-        ? { code: error.code ?? ErrorCode.UNEXPECTED, details: error.details ?? {} }
-        : null;
+    if (!error) {
+        return null;
+    }
+    const { reason, subject, limit } = error.details ?? {};
+    return { code: error.code ?? ErrorCode.UNEXPECTED, details: { reason, subject, limit } };
 }
 
 /** The one path of every command: check, record, send, and record the result. It has no queue. */

@@ -1,9 +1,9 @@
+import { getStateText } from '../../../utils/valueFormat.js';
 import { getSlotValue, getValueAfterRelease, isSameValue } from '../commandRules.js';
 import { assertCommandAllowed, assertReleaseAllowed, assertWriteAllowed } from './pointChecks.js';
 
-function getStateText(point, value) {
-    const stateIndex = point.type === 'binary' ? value : value - 1;
-    return value === null ? null : (point.states?.[stateIndex] ?? null);
+function getValueText(point, value) {
+    return point.type === 'analog' || value === null ? null : getStateText(point, value);
 }
 
 function createEntry(kind, point, priority, newValue) {
@@ -16,9 +16,9 @@ function createEntry(kind, point, priority, newValue) {
             units: point.units,
             priority: point.priorityArray ? priority : null,
             oldValue: point.value,
-            oldText: getStateText(point, point.value),
+            oldText: getValueText(point, point.value),
             newValue: Number.isFinite(newValue) ? newValue : null,
-            newText: getStateText(point, newValue),
+            newText: getValueText(point, newValue),
         },
     };
 }

@@ -1,5 +1,6 @@
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
+import { RESERVED_PRIORITY } from '../../../utils/priorities.js';
 import {
     getSlotValue,
     getViewSettings,
@@ -9,9 +10,6 @@ import {
     isSameValue,
     listReleasablePriorities,
 } from '../commandRules.js';
-
-/** The standard reserves this level for minimum on and off times. */
-const RESERVED_PRIORITY = 6;
 
 /** Throws unless the session has screens that may command, and `priority` may be sent. */
 export function assertCommandAllowed({ view, priority }) {
