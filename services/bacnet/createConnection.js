@@ -1,0 +1,146 @@
+import { Fallback } from '../../constants/bacnetFallbacks.js';
+import { PropertyId } from '../../constants/bacnetProperties.js';
+import { ConfirmedService, MAX_APDU_LENGTH } from '../../constants/bacnetProtocol.js';
+import { ErrorCode } from '../../constants/errorCodes.js';
+import { PlenumError } from '../../utils/PlenumError.js';
+import { decodeAtomicReadFileAck, encodeAtomicReadFile } from './codec/atomicReadFile.js';
+import { encodeWriteProperty } from './codec/writeProperty.js';
+import { waitForFrame } from './link/waitForFrame.js';
+import { createBatchPlanner } from './properties/createBatchPlanner.js';
+import { createPropertyReader } from './properties/createPropertyReader.js';
+import { readArray } from './properties/readArray.js';
+import { createPeer } from './transport/createPeer.js';
+import { createTransport } from './transport/createTransport.js';
+import { MAX_SEGMENT_COUNT } from './transport/Transaction.js';
+
+/** Assumed until the device states its own limit: the smallest in common use. */
+const INITIAL_APDU_LENGTH = 206;
+const MIN_APDU_LENGTH = 50;
+const REQUEST_HEADER_LENGTH = 4;
+const SEGMENT_HEADER_LENGTH = 5;
+const OBJECT_IDENTIFIER_LENGTH = 5;
+const OBJECT_LIMIT = { subject: 'objects', limit: 20_000 };
+
+/**
+ * The BACnet services of one device. Feature modules send everything through it, so that the
+ * in-flight limit, the timeouts and the fallbacks hold for all of them together.
+ *
+ * @param {{host: string, port: number, routedAddress?: ?object}} address
+ */
+export function createConnection({ link, invokeIds }, address) {
+    const peer = createPeer(link, address);
+    const transport = createTransport({ link, peer, invokeIds });
+    const fallbacks = new Set();
+    const planner = createBatchPlanner(INITIAL_APDU_LENGTH);
+    const { readBatch, readProperties } = createPropertyReader({ transport, planner, fallbacks });
+    let objectRefs = null;
+
+    const connection = {
+        link,
+        peer,
+        deviceRef: null,
+        isCovSupported: true,
+        /** The longest request APDU, the longest reply APDU, and that with segments, in bytes. */
+        maxApduLength: INITIAL_APDU_LENGTH,
+        maxUnsegmentedReplyLength: INITIAL_APDU_LENGTH,
+        maxReplyLength: INITIAL_APDU_LENGTH,
+
+        readBatch,
+        readProperties,
+        readArray: (ref, propertyId, options) => readArray(connection, ref, propertyId, options),
+        addFallback: (fallback) => fallbacks.add(fallback),
+        hasFallback: (fallback) => fallbacks.has(fallback),
+        close: transport.close,
+
+        /** Applies what the device says about itself. `maxApduLength` is null when it did not. */
+        setCapabilities({ deviceRef, maxApduLength, canSegmentReplies, isCovSupported }) {
+            const length = Math.min(
+                maxApduLength >= MIN_APDU_LENGTH ? maxApduLength : INITIAL_APDU_LENGTH,
+                MAX_APDU_LENGTH,
+            );
+            planner.setApduLength(length);
+            Object.assign(connection, {
+                deviceRef,
+                isCovSupported,
+                maxApduLength: length,
+                maxUnsegmentedReplyLength: length,
+                maxReplyLength: canSegmentReplies
+                    ? (length - SEGMENT_HEADER_LENGTH) * MAX_SEGMENT_COUNT
+                    : length,
+            });
+        },
+
+        /** See createTransport.js. A request longer than the device accepts is never sent. */
+        async sendRequest(request) {
+            const limit = connection.maxApduLength;
+            const length = REQUEST_HEADER_LENGTH + request.payload.length;
+            if (length > limit) {
+                throw new PlenumError(
+                    ErrorCode.LIMIT_EXCEEDED,
+                    `Request of ${length} bytes exceeds the device's maximum APDU of ${limit}`,
+                    { details: { subject: 'bytes in one request', limit } },
+                );
+            }
+            return transport.sendRequest(request);
+        },
+
+        /** Sends `write` (see codec/writeProperty.js) once. TIMEOUT leaves its effect unknown. */
+        async writeProperty(write, { signal, onSend } = {}) {
+            await connection.sendRequest({
+                serviceChoice: ConfirmedService.WRITE_PROPERTY,
+                payload: encodeWriteProperty(write),
+                isCommand: true,
+                signal,
+                onSend,
+            });
+        },
+
+        /** Reads up to `length` bytes from offset `start`. Returns `{ bytes, isEndOfFile }`. */
+        async readFile(ref, { start, length, signal, isUserAction }) {
+            return connection.sendRequest({
+                serviceChoice: ConfirmedService.ATOMIC_READ_FILE,
+                payload: encodeAtomicReadFile(ref, { start, length }),
+                decodeReply: (reader) => decodeAtomicReadFileAck(reader, start),
+                signal,
+                isUserAction,
+            });
+        },
+
+        /** Returns the refs in Object_List, each once. They are cached unless `isRefresh`. */
+        async listObjects({ signal, onProgress, isRefresh = false } = {}) {
+            if (objectRefs === null || isRefresh) {
+                const refs = await connection.readArray(
+                    connection.deviceRef,
+                    PropertyId.OBJECT_LIST,
+                    {
+                        decodeElement: (reader) => reader.readObjectRef(),
+                        elementLength: OBJECT_IDENTIFIER_LENGTH,
+                        elementLimit: OBJECT_LIMIT,
+                        onProgress,
+                        signal,
+                    },
+                );
+                objectRefs = [...new Set(refs)];
+            }
+            return [...objectRefs];
+        },
+
+        /** Resolves after `delayMs`. Rejects with CANCELLED when the socket closes first. */
+        async waitForDelay(delayMs, { signal } = {}) {
+            await waitForFrame(link, { timeoutMs: delayMs, signal });
+        },
+
+        getStatus: () => ({
+            ...peer.getAddress(),
+            ...link.getStatus(),
+            ...transport.getStatus(),
+            maxApduLength: connection.maxApduLength,
+            fallbacks: [
+                ...fallbacks,
+                ...(planner.isLimitReduced() ? [Fallback.SMALLER_BATCHES] : []),
+                ...(transport.isSerialDevice() ? [Fallback.ONE_IN_FLIGHT] : []),
+            ],
+        }),
+    };
+    return connection;
+}

@@ -1,0 +1,226 @@
+import { Fallback } from '../../../constants/bacnetFallbacks.js';
+import { ConfirmedService } from '../../../constants/bacnetProtocol.js';
+import { ErrorCode } from '../../../constants/errorCodes.js';
+import { isDeviceFailure, isUnknownObject, isUnsupportedService } from '../codec/deviceErrors.js';
+import {
+    decodeReadPropertyAck,
+    decodeReadPropertyMultipleAck,
+    EMBEDDED_ERROR_LENGTH,
+    encodeReadProperty,
+    encodeReadPropertyMultiple,
+} from '../codec/readProperty.js';
+
+/** The largest APDU that crosses every data link, MS/TP included. */
+const SAFE_APDU_LENGTH = 480;
+const PROBE_TIMEOUT_MS = 2000;
+
+/** Returns whether the device answered, so that another form of the request may succeed. */
+export function isRefusal(error) {
+    return isDeviceFailure(error) || error.code === ErrorCode.MALFORMED_MESSAGE;
+}
+
+function createRefusedOutcome(error) {
+    return { error, byteLength: EMBEDDED_ERROR_LENGTH, isRefusedAlone: true };
+}
+
+/** Returns the object boundary nearest to the middle, or the middle for a single object. */
+function findSplitIndex(reads) {
+    const middle = reads.length >> 1;
+    for (let distance = 0; distance < middle + 1; distance++) {
+        const boundary = [middle - distance, middle + distance].find(
+            (index) =>
+                index > 0 && index < reads.length && reads[index].ref !== reads[index - 1].ref,
+        );
+        if (boundary !== undefined) {
+            return boundary;
+        }
+    }
+    return middle;
+}
+
+/**
+ * Reads properties in as few requests as the device allows, and remembers each fallback that it
+ * needed in `fallbacks`. The `options` of every call are passed on to `transport.sendRequest`.
+ */
+export function createPropertyReader({ transport, planner, fallbacks }) {
+    /** Missing objects that fail any batch that they are in, so they are read apart. */
+    const isolatedRefs = new Set();
+
+    async function readSingle(read, options) {
+        try {
+            const outcome = await transport.sendRequest({
+                ...options,
+                serviceChoice: ConfirmedService.READ_PROPERTY,
+                payload: encodeReadProperty(read),
+                decodeReply: (reader) => decodeReadPropertyAck(reader, read),
+            });
+            planner.recordReply([read], [outcome]);
+            return outcome;
+        } catch (error) {
+            if (!isRefusal(error)) {
+                throw error;
+            }
+            return createRefusedOutcome(error);
+        }
+    }
+
+    /** Sends one ReadPropertyMultiple, and rejects when the device refuses it as a whole. */
+    async function readBatch(reads, options) {
+        let outcomes;
+        try {
+            outcomes = await transport.sendRequest({
+                ...options,
+                serviceChoice: ConfirmedService.READ_PROPERTY_MULTIPLE,
+                payload: encodeReadPropertyMultiple(reads),
+                decodeReply: (reader) => decodeReadPropertyMultipleAck(reader, reads),
+            });
+        } catch (error) {
+            if (isUnsupportedService(error)) {
+                fallbacks.add(Fallback.SINGLE_READS);
+            }
+            throw error;
+        }
+        if (!outcomes.includes(null)) {
+            planner.recordReply(reads, outcomes);
+        }
+        for (let index = 0; index < reads.length; index++) {
+            outcomes[index] ??= await readSingle(reads[index], options);
+        }
+        return outcomes;
+    }
+
+    /** Some devices and routers drop a long message silently, while they answer a short one. */
+    async function isDroppedForLength(reads, options) {
+        const provenLength = Math.max(SAFE_APDU_LENGTH, planner.getLongestReplyLength());
+        if (planner.estimateReplyLength(reads) <= provenLength) {
+            return false;
+        }
+        await readSingle(reads[0], { ...options, timeoutMs: PROBE_TIMEOUT_MS });
+        planner.reduceLimit(provenLength);
+        return true;
+    }
+
+    async function readAfterFailure(reads, error, options) {
+        if (error.code === ErrorCode.TIMEOUT && (await isDroppedForLength(reads, options))) {
+            return readInBatches(reads, options);
+        }
+        if (!isRefusal(error)) {
+            throw error;
+        }
+        if (isUnknownObject(error) && reads.every(({ ref }) => ref === reads[0].ref)) {
+            return reads.map(() => createRefusedOutcome(error));
+        }
+        const splitIndex = findSplitIndex(reads);
+        const outcomes = [
+            ...(await readInBatches(reads.slice(0, splitIndex), options)),
+            ...(await readInBatches(reads.slice(splitIndex), options)),
+        ];
+        const isExplained =
+            fallbacks.has(Fallback.SINGLE_READS) ||
+            error.details.errorClass === 'object' ||
+            error.details.errorClass === 'property' ||
+            outcomes.some((outcome) => outcome.isRefusedAlone);
+        if (!isExplained) {
+            planner.recordRefusal(reads, outcomes);
+        }
+        return outcomes;
+    }
+
+    async function readWithFallback(reads, options) {
+        if (reads.length === 1) {
+            return [await readSingle(reads[0], options)];
+        }
+        try {
+            return await readBatch(reads, options);
+        } catch (error) {
+            const outcomes = await readAfterFailure(reads, error, options);
+            reads.forEach(({ ref }, index) => {
+                if (isUnknownObject(outcomes[index].error)) {
+                    isolatedRefs.add(ref);
+                }
+            });
+            return outcomes;
+        }
+    }
+
+    async function readAroundIsolatedObjects(reads, options) {
+        if (!reads.some(({ ref }) => isolatedRefs.has(ref))) {
+            return readWithFallback(reads, options);
+        }
+        const indexGroups = new Map();
+        reads.forEach(({ ref }, index) => {
+            const key = isolatedRefs.has(ref) ? ref : '';
+            indexGroups.set(key, [...(indexGroups.get(key) ?? []), index]);
+        });
+        const outcomes = new Array(reads.length);
+        for (const [key, indexes] of indexGroups) {
+            isolatedRefs.delete(key);
+            const groupReads = indexes.map((index) => reads[index]);
+            (await readWithFallback(groupReads, options)).forEach((outcome, groupIndex) => {
+                outcomes[indexes[groupIndex]] = outcome;
+            });
+        }
+        return outcomes;
+    }
+
+    /** Each batch is sized just before it is sent, with all that the earlier ones have shown. */
+    async function readInBatches(reads, options, { workerCount = 1, onProgress } = {}) {
+        const outcomes = new Array(reads.length).fill(null);
+        let nextIndex = 0;
+        let reportedCount = 0;
+        let hasFailed = false;
+
+        function reportProgress() {
+            const start = reportedCount;
+            while (outcomes[reportedCount]) {
+                reportedCount++;
+            }
+            if (reportedCount > start && !hasFailed) {
+                onProgress?.(outcomes.slice(start, reportedCount));
+            }
+        }
+
+        async function runWorker() {
+            while (nextIndex < reads.length && !hasFailed) {
+                const start = nextIndex;
+                nextIndex = fallbacks.has(Fallback.SINGLE_READS)
+                    ? start + 1
+                    : planner.findBatchEnd(reads, start);
+                const batch = reads.slice(start, nextIndex);
+                (await readAroundIsolatedObjects(batch, options)).forEach((outcome, index) => {
+                    outcomes[start + index] = outcome;
+                });
+                reportProgress();
+            }
+        }
+
+        try {
+            await Promise.all(Array.from({ length: workerCount }, runWorker));
+        } catch (error) {
+            hasFailed = true;
+            throw error;
+        }
+        return outcomes;
+    }
+
+    const toResult = ({ value, error }) => (error ? { error } : { value });
+
+    return {
+        readBatch: async (reads, options) => (await readBatch(reads, options)).map(toResult),
+
+        /**
+         * @param {PropertyRead[]} reads See codec/readProperty.js.
+         * @param {{onResults?: (results: object[]) => void}} [options] `onResults` receives the
+         *     results that are new, in order.
+         * @returns {Promise<({value: unknown} | {error: Error})[]>} In the order of `reads`. The
+         *     device's refusal of a read is its `error`; a timeout or cancellation rejects.
+         */
+        async readProperties(reads, { onResults, ...options } = {}) {
+            const outcomes = await readInBatches(reads, options, {
+                workerCount: transport.getMaxBackgroundCount(),
+                onProgress: onResults && ((newOutcomes) => onResults(newOutcomes.map(toResult))),
+            });
+            return outcomes.map(toResult);
+        },
+    };
+}

@@ -1,0 +1,121 @@
+import { Fallback } from '../../../constants/bacnetFallbacks.js';
+import { ErrorCode } from '../../../constants/errorCodes.js';
+import { PlenumError } from '../../../utils/PlenumError.js';
+import { hasDeviceReason, isUnknownObject } from '../codec/deviceErrors.js';
+
+const DEFAULT_LIMIT = { subject: 'entries in one list', limit: 20_000 };
+/** The Complex-ACK header, the object and property identifiers, and the tags around the value. */
+const READ_PROPERTY_ACK_OVERHEAD = 13;
+
+function assertWithinLimit(ref, propertyId, elementCount, { subject, limit }) {
+    if (elementCount > limit) {
+        throw new PlenumError(
+            ErrorCode.LIMIT_EXCEEDED,
+            `Property ${propertyId} of ${ref} has ${elementCount} elements; the limit is ${limit}`,
+            { details: { subject, limit } },
+        );
+    }
+}
+
+/**
+ * Reads every element of a BACnetARRAY: whole when it can, and otherwise by index. Index 0 is
+ * always read, because some devices cut a whole-array reply short without saying so.
+ *
+ * @param {object} options
+ * @param {(reader: TagReader) => unknown} [options.decodeElement] Consumes one element.
+ * @param {number} [options.elementLength] Expected size of one encoded element in bytes.
+ * @param {{subject: string, limit: number}} [options.elementLimit] Details of LIMIT_EXCEEDED.
+ * @param {(progress: {loadedCount: number, totalCount: number}) => void} [options.onProgress]
+ * @returns {Promise<unknown[]>} Rejects with the device's error when the property is absent.
+ */
+export async function readArray(connection, ref, propertyId, options = {}) {
+    const {
+        decodeElement = (reader) => reader.readAnyValue(),
+        elementLength,
+        elementLimit = DEFAULT_LIMIT,
+        onProgress,
+        signal,
+        isUserAction,
+    } = options;
+    const requestOptions = { signal, isUserAction };
+
+    async function readOne(read, extraOptions) {
+        const [result] = await connection.readProperties([{ ref, propertyId, ...read }], {
+            ...requestOptions,
+            ...extraOptions,
+        });
+        return result;
+    }
+
+    const readLength = () => readOne({ arrayIndex: 0, decode: (reader) => reader.readUnsigned() });
+    const readWhole = (hasUnsegmentedAlternative) =>
+        readOne(
+            { decode: (reader) => reader.readList(decodeElement) },
+            { hasUnsegmentedAlternative },
+        );
+
+    async function readByIndex(firstElements, totalCount) {
+        const reads = Array.from({ length: totalCount - firstElements.length }, (_, offset) => ({
+            ref,
+            propertyId,
+            arrayIndex: firstElements.length + offset + 1,
+            decode: decodeElement,
+            valueLength: elementLength,
+        }));
+        let loadedCount = firstElements.length;
+        const results = await connection.readProperties(reads, {
+            ...requestOptions,
+            onResults(newResults) {
+                loadedCount += newResults.length;
+                onProgress?.({ loadedCount, totalCount });
+            },
+        });
+        // An array that shrank during the read ends at the first index that no longer exists.
+        while (hasDeviceReason(results.at(-1)?.error, 'invalid-array-index')) {
+            results.pop();
+        }
+        const failure = results.find((result) => result.error);
+        if (failure) {
+            throw failure.error;
+        }
+        return [...firstElements, ...results.map((result) => result.value)];
+    }
+
+    // With segmentation the whole array is likely to arrive, so it does not wait for the length.
+    const isBatchingUsed = !connection.hasFallback(Fallback.SINGLE_READS);
+    const isWholeReadFirst =
+        connection.maxReplyLength > connection.maxUnsegmentedReplyLength &&
+        !connection.hasFallback(Fallback.ARRAYS_BY_INDEX) &&
+        connection.getStatus().maxInFlight > 1;
+    const [length, earlyWhole] = await Promise.all([
+        readLength(),
+        isWholeReadFirst ? readWhole(isBatchingUsed) : null,
+    ]);
+    if (isUnknownObject(length.error) || hasDeviceReason(length.error, 'unknown-property')) {
+        throw length.error;
+    }
+    if (length.error) {
+        const { value, error } = earlyWhole?.value ? earlyWhole : await readWhole(false);
+        if (error) {
+            throw error;
+        }
+        assertWithinLimit(ref, propertyId, value.length, elementLimit);
+        return value;
+    }
+
+    const totalCount = length.value;
+    assertWithinLimit(ref, propertyId, totalCount, elementLimit);
+    const wholeLength = READ_PROPERTY_ACK_OVERHEAD + totalCount * (elementLength ?? 0);
+    const wholeLimit = connection.hasFallback(Fallback.ARRAYS_BY_INDEX)
+        ? connection.maxUnsegmentedReplyLength
+        : connection.maxReplyLength;
+    const isWholeWorthReading = totalCount > 0 && wholeLength <= wholeLimit;
+    const whole = earlyWhole ?? (isWholeWorthReading ? await readWhole(isBatchingUsed) : null);
+    const elements = whole?.value ?? [];
+    if (elements.length >= totalCount) {
+        assertWithinLimit(ref, propertyId, elements.length, elementLimit);
+        return elements;
+    }
+    connection.addFallback(Fallback.ARRAYS_BY_INDEX);
+    return readByIndex(elements, totalCount);
+}

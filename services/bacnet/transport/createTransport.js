@@ -1,0 +1,210 @@
+import { PduType } from '../../../constants/bacnetProtocol.js';
+import { ErrorCode } from '../../../constants/errorCodes.js';
+import { PlenumError } from '../../../utils/PlenumError.js';
+import { decodeUint16 } from '../codec/bvlc.js';
+import { createCancelledError } from '../createCancelledError.js';
+import { canMatchHost } from '../link/addresses.js';
+import { createInFlightLimit } from './createInFlightLimit.js';
+import { createRoundTripEstimator } from './createRoundTripEstimator.js';
+import { createAbortApdu, Transaction } from './Transaction.js';
+
+export const REQUEST_TIMEOUT_MS = 8000;
+const USER_ACTION_SLOT_COUNT = 1;
+const REJECT_MESSAGE_TO_NETWORK = 0x03;
+const MESSAGE_TOO_LONG = 4;
+const REPLY_TYPES = [
+    PduType.SIMPLE_ACK,
+    PduType.COMPLEX_ACK,
+    PduType.ERROR,
+    PduType.REJECT,
+    PduType.ABORT,
+];
+
+/** Runs the confirmed requests to one peer: queues them, limits those in flight, times them out. */
+export function createTransport({ link, peer, invokeIds }) {
+    const roundTrip = createRoundTripEstimator(peer);
+    const inFlightLimit = createInFlightLimit(peer);
+    const counters = { requestCount: 0, retransmissionCount: 0, timeoutCount: 0 };
+    const userQueue = new Set();
+    const backgroundQueue = new Set();
+    const inFlight = new Set();
+    const countInFlight = () => inFlight.size;
+    const context = { link, peer, invokeIds, roundTrip, inFlightLimit, counters, countInFlight };
+    let answerCount = 0;
+    let isClosed = false;
+
+    function removeCall(call) {
+        clearTimeout(call.deadlineTimer);
+        call.request.signal?.removeEventListener('abort', call.handleAbort);
+        call.transaction?.stop();
+        userQueue.delete(call);
+        backgroundQueue.delete(call);
+        inFlight.delete(call);
+    }
+
+    function resolveCall(call, result) {
+        removeCall(call);
+        call.resolve(result);
+        startQueuedCalls();
+    }
+
+    function rejectCall(call, error) {
+        removeCall(call);
+        call.reject(error);
+        startQueuedCalls();
+    }
+
+    function rejectAllCalls(error) {
+        for (const call of [...inFlight, ...userQueue, ...backgroundQueue]) {
+            removeCall(call);
+            call.reject(error);
+        }
+    }
+
+    function restartDeadline(call) {
+        const { serviceChoice, timeoutMs = REQUEST_TIMEOUT_MS } = call.request;
+        clearTimeout(call.deadlineTimer);
+        call.answerCount = answerCount;
+        call.deadlineTimer = setTimeout(() => {
+            // Time in the queue counts only while the device is silent.
+            if (call.transaction === null && call.answerCount !== answerCount) {
+                restartDeadline(call);
+                return;
+            }
+            counters.timeoutCount++;
+            const message = `Service ${serviceChoice} got no reply in ${timeoutMs} ms`;
+            const cause = peer.getLastSendError();
+            rejectCall(call, new PlenumError(ErrorCode.TIMEOUT, message, { cause }));
+        }, timeoutMs);
+    }
+
+    function startCall(call, queue) {
+        queue.delete(call);
+        // One signal aborts its calls one by one, and each of them frees a slot for the next.
+        if (call.request.signal?.aborted) {
+            removeCall(call);
+            call.reject(createCancelledError('the signal aborted'));
+            return;
+        }
+        inFlight.add(call);
+        if (call.answerCount !== answerCount) {
+            restartDeadline(call);
+        }
+        call.transaction = new Transaction(call.request, context, {
+            onResult: (result) => resolveCall(call, result),
+            onError: (error) => rejectCall(call, error),
+            onProgress: () => restartDeadline(call),
+            onAnswer() {
+                answerCount++;
+                inFlight.forEach((other) => other.transaction.recordOverlap(call.transaction));
+            },
+        });
+        call.request.onSend?.();
+        call.transaction.start();
+    }
+
+    function getMaxBackgroundCount() {
+        return Math.max(1, inFlightLimit.getMaxInFlight() - USER_ACTION_SLOT_COUNT);
+    }
+
+    function startQueuedCalls() {
+        for (const call of userQueue) {
+            if (inFlight.size >= inFlightLimit.getMaxInFlight()) {
+                return;
+            }
+            startCall(call, userQueue);
+        }
+        for (const call of backgroundQueue) {
+            if (inFlight.size >= getMaxBackgroundCount()) {
+                return;
+            }
+            startCall(call, backgroundQueue);
+        }
+    }
+
+    function handleReply(apdu, source) {
+        const call = [...inFlight].find(
+            ({ transaction }) => transaction.invokeId === apdu.invokeId,
+        );
+        if (call) {
+            call.transaction.handleReply(apdu, source);
+        } else if (apdu.segment && !invokeIds.isInUse(apdu.invokeId)) {
+            // The device holds a buffer for this abandoned reply until it is told to stop.
+            peer.sendApdu(createAbortApdu(apdu.invokeId, 'invalid-apdu-in-this-state'));
+        }
+    }
+
+    function handleNetworkMessage(message, source) {
+        const isTooLong =
+            peer.isRouted &&
+            canMatchHost(peer.getAddress().host, source.host) &&
+            message[0] === REJECT_MESSAGE_TO_NETWORK &&
+            message[1] === MESSAGE_TOO_LONG &&
+            decodeUint16(message, 2) === peer.routedAddress.networkNumber;
+        const [call] = inFlight;
+        if (isTooLong && call) {
+            const details = { reason: 'apdu-too-long' };
+            const text = `Router rejected a request of ${call.request.payload.length} bytes`;
+            rejectCall(call, new PlenumError(ErrorCode.DEVICE_ABORTED, text, { details }));
+        }
+    }
+
+    const removeListener = link.addListener({
+        onClose: rejectAllCalls,
+        onFrame({ source, apdu, networkMessage }) {
+            if (networkMessage) {
+                handleNetworkMessage(networkMessage, source);
+            } else if (REPLY_TYPES.includes(apdu?.pduType) && peer.isSource(source)) {
+                handleReply(apdu, source);
+            }
+        },
+    });
+
+    /**
+     * Sends one confirmed request and resolves with its decoded reply.
+     *
+     * @param {object} request
+     * @param {number} request.serviceChoice
+     * @param {Uint8Array} request.payload
+     * @param {(reader: TagReader) => unknown} [request.decodeReply] Omitted for a Simple-ACK.
+     *     It returns undefined for a reply that belongs to another request, which is ignored.
+     * @param {boolean} [request.isCommand] Changes the device, so it is sent only once.
+     * @param {boolean} [request.isUserAction] Goes first, and may use the reserved slot.
+     * @param {boolean} [request.hasUnsegmentedAlternative] Fails soon when segments stall.
+     * @param {number} [request.timeoutMs]
+     * @param {() => void} [request.onSend] Called when the request leaves the queue for the socket.
+     * @param {AbortSignal} [request.signal]
+     */
+    async function sendRequest(request) {
+        if (!isClosed && !request.signal?.aborted && !link.isOpen()) {
+            await link.open();
+        }
+        if (isClosed || request.signal?.aborted || !link.isOpen()) {
+            throw createCancelledError('before the request was sent');
+        }
+        return new Promise((resolve, reject) => {
+            const call = { request, resolve, reject, transaction: null };
+            call.handleAbort = () => rejectCall(call, createCancelledError('the signal aborted'));
+            request.signal?.addEventListener('abort', call.handleAbort);
+            restartDeadline(call);
+            (request.isUserAction || request.isCommand ? userQueue : backgroundQueue).add(call);
+            startQueuedCalls();
+        });
+    }
+
+    return {
+        sendRequest,
+        getMaxBackgroundCount,
+        isSerialDevice: inFlightLimit.isSerialDevice,
+        getStatus: () => ({
+            ...counters,
+            roundTripMs: roundTrip.getRoundTripMs(),
+            maxInFlight: inFlightLimit.getMaxInFlight(),
+        }),
+        close() {
+            isClosed = true;
+            removeListener();
+            rejectAllCalls(createCancelledError('the connection was closed'));
+        },
+    };
+}
