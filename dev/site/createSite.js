@@ -8,6 +8,7 @@ import { installRooftopUnit } from './equipment/installRooftopUnit.js';
 import { installVavBox } from './equipment/installVavBox.js';
 import { setLoginRequired } from './setLoginRequired.js';
 import { setViewFile } from './setViewFile.js';
+import { installSiteTrends } from './trends.js';
 import { ahuPanelView } from './views/ahuPanelView.js';
 import { chillerPlantView } from './views/chillerPlantView.js';
 
@@ -127,6 +128,7 @@ export function createSite() {
     const devices = Object.fromEntries(
         Object.entries(site).map(([name, { device }]) => [name, device]),
     );
+    installSiteTrends(devices);
     installSiteAlarms(devices);
     setLoginRequired(devices.chillerPlant, true);
     return site;

@@ -4,6 +4,9 @@ import { createMalformedError } from './createMalformedError.js';
 import { readDeviceError } from './deviceErrors.js';
 import { TagReader } from './TagReader.js';
 
+/** Values of a trend log's Logging_Type. */
+export const LoggingType = Object.freeze({ POLLED: 0, COV: 1, TRIGGERED: 2 });
+
 /** Context tags of the choices of a record's log-datum. */
 export const LogDatumKind = Object.freeze({
     LOG_STATUS: 0,

@@ -6,7 +6,7 @@ import {
     isDeviceFailure,
     isUnknownObject,
 } from '../../bacnet/codec/deviceErrors.js';
-import { readLogSource } from '../../bacnet/codec/logRecordSource.js';
+import { readPropertyReference } from '../../bacnet/codec/propertyReference.js';
 import { decodeDay, decodeException, decodeScheduleValue } from '../../bacnet/codec/schedule.js';
 import { decodeDateRange } from '../../bacnet/codec/schedulePeriod.js';
 import { DAYS_PER_WEEK } from './scheduleModel.js';
@@ -20,7 +20,7 @@ const REQUESTS = {
     effectivePeriod: { propertyId: PropertyId.EFFECTIVE_PERIOD, decode: decodeDateRange },
     references: {
         propertyId: PropertyId.LIST_OF_OBJECT_PROPERTY_REFERENCES,
-        decode: (reader) => reader.readList(readLogSource),
+        decode: (reader) => reader.readList(readPropertyReference),
     },
     weekly: {
         propertyId: PropertyId.WEEKLY_SCHEDULE,

@@ -1,7 +1,8 @@
 import { WILDCARD_INSTANCE } from '../../../constants/bacnetObjects.js';
 import { PropertyId } from '../../../constants/bacnetProperties.js';
-import { LoggingType, readLogSource } from '../../bacnet/codec/logRecordSource.js';
+import { LoggingType } from '../../bacnet/codec/logRecord.js';
 import { getObjectInstance, getObjectTypeName } from '../../bacnet/codec/objectRef.js';
+import { readPropertyReference } from '../../bacnet/codec/propertyReference.js';
 
 const MS_PER_HUNDREDTH = 10;
 const LOG_SOURCE_LENGTH_BYTES = 12;
@@ -9,7 +10,7 @@ const LOG_PROPERTIES = [
     { propertyId: PropertyId.OBJECT_NAME },
     {
         propertyId: PropertyId.LOG_DEVICE_OBJECT_PROPERTY,
-        decode: readLogSource,
+        decode: readPropertyReference,
         valueLength: LOG_SOURCE_LENGTH_BYTES,
     },
     { propertyId: PropertyId.LOG_INTERVAL },
