@@ -5,7 +5,7 @@ import { createSeriesPaths } from './createSeriesPaths.js';
 
 const TIME_TICK_STEPS_MS = [
     ...[1, 2, 5, 10, 15, 20, 30].map((minutes) => minutes * millisecondsInMinute),
-    ...[1, 2, 3, 4, 6, 8, 12, 24, 48, 72].map((hours) => hours * millisecondsInHour),
+    ...[1, 2, 3, 4, 6, 8, 24, 48, 72].map((hours) => hours * millisecondsInHour),
 ];
 const VALUE_TICK_SPACING_PT = 64;
 const MIN_VALUE_TICK_COUNT = 3;
@@ -48,6 +48,11 @@ function createValueAxis({ minimum, maximum }, { pointType, toDisplayValue, heig
     return pointType === 'binary'
         ? createStateAxis(Math.min(0, minimum.v), Math.max(1, maximum.v), height)
         : createStateAxis(minimum.v, maximum.v, height);
+}
+
+/** The values of the chart's value ticks, whose labels decide how much width is left for the plot. */
+export function listValueTicks(summary, plot) {
+    return createValueAxis(summary, plot).ticks;
 }
 
 function createTimeProjection({ startWallClockMs, endWallClockMs }, width) {

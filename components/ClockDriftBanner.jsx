@@ -1,0 +1,25 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import { useControllerClock } from '../hooks/useControllerClock.js';
+import { formatDuration } from '../utils/formatTime.js';
+import Banner from './Banner';
+
+const MAX_UNREPORTED_DRIFT_MS = 5 * millisecondsInMinute;
+
+/** Warns that the controller's clock is off. A screen that shows the controller's times has it. */
+export default function ClockDriftBanner() {
+    const { driftMs } = useControllerClock();
+    if (Math.abs(driftMs) <= MAX_UNREPORTED_DRIFT_MS) {
+        return null;
+    }
+    const roundedDriftMs =
+        Math.round(Math.abs(driftMs) / millisecondsInMinute) * millisecondsInMinute;
+    return (
+        <Banner
+            tone="warning"
+            icon="clock-alert-outline"
+            title={`Controller clock is ${formatDuration(roundedDriftMs)} ${driftMs > 0 ? 'ahead' : 'behind'}`}
+            message="Times here are the controller’s own, not this device’s."
+        />
+    );
+}

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import Button from '../../components/Button';
+import ConnectionBanner from '../../components/ConnectionBanner';
+import ConnectionStatus from '../../components/ConnectionStatus';
+import ListDetail from '../../components/ListDetail';
+import Placeholder from '../../components/Placeholder';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { useTrendLogs } from './loading/useTrendLogs.js';
+import LogTrend from './LogTrend';
+import TrendLogList from './TrendLogList';
+import TrendLogsPlaceholder from './TrendLogsPlaceholder';
+import { DEFAULT_DURATION_MS } from './trendRanges.js';
+
+function openLog(ref) {
+    router.push({ pathname: '/site/trend', params: { ref } });
+}
+
+function TrendLogs({ query }) {
+    const isTablet = useIsTablet();
+    const [selectedRef, setSelectedRef] = useState(null);
+    const [durationMs, setDurationMs] = useState(DEFAULT_DURATION_MS);
+    const logs = query.data;
+
+    if (!logs) {
+        return <TrendLogsPlaceholder query={query} />;
+    }
+    if (logs.length === 0) {
+        return (
+            <Placeholder
+                icon="chart-timeline-variant"
+                title="No trend logs"
+                message="This controller keeps no history. Open a point and choose View trend to chart it live."
+            >
+                <Button
+                    label="Find a point"
+                    icon="magnify"
+                    variant="secondary"
+                    onPress={() => router.push('/site/find')}
+                />
+            </Placeholder>
+        );
+    }
+
+    const selectedLog = logs.find(({ ref }) => ref === selectedRef) ?? logs[0];
+    return (
+        <ListDetail
+            list={
+                <TrendLogList
+                    logs={logs}
+                    selectedRef={isTablet ? selectedLog.ref : null}
+                    onSelect={isTablet ? setSelectedRef : openLog}
+                    isRefreshing={query.isRefreshing}
+                    onRefresh={query.reload}
+                />
+            }
+            detail={
+                <LogTrend
+                    showsTitle
+                    log={selectedLog}
+                    durationMs={durationMs}
+                    onChangeDuration={setDurationMs}
+                />
+            }
+        />
+    );
+}
+
+export default function TrendsScreen() {
+    const query = useTrendLogs();
+    return (
+        <Screen
+            isWide
+            header={<ScreenHeader eyebrow={<ConnectionStatus showsName />} title="Trends" />}
+        >
+            <ConnectionBanner />
+            <TrendLogs query={query} />
+        </Screen>
+    );
+}

@@ -1,0 +1,52 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { spacing } from '../../../constants/theme.js';
+import { createChartGeometry, listValueTicks } from '../series/createChartGeometry.js';
+import { MAX_AXIS_FONT_SCALE } from './AxisLabel';
+import { LABEL_HEIGHT_PT } from './ChartAxes';
+import { formatValueTicks } from './chartLabels.js';
+
+const CHARACTER_WIDTH_PT = 7;
+const MAX_VALUE_AXIS_SHARE = 0.3;
+
+/** The room that a label of formatTimeTick needs. */
+function getTimeLabelWidthPt(stepMs) {
+    if (stepMs >= millisecondsInDay) {
+        return 32;
+    }
+    return stepMs >= millisecondsInHour ? 56 : 64;
+}
+
+/**
+ * Fits the plot and its axes into `size`. Null until the chart has been laid out.
+ * @returns {?{plot: {left, top, width, height}, geometry: object, valueLabels: string[]}}
+ */
+export function useChartLayout({ chartData, pointType, format, size }) {
+    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
+    return useMemo(() => {
+        if (size.width === 0) {
+            return null;
+        }
+        const height = size.height - 2 * LABEL_HEIGHT_PT - spacing.sm;
+        const valueAxis = { pointType, toDisplayValue: format.toDisplay, height };
+        const valueLabels = formatValueTicks(
+            listValueTicks(chartData.summary, valueAxis),
+            pointType,
+            format,
+        );
+        const characterCount = Math.max(...valueLabels.map((label) => label.length));
+        const left = Math.min(
+            characterCount * CHARACTER_WIDTH_PT * fontScale + spacing.md,
+            size.width * MAX_VALUE_AXIS_SHARE,
+        );
+        const plot = { left, top: LABEL_HEIGHT_PT, width: size.width - left - spacing.xs, height };
+        const geometry = createChartGeometry(chartData, {
+            ...valueAxis,
+            width: plot.width,
+            getMinTickSpacingPt: (stepMs) => getTimeLabelWidthPt(stepMs) * fontScale,
+        });
+        return { plot, geometry, valueLabels };
+    }, [chartData, pointType, format, size, fontScale]);
+}

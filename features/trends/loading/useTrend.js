@@ -1,0 +1,35 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import { useControllerClock } from '../../../hooks/useControllerClock.js';
+import { createRange, UPDATE_INTERVAL_MS } from '../trendRanges.js';
+import { readNewestRecords, readOlderRecords } from './readTrendPages.js';
+import { useRepeatedQuery } from './useRepeatedQuery.js';
+
+/** A fast controller sends pages more often than a phone should redraw the chart. */
+const MIN_REDRAW_INTERVAL_MS = 200;
+
+/** Reads the last `durationMs` of a log, shows it page by page, and keeps it up to date. */
+export function useTrend(ref, durationMs) {
+    const { getWallClockMs, driftMs } = useControllerClock();
+
+    async function loadTrend(client, { signal, data, setData }) {
+        const source = { client, ref, signal };
+        let trend = await readNewestRecords(
+            source,
+            data,
+            createRange(getWallClockMs(), durationMs),
+        );
+        let drawnAt = -Infinity;
+        while (!trend.isComplete) {
+            if (Date.now() - drawnAt >= MIN_REDRAW_INTERVAL_MS) {
+                drawnAt = Date.now();
+                setData(trend);
+            }
+            trend = await readOlderRecords(source, trend);
+        }
+        return trend;
+    }
+
+    const driftMinutes = Math.round(driftMs / millisecondsInMinute) || 0;
+    return useRepeatedQuery(loadTrend, [ref, durationMs, driftMinutes], UPDATE_INTERVAL_MS);
+}
