@@ -1,4 +1,4 @@
-const STALE_AFTER_MS = 15_000;
+export const STALE_AFTER_MS = 15_000;
 
 function isSameReading(first, second) {
     const serializeReading = (point) => JSON.stringify({ ...point, readAt: null });

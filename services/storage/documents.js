@@ -4,6 +4,9 @@ import { viewSchema } from '../controller/views/viewSchema.js';
 import { controllerSchema } from './controllerSchema.js';
 import { DocumentScope } from './createStorage.js';
 
+export const MIN_REFRESH_SEC = 2;
+export const MAX_REFRESH_SEC = 30;
+
 const prioritySchema = z.int().min(1).max(16);
 
 export const CONTROLLERS_DOCUMENT = {
@@ -20,7 +23,7 @@ export const PREFERENCES_DOCUMENT = {
     schemaVersion: 1,
     schema: z.object({
         writePriority: prioritySchema,
-        refreshSec: z.int().min(2).max(30),
+        refreshSec: z.int().min(MIN_REFRESH_SEC).max(MAX_REFRESH_SEC),
         tempUnits: z.enum(['controller', 'fahrenheit', 'celsius']),
         diagnosticsOn: z.boolean(),
     }),
