@@ -1,0 +1,139 @@
+import { EQUIPMENT_KINDS } from './equipmentKinds.js';
+import { ROLES } from './roles.js';
+import { WHOLE_NAME_MEANINGS } from './vocabulary.js';
+
+const MAX_READING_COUNT = 32;
+
+/** Tags that any name may carry. They only rank the candidates for one role. */
+const SCORE_BY_RANKING_TAG = { effective: 45, local: -1, network: -25 };
+const SCORE_BY_LOOP_TAG = { system: 2, secondary: 1 };
+const PATTERN_STEP_SCORE = -10;
+const USUAL_DIRECTION_SCORE = 4;
+const SINGLE_SOURCE_SCORE = -3;
+const IMPLIED_QUANTITY_SCORE = -2;
+const COMMAND_SCORE = 1;
+const FEEDBACK_SCORE = -1;
+const QUANTITY_TAGS = ['temp', 'humidity', 'pressure', 'flow'];
+
+function compileRules(kind) {
+    const { roleIds, contextTags, foreignTags = [], extraPatterns } = EQUIPMENT_KINDS[kind];
+    return roleIds.flatMap((roleId) => {
+        const role = ROLES[roleId];
+        return [...role.patterns, ...(extraPatterns[roleId] ?? [])].map((pattern, rank) => ({
+            roleId,
+            role,
+            rank,
+            terms: pattern.split(' ').map((term) => term.split('|')),
+            allowedTags: new Set([
+                ...`${pattern} ${role.optional} ${contextTags}`
+                    .split(/[ |]+/)
+                    .filter((tag) => !foreignTags.includes(tag)),
+                ...Object.keys(SCORE_BY_RANKING_TAG),
+            ]),
+        }));
+    });
+}
+
+const rulesByKind = Object.fromEntries(
+    Object.keys(EQUIPMENT_KINDS).map((kind) => [kind, compileRules(kind)]),
+);
+
+/**
+ * Lists the ways to read `tokens`, each a list of distinct tags. Names seldom repeat themselves, so
+ * only the readings with the fewest repeats are kept: the "SP" of "Static SP" is a setpoint.
+ */
+function listReadings(tokens) {
+    let readings = [[]];
+    for (const { meanings } of tokens) {
+        if (meanings) {
+            readings = readings.flatMap((tags) => meanings.map((added) => [...tags, ...added]));
+        }
+        if (readings.length > MAX_READING_COUNT) {
+            return [];
+        }
+    }
+    const distinctReadings = readings.map((tags) => [...new Set(tags)]);
+    const repeatCounts = readings.map(
+        (tags, index) => tags.length - distinctReadings[index].length,
+    );
+    const minRepeatCount = Math.min(...repeatCounts);
+    return distinctReadings.filter((_, index) => repeatCounts[index] === minRepeatCount);
+}
+
+function fitsRule({ role, terms, allowedTags }, tags, { measure, direction, impliedTags }) {
+    // An analog output that is named like a sensor usually sends a setpoint to other equipment.
+    const isOutputAsSensor =
+        role.direction === 'input' && direction === 'output' && impliedTags.includes('@analog');
+    return (
+        tags.every((tag) => allowedTags.has(tag)) &&
+        role.measures.includes(measure) &&
+        !isOutputAsSensor &&
+        terms.every((term) =>
+            term.some((tag) => tags.includes(tag) || impliedTags.includes(tag)),
+        ) &&
+        terms.some((term) => term.some((tag) => tags.includes(tag)))
+    );
+}
+
+function scoreMatch({ role, rank, terms }, tags, { direction, impliedTags }) {
+    let score = rank * PATTERN_STEP_SCORE;
+    for (const tag of tags) {
+        const isRequired = terms.some((term) => term.includes(tag));
+        score += SCORE_BY_RANKING_TAG[tag] ?? SCORE_BY_LOOP_TAG[tag] ?? 0;
+        score += !isRequired && (tag === 'boiler' || tag === 'chiller') ? SINGLE_SOURCE_SCORE : 0;
+    }
+    if (role.direction === direction) {
+        score += USUAL_DIRECTION_SCORE;
+    }
+    if (QUANTITY_TAGS.some((tag) => impliedTags.includes(tag) && !tags.includes(tag))) {
+        score += IMPLIED_QUANTITY_SCORE;
+    }
+    // An actuator's command can be overridden from its tile; its feedback cannot.
+    if (role.direction === 'output') {
+        score += tags.includes('command') || tags.includes('output') ? COMMAND_SCORE : 0;
+        score += tags.includes('feedback') || tags.includes('status') ? FEEDBACK_SCORE : 0;
+    }
+    return score;
+}
+
+/** Keeps the matches only if they agree on what the point is; its object type can settle that. */
+function dropAmbiguousMatches(matches, direction) {
+    const isUnambiguous = (candidates) =>
+        candidates.filter(({ roleId }) => !ROLES[roleId].series?.ordinal).length <= 1;
+    if (isUnambiguous(matches)) {
+        return matches;
+    }
+    const usualMatches = matches.filter(({ roleId }) => ROLES[roleId].direction === direction);
+    return isUnambiguous(usualMatches) ? usualMatches : [];
+}
+
+function matchKind(kind, readings, pointClass) {
+    const matchByRoleId = new Map();
+    for (const tags of readings) {
+        for (const rule of rulesByKind[kind]) {
+            if (fitsRule(rule, tags, pointClass)) {
+                const score = scoreMatch(rule, tags, pointClass);
+                if (score > (matchByRoleId.get(rule.roleId)?.score ?? -Infinity)) {
+                    matchByRoleId.set(rule.roleId, { roleId: rule.roleId, score, tags });
+                }
+            }
+        }
+    }
+    return dropAmbiguousMatches([...matchByRoleId.values()], pointClass.direction);
+}
+
+/**
+ * Finds the role that the known words `tokens` describe on each kind of equipment, for a point of
+ * `pointClass` (see classifyPoint.js). Returns { [kind]: [{ roleId, score, tags }] }. A list has two
+ * entries only for a first and second pump, boiler or chiller, which the unit's numbering separates.
+ */
+export function matchRoles(tokens, pointClass) {
+    const readings = listReadings(tokens);
+    const words = tokens.filter((token) => !token.isNumber);
+    if (words.length === 1 && Object.hasOwn(WHOLE_NAME_MEANINGS, words[0].text)) {
+        readings.push(WHOLE_NAME_MEANINGS[words[0].text].split(' '));
+    }
+    return Object.fromEntries(
+        Object.keys(EQUIPMENT_KINDS).map((kind) => [kind, matchKind(kind, readings, pointClass)]),
+    );
+}

@@ -1,0 +1,136 @@
+import { hasMeaning, tokenizeName } from './tokenizeName.js';
+
+const KIND_TAGS = ['airHandler', 'vavBox', 'fanCoil'];
+const DESIGNATOR_TAGS = [...KIND_TAGS, 'unit', 'building'];
+const LETTERED_COMPONENT_TAGS = ['pump', 'boiler', 'chiller'];
+const NUMBER_BY_LETTER = { a: '1', b: '2' };
+const PATH_SEPARATOR = /[.:/\\'|]/;
+
+function isUnknown(token) {
+    return !token.isNumber && token.meanings === null;
+}
+
+function isLetter(token) {
+    return token?.text.length === 1 && !token.isNumber;
+}
+
+function isDesignator(token) {
+    return DESIGNATOR_TAGS.some((tag) => hasMeaning(token, tag));
+}
+
+/** Turns the letter of "Pump A Status" into a number, so that it is not read as a word. */
+function numberLetteredComponents(tokens) {
+    return tokens.map((token, index) => {
+        const isLettered =
+            Object.hasOwn(NUMBER_BY_LETTER, token.text) &&
+            index < tokens.length - 1 &&
+            !tokens[index + 1].isNumber &&
+            LETTERED_COMPONENT_TAGS.some((tag) => tokens[index - 1]?.meanings?.[0].includes(tag));
+        return isLettered
+            ? { ...token, text: NUMBER_BY_LETTER[token.text], isNumber: true, meanings: null }
+            : token;
+    });
+}
+
+/** Returns the index after the identifier ("2", "1A", "B-12") at `startIndex`, if there is one. */
+function skipIdentifier(tokens, startIndex) {
+    let index = startIndex;
+    while (index < tokens.length) {
+        const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+        const isIdentifierLetter =
+            isLetter(token) &&
+            next !== undefined &&
+            (previous?.isNumber ? previous.end === token.start : isDesignator(previous));
+        if (!token.isNumber && !isIdentifierLetter) {
+            break;
+        }
+        index += 1;
+    }
+    return index;
+}
+
+/** Finds the last equipment tag, such as "AHU-2": { start, end } as token indexes, or null. */
+function findEquipmentTag(tokens) {
+    for (let start = tokens.length - 2; start >= 0; start -= 1) {
+        const end = isDesignator(tokens[start]) ? skipIdentifier(tokens, start + 1) : 0;
+        if (end > start + 1) {
+            return { start, end };
+        }
+    }
+    return null;
+}
+
+function endsPathSegment(name, tokens, index) {
+    const next = tokens[index + 1];
+    return next !== undefined && PATH_SEPARATOR.test(name.slice(tokens[index].end, next.start));
+}
+
+/** The prefix covers every unknown word and equipment tag, so the rest is all vocabulary. */
+function findPrefixEnd(name, tokens, equipmentTag) {
+    const unknownEnd = tokens.findLastIndex(isUnknown) + 1;
+    if (unknownEnd <= (equipmentTag?.end ?? 0)) {
+        return equipmentTag?.end ?? 0;
+    }
+    // The "Room" of "Server Room.SA-T" belongs to the prefix.
+    const isRoomName =
+        hasMeaning(tokens[unknownEnd], 'zone') && endsPathSegment(name, tokens, unknownEnd);
+    return skipIdentifier(tokens, unknownEnd + (isRoomName ? 1 : 0));
+}
+
+/** Returns the kind of equipment that the last equipment word among `tokens` names, or null. */
+export function findNamedKind(tokens) {
+    for (let index = tokens.length - 1; index >= 0; index -= 1) {
+        const token = tokens[index];
+        const kind = KIND_TAGS.find((tag) => hasMeaning(token, tag));
+        if (kind) {
+            return kind;
+        }
+        const tags = isLetter(token) ? [] : (token.meanings?.[0] ?? []);
+        if (tags.includes('boiler') || tags.includes('hot')) {
+            return 'boilerPlant';
+        }
+        if (tags.includes('chiller') || tags.includes('chilled')) {
+            return 'chillerPlant';
+        }
+    }
+    return null;
+}
+
+/**
+ * Splits a name into the tokens that identify a unit of equipment and those that describe the point.
+ * Returns { text, tokens, prefix, body, hasEquipmentTag, endsWithEquipmentTag }. The prefix of
+ * "SA-T AHU-2" is its trailing equipment tag.
+ */
+export function parseName(text, partsByWord) {
+    const tokens = numberLetteredComponents(tokenizeName(text, partsByWord));
+    const tag = findEquipmentTag(tokens);
+    const parsedName = { text, tokens, hasEquipmentTag: tag !== null };
+    if (tag?.end === tokens.length && !tokens.slice(0, tag.start).some(isUnknown)) {
+        const [body, prefix] = [tokens.slice(0, tag.start), tokens.slice(tag.start)];
+        return { ...parsedName, prefix, body, endsWithEquipmentTag: true };
+    }
+    const prefixEnd = findPrefixEnd(text, tokens, tag);
+    return {
+        ...parsedName,
+        prefix: tokens.slice(0, prefixEnd),
+        body: tokens.slice(prefixEnd),
+        endsWithEquipmentTag: prefixEnd === tag?.end,
+    };
+}
+
+/** For a name that ends in an unknown word: the part that can still identify its unit. */
+export function findPathPrefix({ text, tokens }) {
+    const tagEnd = findEquipmentTag(tokens)?.end ?? 0;
+    const pathEnd = tokens.findLastIndex((_, index) => endsPathSegment(text, tokens, index)) + 1;
+    return {
+        prefix: tokens.slice(0, Math.max(tagEnd, pathEnd)),
+        endsWithEquipmentTag: tagEnd > 0 && tagEnd >= pathEnd,
+    };
+}
+
+/** Returns how many leading tokens of `body` can number a room: "Room 101", "B-12" or "204". */
+export function countRoomTokens(body) {
+    const start = hasMeaning(body[0], 'zone') || isLetter(body[0]) ? 1 : 0;
+    const numberIndex = isLetter(body[start]) ? start + 1 : start;
+    return body[numberIndex]?.isNumber ? skipIdentifier(body, numberIndex) : 0;
+}
