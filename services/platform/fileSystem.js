@@ -15,7 +15,8 @@ export const fileSystem = {
     /** Resolves with null when the file does not exist. */
     async readText(path) {
         const file = getFile(path);
-        return file.exists ? file.text() : null;
+        // On iOS, text() throws for a file that an interrupted write cut inside a character.
+        return file.exists ? new TextDecoder().decode(await file.bytes()) : null;
     },
 
     async writeText(path, text) {

@@ -169,6 +169,14 @@ export function createConnection(dependencies, { controller, skipNetworkCheck })
             startTask(establishConnection);
         },
 
+        /** A controller that restarts between two heartbeats has dropped the login unnoticed. */
+        renewLogin() {
+            startTask(async (signal) => {
+                await login.restoreLogin(signal);
+                await waitForLoss(signal);
+            });
+        },
+
         suspendConnection() {
             task.abort();
             dispatch({ type: 'connectionLost' });

@@ -100,6 +100,8 @@ export function createLifecycle(dependencies) {
         /** Returns the current session's `dispatch`, which does nothing once it is replaced. */
         getDispatch: () => current.dispatch,
 
+        renewLogin: () => current.connection.renewLogin(),
+
         submitLogin(credentials) {
             if (stores.session.getState().loginPrompt) {
                 current.connection.submitLogin(credentials);

@@ -26,10 +26,11 @@ export function createSession({ platform, stores, storage, reportError, reportSt
         reportError,
     });
     const auditLog = createAuditLog({ storage, createId: platform.createId });
-    const ownOverrides = createOwnOverrides(storage);
+    const ownOverrides = createOwnOverrides({ storage, createId: platform.createId });
     const commandRunner = createCommandRunner({
         sessionStore: stores.session,
         getConnection,
+        onRefusal: lifecycle.renewLogin,
         auditLog,
         reportStorageError,
     });

@@ -58,6 +58,7 @@ export const OWN_OVERRIDES_DOCUMENT = {
     schemaVersion: 1,
     schema: z.array(
         z.object({
+            id: z.string(),
             ref: z.string(),
             name: z.string().nullable(),
             priority: prioritySchema,

@@ -15,7 +15,7 @@ function summarizeError(error) {
 
 /** The one path of every command: check, record, send, and record the result. It has no queue. */
 export function createCommandRunner(dependencies) {
-    const { sessionStore, getConnection, auditLog, reportStorageError } = dependencies;
+    const { sessionStore, getConnection, onRefusal, auditLog, reportStorageError } = dependencies;
     const busyTargets = new Set();
 
     /**
@@ -62,6 +62,9 @@ export function createCommandRunner(dependencies) {
             wasStarted = true;
             const result = await send();
             await recordResult(result.writeStatus, result.error);
+            if (result.writeStatus === 'refused' && !signal.aborted) {
+                onRefusal();
+            }
             return result;
         } catch (error) {
             await recordResult(wasStarted ? getErrorStatus(error) : 'notSent', error);

@@ -89,14 +89,8 @@ export function createPointCommands(dependencies) {
             return send();
         }
 
-        const override = {
-            ref: point.ref,
-            name: point.name,
-            priority,
-            value,
-            writtenAt: Date.now(),
-        };
-        await ownOverrides.addOverride(controllerId, override);
+        const fields = { ref: point.ref, name: point.name, priority, value };
+        const override = await ownOverrides.addOverride(controllerId, fields);
         let result = { writeStatus: 'notSent', point: null };
         try {
             result = await send();
