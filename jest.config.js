@@ -16,6 +16,7 @@ const nodeProject = {
 const phoneProject = {
     displayName: 'phone',
     preset: 'jest-expo/ios',
+    setupFiles: ['<rootDir>/e2e/support/setupPhoneTests.js'],
     testMatch: ['**/*.test.jsx', '**/services/platform/**/*.test.js'],
     testPathIgnorePatterns: ignoredPaths,
     transform: {

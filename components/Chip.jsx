@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../constants/theme.js';
-import { useServices } from '../hooks/useServices.js';
+import { useServices } from '../hooks/useStores.js';
 import AppText from './AppText';
 import Touchable from './Touchable';
 

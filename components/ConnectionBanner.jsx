@@ -1,5 +1,4 @@
-import { useServices } from '../hooks/useServices.js';
-import { useController, useIsConnected, useSessionStore } from '../hooks/useStores.js';
+import { useController, useIsConnected, useServices, useSessionStore } from '../hooks/useStores.js';
 import { describeError } from '../utils/describeError.js';
 import Banner from './Banner';
 import Button from './Button';

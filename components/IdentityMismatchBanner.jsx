@@ -1,4 +1,5 @@
-import { useServices } from '../hooks/useServices.js';
+import { useServices } from '../hooks/useStores.js';
+import { useShowError } from '../hooks/useToast.js';
 import Banner from './Banner';
 import Button from './Button';
 
@@ -13,6 +14,7 @@ function describeDifferences(expected, actual) {
 /** Lists what differs between the saved identity and that of the device at the address. */
 export default function IdentityMismatchBanner({ expected, actual }) {
     const { session } = useServices();
+    const showError = useShowError();
     const lines = [
         ...describeDifferences(expected, actual),
         'Changes are blocked until you accept it.',
@@ -28,7 +30,7 @@ export default function IdentityMismatchBanner({ expected, actual }) {
                 label="Use this controller"
                 variant="secondary"
                 isCompact
-                onPress={() => session.acceptIdentity()}
+                onPress={() => session.acceptIdentity().catch(showError)}
             />
         </Banner>
     );

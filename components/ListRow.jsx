@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../constants/theme.js';
 import AppText from './AppText';
+import CountBadge from './CountBadge';
 import Icon from './Icon';
 import IconDisc from './IconDisc';
 import Touchable from './Touchable';
@@ -12,6 +13,7 @@ export default function ListRow({
     tone,
     title,
     subtitle,
+    badgeCount,
     trailing,
     isSelected,
     onPress,
@@ -19,7 +21,12 @@ export default function ListRow({
 }) {
     const content = (
         <>
-            {icon && <IconDisc icon={icon} tone={tone} size={40} isHighlighted={isSelected} />}
+            {icon && (
+                <View>
+                    <IconDisc icon={icon} tone={tone} size={40} isHighlighted={isSelected} />
+                    <CountBadge count={badgeCount} />
+                </View>
+            )}
             <View style={styles.text}>
                 <AppText variant="bodyStrong">{title}</AppText>
                 {Boolean(subtitle) && (

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import SwitchSelector from 'react-native-switch-selector';
 
 import { colors, radii, sizes, spacing, typography } from '../constants/theme.js';
-import { useServices } from '../hooks/useServices.js';
+import { useServices } from '../hooks/useStores.js';
 import Touchable from './Touchable';
 
 /**

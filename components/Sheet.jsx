@@ -1,18 +1,21 @@
 import { Modal } from 'react-native';
 
+import SheetContent from './SheetContent';
 import SheetFrame from './SheetFrame';
 
-/** A SheetFrame above the current screen and the tab bar. Mount it to open it. */
-export default function Sheet(frameProps) {
+/** A sheet above the current screen and the tab bar, with SheetContent's props. Mount it to open it. */
+export default function Sheet({ isDraggable, ...contentProps }) {
     return (
         <Modal
             transparent
             statusBarTranslucent
             navigationBarTranslucent
             supportedOrientations={['portrait', 'landscape']}
-            onRequestClose={frameProps.onClose}
+            onRequestClose={contentProps.onClose}
         >
-            <SheetFrame {...frameProps} />
+            <SheetFrame isDraggable={isDraggable} onClose={contentProps.onClose}>
+                <SheetContent {...contentProps} />
+            </SheetFrame>
         </Modal>
     );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../constants/theme.js';
-import { useServices } from '../hooks/useServices.js';
+import { useServices } from '../hooks/useStores.js';
 import IconButton from './IconButton';
 
 /** `children` between round minus and plus buttons. `onStep` receives -1 or 1. */

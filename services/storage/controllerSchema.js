@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const MAX_NAME_LENGTH = 40;
+export const MAX_NAME_LENGTH = 40;
 const MAX_HOSTNAME_LENGTH = 253;
 const MAX_PORT = 65_535;
 const MAX_DEVICE_INSTANCE = 4_194_302;

@@ -1,0 +1,5 @@
+import SystemPanelScreen from '../../features/system/SystemPanelScreen';
+
+export default function NetworkRoute() {
+    return <SystemPanelScreen panelId="network" />;
+}

@@ -1,0 +1,118 @@
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../constants/theme.js';
+import { useCurrentTime } from '../hooks/useCurrentTime.js';
+import { useLivePoints } from '../hooks/useLivePoints.js';
+import { usePointScan } from '../hooks/usePointScan.js';
+import { useIsConnected } from '../hooks/useStores.js';
+import { STALE_AFTER_MS } from '../services/session/createPointCache.js';
+import { formatCount } from '../utils/numbers.js';
+import { searchPoints } from '../utils/pointSearch.js';
+import ErrorPlaceholder from './ErrorPlaceholder';
+import Placeholder from './Placeholder';
+import PointRow from './PointRow';
+import PointScanStatus from './PointScanStatus';
+import SearchField from './SearchField';
+import SectionLabel from './SectionLabel';
+import VirtualList from './VirtualList';
+
+const AGE_REFRESH_MS = 1000;
+// Rows that only scroll past are not polled.
+const VIEWABILITY = { itemVisiblePercentThreshold: 1, minimumViewTime: 300 };
+
+function EmptyList({ scan, filterQuery }) {
+    const failedQuery = [scan, filterQuery].find((query) => query?.error && !query.data);
+    if (failedQuery) {
+        return (
+            <ErrorPlaceholder
+                title="Could not read the points"
+                error={failedQuery.error}
+                onRetry={failedQuery.reload}
+            />
+        );
+    }
+    if (scan.isLoading || filterQuery?.isLoading) {
+        return <Placeholder isLoading title="Reading the points…" />;
+    }
+    if (scan.data.isComplete && scan.data.totalCount === 0) {
+        return (
+            <Placeholder
+                icon="format-list-bulleted"
+                title="No points"
+                message="This controller has no analog, binary or multi-state objects."
+            />
+        );
+    }
+    return (
+        <Placeholder
+            icon="magnify"
+            title="No matching points"
+            message="Try fewer letters, or another part of the name."
+        />
+    );
+}
+
+/**
+ * A searchable list of every point, with live values for the visible rows. `isMatch` filters it,
+ * with the data of an optional `filterQuery`. Rows are buttons only with `onOpenPoint`.
+ */
+export default function PointBrowser({ isMatch, filterQuery, onOpenPoint, children }) {
+    const scan = usePointScan();
+    const isConnected = useIsConnected();
+    const nowMs = useCurrentTime(AGE_REFRESH_MS);
+    const [query, setQuery] = useState('');
+    const [visibleRefs, setVisibleRefs] = useState([]);
+    useLivePoints(visibleRefs);
+
+    const entries = scan.data?.entries;
+    const isFilterReady = !filterQuery || filterQuery.data !== undefined;
+    const points = useMemo(() => {
+        const matches = entries && isFilterReady ? searchPoints(entries, query) : [];
+        return isMatch ? matches.filter(isMatch) : matches;
+    }, [entries, isFilterReady, query, isMatch]);
+    const trackVisibleRows = useCallback(
+        ({ viewableItems }) => setVisibleRefs(viewableItems.map(({ key }) => key)),
+        [],
+    );
+
+    function refreshPoints() {
+        scan.reload();
+        filterQuery?.reload();
+    }
+
+    return (
+        <>
+            <SearchField label="Search points" value={query} onChangeText={setQuery} />
+            {children}
+            {scan.data && <PointScanStatus scan={scan} />}
+            <VirtualList
+                data={points}
+                keyExtractor={(point) => point.ref}
+                contentContainerStyle={styles.list}
+                keyboardDismissMode="on-drag"
+                isRefreshing={scan.isRefreshing}
+                onRefresh={refreshPoints}
+                viewabilityConfig={VIEWABILITY}
+                onViewableItemsChanged={trackVisibleRows}
+                ListHeaderComponent={
+                    points.length > 0 ? (
+                        <SectionLabel title={formatCount(points.length, 'point')} />
+                    ) : null
+                }
+                ListEmptyComponent={<EmptyList scan={scan} filterQuery={filterQuery} />}
+                renderItem={({ item }) => (
+                    <PointRow
+                        listedPoint={item}
+                        isListedValueStale={!isConnected || nowMs - item.readAt > STALE_AFTER_MS}
+                        onOpen={onOpenPoint}
+                    />
+                )}
+            />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    list: { gap: spacing.sm },
+});

@@ -1,0 +1,88 @@
+import path from 'node:path';
+
+const BUILD_DIRECTORY = path.join(import.meta.dirname, '../../dev/dist');
+const PREVIEW_URL = 'http://localhost/';
+const START_TIME = new Date('2027-01-11T09:41:00Z');
+const ACTION_TIMEOUT_MS = 30_000;
+const TRANSITION_MS = 600;
+const CLOCK_STEP_MS = 1000;
+
+export const VIEWPORTS = {
+    small: { width: 360, height: 640 },
+    phone: { width: 390, height: 844 },
+    portrait: { width: 820, height: 1180 },
+    landscape: { width: 1180, height: 820 },
+};
+
+function serveBuildFile(route) {
+    const { pathname } = new URL(route.request().url());
+    const isPage = route.request().resourceType() === 'document';
+    return route.fulfill({
+        path: path.join(BUILD_DIRECTORY, isPage ? 'index.html' : decodeURIComponent(pathname)),
+    });
+}
+
+/**
+ * Opens the exported preview in a new page. `options` (JSON) go to createDevServices.
+ * `consoleProblems` collects every console error, console warning and uncaught exception.
+ */
+export async function openPreview(
+    browser,
+    { viewport = VIEWPORTS.phone, deviceScaleFactor, options },
+) {
+    const page = await browser.newPage({
+        viewport,
+        deviceScaleFactor,
+        locale: 'en-US',
+        timezoneId: 'UTC',
+        reducedMotion: 'reduce',
+    });
+    const consoleProblems = [];
+    page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+    page.on('pageerror', (error) => consoleProblems.push(error.stack));
+    page.on('console', (message) => {
+        if (['error', 'warning'].includes(message.type())) {
+            consoleProblems.push(message.text());
+        }
+    });
+    await page.route('**/*', serveBuildFile);
+    await page.clock.install({ time: START_TIME });
+    await page.addInitScript(
+        (plenumOptions) => Object.assign(globalThis, { plenumOptions }),
+        options,
+    );
+    await page.goto(PREVIEW_URL);
+    await page.getByRole('heading', { name: 'Controllers', exact: true }).waitFor();
+
+    const findControl = (name, role = 'button') =>
+        page.getByRole(role, { name, exact: true }).filter({ visible: true }).last();
+    const waitForText = (text) => page.getByText(text).filter({ visible: true }).first().waitFor();
+    const pressControl = (name, role) => findControl(name, role).click();
+
+    return {
+        page,
+        consoleProblems,
+        findControl,
+        waitForText,
+        pressControl,
+        typeText: (label, text) => findControl(label, 'textbox').fill(text),
+        waitForTransition: () => page.waitForTimeout(TRANSITION_MS),
+
+        async connectTo({ name }) {
+            await pressControl(new RegExp(`^Connect to ${name}`));
+            await page.waitForURL(/site|system/);
+        },
+
+        setSwitches: (switches, host) =>
+            page.evaluate(
+                (args) => globalThis.plenum.fakeController.setSwitches(...args),
+                host ? [switches, host] : [switches],
+            ),
+
+        async advanceTime(durationMs) {
+            for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += CLOCK_STEP_MS) {
+                await page.clock.runFor(CLOCK_STEP_MS);
+            }
+        },
+    };
+}

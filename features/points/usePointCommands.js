@@ -1,0 +1,100 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { useConfirm } from '../../hooks/useConfirm.js';
+import { useOwnOverrides } from '../../hooks/useOwnOverrides.js';
+import { usePreferencesStore, useServices, useSessionStore } from '../../hooks/useStores.js';
+import { useToast } from '../../hooks/useToast.js';
+import {
+    getSlotValue,
+    isOwnSlot,
+    listReleasablePriorities,
+} from '../../services/session/commandRules.js';
+import { describeOutcome, describeRelease } from './commandMessages.js';
+
+/**
+ * Write and Release for the PointDetail on screen, with their confirmations. Unmounting cancels a
+ * command that is under way, and its outcome then shows as a toast.
+ */
+export function usePointCommands({ point, format, onPointRead }) {
+    const { session, haptics } = useServices();
+    const confirm = useConfirm();
+    const showToast = useToast();
+    const writePriority = usePreferencesStore((preferences) => preferences.writePriority);
+    const ownOverrides = useOwnOverrides(useSessionStore(({ controllerId }) => controllerId));
+    const [pendingKind, setPendingKind] = useState(null);
+    const [outcome, setOutcome] = useState(null);
+    const lifetimeRef = useRef(null);
+    const releasePriority = listReleasablePriorities(point, writePriority, ownOverrides)[0] ?? null;
+
+    useEffect(() => {
+        lifetimeRef.current = new AbortController();
+        return () => lifetimeRef.current.abort();
+    }, []);
+
+    async function confirmSlotChange(priority, { verb, consequence }) {
+        const slotValue = getSlotValue(point, priority);
+        if (slotValue === null || isOwnSlot(point, priority, ownOverrides)) {
+            return true;
+        }
+        return confirm({
+            title: `${verb} someone else’s value?`,
+            message: `Priority ${priority} of ${point.name} holds ${format.formatExactValue(slotValue)}, which this phone did not write. ${consequence}`,
+            confirmLabel: verb,
+            isDestructive: true,
+        });
+    }
+
+    async function runCommand(kind, priority, sendCommand) {
+        const { signal } = lifetimeRef.current;
+        setPendingKind(kind);
+        setOutcome(null);
+        const result = await sendCommand(signal).catch((error) => ({
+            writeStatus: 'notSent',
+            point: error.details?.point,
+            error,
+        }));
+        const nextOutcome = { ...result, kind, priority };
+        if (result.writeStatus === 'applied') {
+            haptics.playSuccess();
+        } else {
+            haptics.playError();
+        }
+        if (signal.aborted) {
+            const { tone, title, message } = describeOutcome(nextOutcome, format);
+            showToast({ tone, message: `${point.name}: ${title}. ${message}` });
+            return;
+        }
+        onPointRead(result.point);
+        setOutcome(nextOutcome);
+        setPendingKind(null);
+    }
+
+    async function writeValue(value) {
+        const consequence = `It becomes ${format.formatExactValue(value)}.`;
+        if (await confirmSlotChange(writePriority, { verb: 'Replace', consequence })) {
+            await runCommand('write', writePriority, (signal) =>
+                session.writePoint({ point, value, signal }),
+            );
+        }
+    }
+
+    async function releaseOverride() {
+        const priority = releasePriority;
+        const consequence = describeRelease(point, priority, format);
+        if (await confirmSlotChange(priority, { verb: 'Release', consequence })) {
+            await runCommand('release', priority, (signal) =>
+                session.releasePoint({ point, priority, signal }),
+            );
+        }
+    }
+
+    return {
+        writePriority,
+        releasePriority,
+        pendingKind,
+        outcome,
+        clearOutcome: () => setOutcome(null),
+        writeValue,
+        releaseOverride,
+    };
+}

@@ -1,0 +1,41 @@
+import { useRef } from 'react';
+
+import { createLinkedAbortController } from '../utils/abortSignals.js';
+import { indexPoints } from '../utils/pointSearch.js';
+import { useControllerQuery } from './useControllerQuery.js';
+
+/**
+ * Lists every point of the controller, progressively. It returns useControllerQuery's result with
+ * `stopScan()`. `data` is `{ entries, totalCount, isComplete }`; `entries` is for searchPoints.
+ */
+export function usePointScan() {
+    const scanRef = useRef(null);
+
+    const query = useControllerQuery(async (client, { signal, setData }) => {
+        const scan = createLinkedAbortController(signal);
+        scanRef.current = scan;
+        let partialData = { entries: [], totalCount: 0, isComplete: false };
+
+        function addBatch({ points, totalCount }) {
+            partialData = {
+                entries: partialData.entries.concat(indexPoints(points)),
+                totalCount,
+                isComplete: false,
+            };
+            // A refresh keeps the complete list on screen until it has a new one.
+            setData((shownData) => (shownData?.isComplete ? shownData : partialData));
+        }
+
+        try {
+            const points = await client.listPoints({ onProgress: addBatch, signal: scan.signal });
+            return { entries: indexPoints(points), totalCount: points.length, isComplete: true };
+        } catch (error) {
+            if (scan.signal.aborted) {
+                return partialData;
+            }
+            throw error;
+        }
+    });
+
+    return { ...query, stopScan: () => scanRef.current.abort() };
+}

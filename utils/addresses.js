@@ -1,0 +1,25 @@
+import { Buffer } from 'buffer';
+
+/** A one-byte (MS/TP) MAC address prints in decimal, a longer one as "0A:00:00:14". */
+export function formatMacAddress(macAddress) {
+    if (macAddress.length === 1) {
+        return String(macAddress[0]);
+    }
+    return Buffer.from(macAddress).toString('hex').toUpperCase().match(/../g).join(':');
+}
+
+export function formatRoutedAddress({ networkNumber, macAddress }) {
+    return `network ${networkNumber}, MAC ${formatMacAddress(macAddress)}`;
+}
+
+export function formatHostAndPort({ host, port }) {
+    return `${host}:${port}`;
+}
+
+/** "10.0.0.50:47808 · network 2001, MAC 12" */
+export function formatControllerAddress(controller) {
+    const address = formatHostAndPort(controller);
+    return controller.routedAddress
+        ? `${address} · ${formatRoutedAddress(controller.routedAddress)}`
+        : address;
+}
