@@ -4,20 +4,16 @@ import { isNoAnswerError } from './runAttempts.js';
 const RENEWAL_LIFETIME_FRACTION = 0.75;
 // setTimeout fires at once for a delay above 2^31 ms.
 const MAX_RENEWAL_DELAY_MS = 24 * 60 * 60 * 1000;
-const MIN_RENEWAL_DELAY_MS = 1000;
 
 /** One session's login. The password exists only in this closure, until `clearCredentials`. */
 export function createLogin({ client, onRoleGranted }) {
     let credentials = null;
-    let renewalDelayMs = MAX_RENEWAL_DELAY_MS;
+    let renewalDueAt = Infinity;
 
     async function authenticate(signal) {
         const { username, password } = credentials;
         const { role, lifetimeMs } = await client.authenticate(username, password, { signal });
-        renewalDelayMs = Math.min(
-            Math.max(lifetimeMs * RENEWAL_LIFETIME_FRACTION, MIN_RENEWAL_DELAY_MS),
-            MAX_RENEWAL_DELAY_MS,
-        );
+        renewalDueAt = Date.now() + lifetimeMs * RENEWAL_LIFETIME_FRACTION;
         onRoleGranted(role);
     }
 
@@ -43,7 +39,10 @@ export function createLogin({ client, onRoleGranted }) {
         /** Renews the login before each expiry. Resolves when a renewal gets no answer. */
         async runRenewals(signal) {
             do {
-                await waitForDelay(renewalDelayMs, signal);
+                await waitForDelay(
+                    Math.min(renewalDueAt - Date.now(), MAX_RENEWAL_DELAY_MS),
+                    signal,
+                );
             } while (await restoreLogin(signal));
         },
 
