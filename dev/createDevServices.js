@@ -1,5 +1,10 @@
 import { controllerSchema } from '../services/storage/controllerSchema.js';
-import { CONTROLLERS_DOCUMENT } from '../services/storage/documents.js';
+import { getDocumentPath } from '../services/storage/createStorage.js';
+import {
+    AUDIT_LOG_DOCUMENT,
+    CONTROLLERS_DOCUMENT,
+    OWN_OVERRIDES_DOCUMENT,
+} from '../services/storage/documents.js';
 import { createFakeAppState } from './adapters/createFakeAppState.js';
 import { createFakeNetwork } from './adapters/createFakeNetwork.js';
 import { createMemoryFileSystem } from './adapters/createMemoryFileSystem.js';
@@ -8,7 +13,7 @@ import { createFakeController } from './fakeController.js';
 
 let nextIdNumber = 1;
 
-function createControllerFiles(controllers) {
+function createInitialFiles({ controllers = [], ownOverrides, auditEntries }) {
     const data = controllers.map((fields, index) =>
         controllerSchema.parse({
             id: `controller-${index + 1}`,
@@ -19,17 +24,28 @@ function createControllerFiles(controllers) {
             ...fields,
         }),
     );
-    const { name, schemaVersion } = CONTROLLERS_DOCUMENT;
-    return new Map([[`${name}.json`, JSON.stringify({ schemaVersion, data })]]);
+    const documents = [
+        [CONTROLLERS_DOCUMENT, data.length > 0 && data],
+        [OWN_OVERRIDES_DOCUMENT, ownOverrides],
+        [AUDIT_LOG_DOCUMENT, auditEntries],
+    ].filter(([, value]) => value);
+    return new Map(
+        documents.map(([definition, value]) => [
+            getDocumentPath(definition, data[0].id),
+            JSON.stringify({ schemaVersion: definition.schemaVersion, data: value }),
+        ]),
+    );
 }
 
 /**
  * Stand-ins for every platform adapter, joined to the simulated site. `recorded` collects what the
- * app sent to them. `controllers` (each at least `{ name, host }`) are already saved.
+ * app sent to them. `controllers` (each at least `{ name, host }`) are already saved, the first
+ * with `ownOverrides` and `auditEntries`.
  * To restart the app, pass an earlier result's `fakeController`, `fileSystem`
  * and `secureStore`; any other adapter can be replaced in the same way.
  */
-export function createDevServices({ switches, controllers, ...adapters } = {}) {
+export function createDevServices(options = {}) {
+    const { switches, controllers, ownOverrides, auditEntries, ...adapters } = options;
     const fakeController = adapters.fakeController ?? createFakeController(switches);
     const network = createFakeNetwork();
     const recorded = {
@@ -51,7 +67,9 @@ export function createDevServices({ switches, controllers, ...adapters } = {}) {
         recorded,
         network,
         createControllerClient: () => network.applyPermission(fakeController.createClient()),
-        fileSystem: createMemoryFileSystem(controllers && createControllerFiles(controllers)),
+        fileSystem: createMemoryFileSystem(
+            createInitialFiles({ controllers, ownOverrides, auditEntries }),
+        ),
         secureStore: createMemorySecureStore(),
         appState: createFakeAppState(),
         createId: () => `${Date.now().toString(36)}-${nextIdNumber++}`,

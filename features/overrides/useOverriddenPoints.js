@@ -4,6 +4,7 @@ import { useControllerDocument } from '../../hooks/useControllerDocument.js';
 import { useControllerQuery } from '../../hooks/useControllerQuery.js';
 import { useOwnOverrides } from '../../hooks/useOwnOverrides.js';
 import { usePreferencesStore, useServices, useSessionStore } from '../../hooks/useStores.js';
+import { isOwnSlot } from '../../services/session/commandRules.js';
 import { AUDIT_LOG_DOCUMENT } from '../../services/storage/documents.js';
 import { listOverriddenPoints, mergeLatestPoints } from './overrideRules.js';
 
@@ -19,18 +20,20 @@ export function useOverriddenPoints() {
     const { data: auditEntries } = useControllerDocument(AUDIT_LOG_DOCUMENT, controllerId);
     const [scanFraction, setScanFraction] = useState(0);
 
-    const scan = useControllerQuery(async (client, { signal }) => {
+    const scan = useControllerQuery((client, { signal }) => {
         const onProgress = ({ loadedCount, totalCount }) =>
             setScanFraction(loadedCount / Math.max(totalCount, 1));
-        const [points] = await Promise.all([
-            client.listHeldPoints({ onProgress, signal }),
-            session.reconcileRecords(),
-        ]);
-        return points;
+        return client.listHeldPoints({ onProgress, signal });
     });
-    const update = useControllerQuery((client, { signal }) => {
+    const update = useControllerQuery(async (client, { signal }) => {
         const refs = [...ownOverrides, ...(scan.data ?? [])].map(({ ref }) => ref);
-        return client.readPointDetails([...new Set(refs)], { signal });
+        const points = await client.readPointDetails([...new Set(refs)], { signal });
+        const isStillHeld = (override) =>
+            points.some((point) => isOwnSlot(point, override.priority, [override]));
+        if (!ownOverrides.every(isStillHeld)) {
+            await session.reconcileRecords();
+        }
+        return points;
     });
     const { reload: reloadListedPoints } = update;
 

@@ -54,7 +54,6 @@ export function useRelease({ ownOverrides, onFinished }) {
         return runRelease(refs, async (points) => {
             const releases = listOwnReleases(points, ownOverrides);
             if (releases.length === 0) {
-                await session.reconcileRecords();
                 showToast({ message: 'None of your values was found.', tone: 'information' });
                 return;
             }

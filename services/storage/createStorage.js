@@ -19,7 +19,7 @@ function getDirectory(scope, controllerId) {
     }[scope];
 }
 
-function getPath({ scope, name }, controllerId) {
+export function getDocumentPath({ scope, name }, controllerId) {
     return `${getDirectory(scope, controllerId)}${name}.json`;
 }
 
@@ -72,13 +72,13 @@ export function createStorage({ fileSystem, onInvalidDocument }) {
     return {
         /** Resolves with the document's value, or its default when none was saved. */
         readDocument(definition, controllerId) {
-            const path = getPath(definition, controllerId);
+            const path = getDocumentPath(definition, controllerId);
             return enqueueOperation(`read ${path}`, () => loadValue(definition, path));
         },
 
         /** Saves `getNextValue(currentValue)` and resolves with it. A failure changes nothing. */
         updateDocument(definition, controllerId, getNextValue) {
-            const path = getPath(definition, controllerId);
+            const path = getDocumentPath(definition, controllerId);
             return enqueueOperation(`save ${path}`, async () => {
                 const value = await loadValue(definition, path);
                 const nextValue = getNextValue(value);
@@ -91,7 +91,7 @@ export function createStorage({ fileSystem, onInvalidDocument }) {
 
         /** Deletes one document without reading it. */
         deleteDocument(definition, controllerId) {
-            const path = getPath(definition, controllerId);
+            const path = getDocumentPath(definition, controllerId);
             return enqueueOperation(`delete ${path}`, async () => {
                 await fileSystem.deleteFile(`${path}.tmp`);
                 await fileSystem.deleteFile(path);
@@ -113,7 +113,7 @@ export function createStorage({ fileSystem, onInvalidDocument }) {
 
         /** Returns the value in memory, or undefined when the document has not been read. */
         getLoadedDocument(definition, controllerId) {
-            return valuesByPath.get(getPath(definition, controllerId));
+            return valuesByPath.get(getDocumentPath(definition, controllerId));
         },
 
         /** Calls `listener` after any document changes. Returns the unsubscribe function. */
