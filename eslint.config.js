@@ -108,6 +108,6 @@ export default [
     },
     {
         files: [...TEST_FILES, ...TOOLING_FILES],
-        languageOptions: { globals: { ...globals.node, ...globals.jest } },
+        languageOptions: { ecmaVersion: 'latest', globals: { ...globals.node, ...globals.jest } },
     },
 ];

@@ -55,11 +55,16 @@ const REFUSAL_REASONS = {
     'unrecognized-service': 'not supported',
 };
 
+function describeRefusal(reason) {
+    return reason
+        ? `The controller refused: ${REFUSAL_REASONS[reason] ?? reason.replaceAll('-', ' ')}.`
+        : 'The controller refused the request.';
+}
+
 /** Returns one or two sentences for the user about any thrown value. */
 export function describeError(error) {
     if (REFUSAL_CODES.includes(error?.code)) {
-        const { reason } = error.details;
-        return `The controller refused: ${REFUSAL_REASONS[reason] ?? reason.replaceAll('-', ' ')}.`;
+        return describeRefusal(error.details?.reason);
     }
     if (error?.code === ErrorCode.LIMIT_EXCEEDED) {
         const { subject, limit } = error.details;

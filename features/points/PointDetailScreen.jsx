@@ -17,7 +17,7 @@ export default function PointDetailScreen() {
     const isFocused = useIsFocused();
     const { ref, label, value } = useLocalSearchParams();
     const { point, error, reload, showPoint } = usePointDetail(ref);
-    const readError = point?.errorCode ? { code: point.errorCode, details: {} } : error;
+    const readError = point?.errorCode ? { code: point.errorCode } : error;
 
     function closeSheet() {
         if (isFocused) {
