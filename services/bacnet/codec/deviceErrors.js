@@ -85,3 +85,17 @@ export function isUnsupportedService(error) {
         'optional-functionality-not-supported',
     );
 }
+
+/** Returns whether the device answered "not now", which says nothing about the property read. */
+export function isTransientFailure(error) {
+    return hasDeviceReason(
+        error,
+        'busy',
+        'device-busy',
+        'configuration-in-progress',
+        'preempted-by-higher-priority-task',
+        'application-exceeded-reply-time',
+        'tsm-timeout',
+        'timeout',
+    );
+}

@@ -1,4 +1,33 @@
+import { GLOBAL_BROADCAST_NETWORK } from '../../../constants/bacnetProtocol.js';
+import { ErrorCode } from '../../../constants/errorCodes.js';
+import { PlenumError } from '../../../utils/PlenumError.js';
+
 const IPV4_PATTERN = /^\d{1,3}(\.\d{1,3}){3}$/;
+const MAX_PORT = 65535;
+
+function isIntegerBetween(value, min, max) {
+    return Number.isInteger(value) && value >= min && value <= max;
+}
+
+/**
+ * Throws INVALID_ARGUMENT unless the address names one device. An empty MAC address or the global
+ * network number would turn each request, a write included, into a broadcast.
+ */
+export function assertValidAddress({ host, port, routedAddress }) {
+    const isRouteValid =
+        routedAddress === null ||
+        (isIntegerBetween(routedAddress.networkNumber, 1, GLOBAL_BROADCAST_NETWORK - 1) &&
+            routedAddress.macAddress?.length > 0);
+    if (
+        typeof host !== 'string' ||
+        host === '' ||
+        !isIntegerBetween(port, 1, MAX_PORT) ||
+        !isRouteValid
+    ) {
+        const address = JSON.stringify({ host, port, routedAddress });
+        throw new PlenumError(ErrorCode.INVALID_ARGUMENT, `${address} is not a device address`);
+    }
+}
 
 export function isIpv4Address(host) {
     return IPV4_PATTERN.test(host);
