@@ -1,6 +1,7 @@
 import { PRIORITY_COUNT } from '../../../constants/bacnetObjects.js';
 import { ConfirmedService } from '../../../constants/bacnetProtocol.js';
 import { TagReader } from '../../../services/bacnet/codec/TagReader.js';
+import { LOGIN_OBJECT_REF } from '../../../services/controller/login/loginObject.js';
 import { assertEndOfRequest, createErrorReply, createRejectReply } from '../refusals.js';
 import { getExistingProperty, readPropertyReference } from './propertyAccess.js';
 
@@ -11,8 +12,8 @@ export function writeProperty(device, { reader, source }) {
     const priority = reader.hasContextTag(4) ? reader.readUnsigned(4) : undefined;
     assertEndOfRequest(reader);
 
-    const { isRecordingRequests, writeHandling } = device.options;
-    if (isRecordingRequests) {
+    const writeHandling = ref === LOGIN_OBJECT_REF ? 'apply' : device.options.writeHandling;
+    if (device.options.isRecordingRequests) {
         device.writes.push({ ref, propertyId, arrayIndex, priority, valueBytes });
     }
     if (priority < 1 || priority > PRIORITY_COUNT) {
