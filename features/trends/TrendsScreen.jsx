@@ -11,6 +11,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { useTrendLogs } from './loading/useTrendLogs.js';
 import LogTrend from './LogTrend';
+import PendingAlarmsButton from './PendingAlarmsButton';
 import TrendLogList from './TrendLogList';
 import TrendLogsPlaceholder from './TrendLogsPlaceholder';
 import { DEFAULT_DURATION_MS } from './trendRanges.js';
@@ -70,11 +71,16 @@ function TrendLogs({ query }) {
 }
 
 export default function TrendsScreen() {
+    const isTablet = useIsTablet();
     const query = useTrendLogs();
     return (
         <Screen
             isWide
-            header={<ScreenHeader eyebrow={<ConnectionStatus showsName />} title="Trends" />}
+            header={
+                <ScreenHeader eyebrow={<ConnectionStatus showsName />} title="Trends">
+                    {isTablet && <PendingAlarmsButton />}
+                </ScreenHeader>
+            }
         >
             <ConnectionBanner />
             <TrendLogs query={query} />
