@@ -179,8 +179,9 @@ export function createConnection(dependencies, { controller, skipNetworkCheck })
 
         suspendConnection() {
             task.abort();
-            dispatch({ type: 'connectionLost' });
+            // First the client, or ending the subscriptions would send their cancellations.
             client.suspendConnection();
+            dispatch({ type: 'connectionLost' });
         },
 
         resumeConnection() {
