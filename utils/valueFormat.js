@@ -6,6 +6,7 @@ export const NO_READING_TEXT = 'No reading';
 
 const DEFAULT_BINARY_STATES = ['Off', 'On'];
 const TEMPERATURE_DECIMAL_COUNT = 1;
+const MAX_SETTING_DIGIT_COUNT = 5;
 const WHOLE_NUMBER_UNITS = new Set([
     'percent',
     'percent-relative-humidity',
@@ -30,6 +31,10 @@ function getDecimalCount(units, value) {
         return 3;
     }
     return magnitude < 10 ? 2 : 1;
+}
+
+function hasFewDigits(value) {
+    return Number(value.toPrecision(MAX_SETTING_DIGIT_COUNT)) === shortenFloat32(value);
 }
 
 /** Returns the text of a binary (0 or 1) or multi-state (1..N) value. */
@@ -59,10 +64,13 @@ export function listStateOptions(point) {
  *     toController: (displayValue: number) => number,
  *     formatReading: (value: ?number) => string,
  *     formatValue: (value: ?number) => string,
+ *     formatSettingReading: (value: ?number) => string,
+ *     formatSetting: (value: ?number) => string,
  *     formatExactReading: (value: ?number) => string,
  *     formatExactValue: (value: ?number) => string,
  * }} A reading is the number or state text alone; a value has the unit too. The exact forms keep
- *     every digit of an unconverted value, for what is written or held in a priority slot.
+ *     every digit of an unconverted value, for what is written. A setting is exact when a person
+ *     could have typed it (72.25), and a reading when a control loop computed it (64.38291).
  */
 export function createValueFormat(point, { tempUnits = 'controller', isDifference = false } = {}) {
     const isAnalog = point.type === 'analog';
@@ -102,6 +110,11 @@ export function createValueFormat(point, { tempUnits = 'controller', isDifferenc
         return formatDecimal(shortValue, Math.max(minDecimalCount, countDecimals(shortValue)));
     }
 
+    function formatSettingReading(value) {
+        const isComputed = isAnalog && Number.isFinite(value) && !hasFewDigits(value);
+        return isComputed ? formatReading(value) : formatExactReading(value);
+    }
+
     function appendUnit(reading) {
         return unitSymbol && reading !== NO_READING_TEXT ? `${reading} ${unitSymbol}` : reading;
     }
@@ -113,6 +126,8 @@ export function createValueFormat(point, { tempUnits = 'controller', isDifferenc
         toController,
         formatReading,
         formatValue: (value) => appendUnit(formatReading(value)),
+        formatSettingReading,
+        formatSetting: (value) => appendUnit(formatSettingReading(value)),
         formatExactReading,
         formatExactValue: (value) => appendUnit(formatExactReading(value)),
     };

@@ -41,3 +41,10 @@ test.each([
 ])('shows the state of %j at %d as %j', (point, value, expected) => {
     expect(createValueFormat(point).formatValue(value)).toBe(expected);
 });
+
+test.each([
+    [72.25, '72.25 °F'],
+    [64.38291, '64.4 °F'],
+])('the setting %d shows as %j', (value, expected) => {
+    expect(createValueFormat(FAHRENHEIT_POINT).formatSetting(Math.fround(value))).toBe(expected);
+});

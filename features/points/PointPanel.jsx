@@ -50,7 +50,7 @@ export default function PointPanel({ point, initialValue, onPointRead, onClose }
     const readOnlyReason = describeReadOnlyReason({ point, canWrite });
     const isEditable = readOnlyReason === null && !isRenamed;
     const reading = point.writable
-        ? format.formatExactValue(point.value)
+        ? format.formatSetting(point.value)
         : format.formatValue(point.value);
 
     function changeDraft(input) {

@@ -78,7 +78,7 @@ export default function PriorityTable({ point, format }) {
                 <PriorityRow
                     key={row.priority}
                     {...row}
-                    valueText={row.value === null ? 'Unknown' : format.formatExactValue(row.value)}
+                    valueText={row.value === null ? 'Unknown' : format.formatSetting(row.value)}
                     isInEffect={index === 0}
                 />
             ))}

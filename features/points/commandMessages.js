@@ -11,11 +11,11 @@ function describeLevel(priority) {
 export function describeRelease(point, priority, format) {
     const value = getValueAfterRelease(point, priority);
     if (point.activePriority !== null && point.activePriority < priority) {
-        return `After a release it stays at ${format.formatExactValue(value)}.`;
+        return `After a release it stays at ${format.formatSetting(value)}.`;
     }
     return value === null
         ? 'Release returns it to the controller’s default.'
-        : `Release returns it to ${format.formatExactValue(value)}.`;
+        : `Release returns it to ${format.formatSetting(value)}.`;
 }
 
 /** Says what a write at `priority` does, before it is sent. */
@@ -30,7 +30,7 @@ export function describeWrite(point, priority) {
 }
 
 function describeApplied({ kind, priority, point }, format) {
-    const value = format.formatExactValue(point.value);
+    const value = format.formatSetting(point.value);
     if (kind === 'release') {
         return { title: 'Override released', message: `The controller now reads ${value}.` };
     }

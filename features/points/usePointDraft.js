@@ -19,7 +19,7 @@ export function usePointDraft({ point, settings, format, initialValue }) {
         if (initialValue === null) {
             return '';
         }
-        return isAnalog ? format.formatExactReading(initialValue) : String(initialValue);
+        return isAnalog ? format.formatSettingReading(initialValue) : String(initialValue);
     });
 
     if (!isTyped) {
