@@ -1,1 +1,5 @@
-export { default } from '../../../features/alarms/AlarmsScreen';
+import AlarmsScreen from '../../../features/alarms/AlarmsScreen';
+
+export default function AlarmsRoute() {
+    return <AlarmsScreen />;
+}

@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import { EventState } from '../../../constants/bacnetEvents.js';
 import { PropertyId } from '../../../constants/bacnetProperties.js';
 import { ConfirmedService } from '../../../constants/bacnetProtocol.js';
 import { createErrorReply } from '../refusals.js';
@@ -61,8 +62,8 @@ function addEventProperties(device, event) {
 }
 
 /**
- * Adds the alarm services, and sets `device.alarms` to `{ addAlarm, setEventState, setOptions,
- * acknowledgements }`, where the last holds every AcknowledgeAlarm received.
+ * Adds the alarm services, and puts their controls in `device.alarms`, whose `acknowledgements`
+ * holds every AcknowledgeAlarm received.
  *
  * @param {AlarmDefinition[]} definitions
  */
@@ -94,6 +95,18 @@ export function installAlarms(device, definitions) {
 
     function setEventState(ref, eventState) {
         recordTransition(findEvent(ref), { eventState, wallClockMs: device.getWallClockMs() });
+    }
+
+    /** Acknowledges every transition, as another workstation would. */
+    function acknowledgeLocally(ref) {
+        for (const occurrence of findEvent(ref).occurrences.filter(Boolean)) {
+            occurrence.isAcknowledged = true;
+        }
+    }
+
+    function clearAlarm(ref) {
+        setEventState(ref, EventState.NORMAL);
+        acknowledgeLocally(ref);
     }
 
     device.addTickListener(({ wallClockMs }) => {
@@ -128,6 +141,8 @@ export function installAlarms(device, definitions) {
     device.alarms = {
         addAlarm,
         setEventState,
+        acknowledgeLocally,
+        clearAlarm,
         setOptions: (patch) => Object.assign(options, patch),
         acknowledgements,
     };
