@@ -57,6 +57,19 @@ export function createLifecycle(dependencies) {
         }
     }
 
+    function setSuspended(isSuspended) {
+        const hasFailed = stores.session.getState().state === 'failed';
+        if (!current || hasFailed || current.isSuspended === isSuspended) {
+            return;
+        }
+        current.isSuspended = isSuspended;
+        if (isSuspended) {
+            current.connection.suspendConnection();
+        } else {
+            current.connection.resumeConnection();
+        }
+    }
+
     function connect(controller, { skipNetworkCheck = false } = {}) {
         closeSession({ isReplaced: true });
         const sessionId = platform.createId();
@@ -73,7 +86,11 @@ export function createLifecycle(dependencies) {
             isViewOnly: controller.isViewOnly,
             startedAt: Date.now(),
         });
-        connection.openConnection();
+        if (platform.appState.getState() === 'background') {
+            setSuspended(true);
+        } else {
+            connection.openConnection();
+        }
     }
 
     const disconnect = () => closeSession({ isReplaced: false });
@@ -95,6 +112,7 @@ export function createLifecycle(dependencies) {
         connect,
         disconnect,
         getConnection,
+        setSuspended,
         addWorker: (worker) => workers.push(worker),
 
         /** Returns the current session's `dispatch`, which does nothing once it is replaced. */
@@ -105,19 +123,6 @@ export function createLifecycle(dependencies) {
         submitLogin(credentials) {
             if (stores.session.getState().loginPrompt) {
                 current.connection.submitLogin(credentials);
-            }
-        },
-
-        setSuspended(isSuspended) {
-            const hasFailed = stores.session.getState().state === 'failed';
-            if (!current || hasFailed || current.isSuspended === isSuspended) {
-                return;
-            }
-            current.isSuspended = isSuspended;
-            if (isSuspended) {
-                current.connection.suspendConnection();
-            } else {
-                current.connection.resumeConnection();
             }
         },
     };

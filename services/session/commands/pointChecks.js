@@ -37,7 +37,8 @@ function assertSameName(point, shownPoint, view) {
 function assertSameSlot(point, shownPoint, priority) {
     const slotValue = getSlotValue(point, priority);
     const shownValue = getSlotValue(shownPoint, priority);
-    if (!isSameValue(slotValue, shownValue)) {
+    const hasSameKind = Boolean(point.priorityArray) === Boolean(shownPoint.priorityArray);
+    if (!hasSameKind || !isSameValue(slotValue, shownValue)) {
         throw new PlenumError(
             ErrorCode.SLOT_CHANGED,
             `Slot ${priority} of ${point.ref} holds ${slotValue}; the user saw ${shownValue}`,
