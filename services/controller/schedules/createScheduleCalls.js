@@ -1,4 +1,5 @@
 import { getObjectTypeName } from '../../bacnet/codec/objectRef.js';
+import { getPointType } from '../points/pointTypes.js';
 import { getValueFormat } from './getValueFormat.js';
 import { readCalendars } from './readCalendars.js';
 import { readPresentValues, readScheduleProperties } from './readScheduleProperties.js';
@@ -6,14 +7,12 @@ import { saveSchedule } from './saveSchedule.js';
 
 /** @typedef {import('./scheduleModel.js').Schedule} Schedule */
 
-const POINT_REF_PATTERN = /^(analog|binary|multi-state)-/;
-
 function listCalendarRefs({ exceptions }) {
     return (exceptions ?? []).flatMap(({ calendarRef }) => calendarRef ?? []);
 }
 
 function listPointRefs({ targetRefs = [] }) {
-    return targetRefs.filter((ref) => POINT_REF_PATTERN.test(ref));
+    return targetRefs.filter((ref) => getPointType(ref) !== null);
 }
 
 /** Creates the client's schedule calls. `readPoints` is the client's own. */
@@ -64,7 +63,7 @@ export function createScheduleCalls(getConnection, { readPoints }) {
             return schedule;
         },
 
-        /** @returns {Promise<(number|string|null)[]>} Present values, in the order of `refs`. */
+        /** @returns {Promise<Array>} The `presentValue` of each schedule, in the order of `refs`. */
         async readScheduleValues(refs, { signal } = {}) {
             return readPresentValues(getConnection(), refs, { signal });
         },

@@ -1,5 +1,6 @@
 import { PropertyId } from '../../../constants/bacnetProperties.js';
 import { decodeCalendarEntry } from '../../bacnet/codec/schedulePeriod.js';
+import { readText } from '../device/readText.js';
 
 const DATE_LIST_REQUEST = {
     propertyId: PropertyId.DATE_LIST,
@@ -14,7 +15,7 @@ const DATE_LIST_REQUEST = {
  */
 export async function readCalendars(connection, refs, options) {
     const requests = refs.flatMap((ref) => [
-        { ref, propertyId: PropertyId.OBJECT_NAME },
+        { ref, propertyId: PropertyId.OBJECT_NAME, decode: readText },
         { ref, ...DATE_LIST_REQUEST },
     ]);
     const results = await connection.readProperties(requests, options);
@@ -23,7 +24,7 @@ export async function readCalendars(connection, refs, options) {
             const [name, dateList] = results.slice(index * 2, index * 2 + 2);
             return [
                 ref,
-                dateList.error ? null : { name: name.value || ref, periods: dateList.value },
+                dateList.error ? null : { name: name.value ?? ref, periods: dateList.value },
             ];
         }),
     );

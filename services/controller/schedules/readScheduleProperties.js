@@ -9,11 +9,12 @@ import {
 import { readPropertyReference } from '../../bacnet/codec/propertyReference.js';
 import { decodeDay, decodeException, decodeScheduleValue } from '../../bacnet/codec/schedule.js';
 import { decodeDateRange } from '../../bacnet/codec/schedulePeriod.js';
+import { readText } from '../device/readText.js';
 import { DAYS_PER_WEEK } from './scheduleModel.js';
 
 /** `valueLength` is a typical encoded length in bytes, for sizing batches. */
 const REQUESTS = {
-    name: { propertyId: PropertyId.OBJECT_NAME },
+    name: { propertyId: PropertyId.OBJECT_NAME, decode: readText },
     presentValue: { propertyId: PropertyId.PRESENT_VALUE, decode: decodeScheduleValue },
     scheduleDefault: { propertyId: PropertyId.SCHEDULE_DEFAULT, decode: decodeScheduleValue },
     outOfService: { propertyId: PropertyId.OUT_OF_SERVICE },
@@ -91,12 +92,12 @@ async function assembleProperties(connection, ref, results, options) {
     const scheduleDefault = getOptionalValue(results.scheduleDefault);
     return {
         ref,
-        name: results.name.value || ref,
+        name: results.name.value ?? ref,
         weekly: days?.map((entries, day) => ({ day, entries })) ?? null,
         exceptions,
         defaultValue: scheduleDefault?.value ?? null,
         defaultDatatype: scheduleDefault?.datatype ?? null,
-        presentValue: results.presentValue.value?.value ?? null,
+        presentValue: results.presentValue.value?.value,
         isOutOfService: results.outOfService.value === true,
         effectivePeriod: getOptionalValue(results.effectivePeriod) ?? { start: null, end: null },
         targetRefs: listTargetRefs(
@@ -125,15 +126,15 @@ export async function readScheduleProperties(connection, refs, options) {
             if (!isDeviceFailure(error) && error.code !== ErrorCode.MALFORMED_MESSAGE) {
                 throw error;
             }
-            return { ref, name: results.name.value || ref, error };
+            return { ref, name: results.name.value ?? ref, error };
         }
     });
     return Promise.all(schedules);
 }
 
-/** Reads the Present_Value of Schedule objects. An unreadable one is null. */
+/** Reads the Present_Value of Schedule objects. An unreadable one is undefined. */
 export async function readPresentValues(connection, refs, options) {
     const requests = refs.map((ref) => ({ ref, ...REQUESTS.presentValue }));
     const results = await connection.readProperties(requests, options);
-    return results.map((result) => result.value?.value ?? null);
+    return results.map((result) => result.value?.value);
 }

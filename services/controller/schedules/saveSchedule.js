@@ -1,5 +1,5 @@
 import { ErrorCode } from '../../../constants/errorCodes.js';
-import { throwIfAborted, waitForDelay } from '../../../utils/abortSignals.js';
+import { throwIfAborted } from '../../../utils/abortSignals.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
 import { isDeviceFailure } from '../../bacnet/codec/deviceErrors.js';
 import { haveEqualEntries, haveEqualSettings } from './compareSchedules.js';
@@ -52,7 +52,7 @@ async function readBack(connection, schedule, writeError, options) {
     if (haveEqualEntries(held, schedule) || isDeviceFailure(writeError)) {
         return held;
     }
-    await waitForDelay(READ_BACK_DELAY_MS, options.signal);
+    await connection.waitForDelay(READ_BACK_DELAY_MS, options);
     return readHeldSchedule(connection, schedule, options);
 }
 

@@ -23,7 +23,7 @@
  * @property {{day: number, entries: Entry[]}[]|null} weekly Day 0 is Monday. Null when absent.
  * @property {Exception[]|null} exceptions Null when absent.
  * @property {number|string|null} defaultValue
- * @property {number|string|null} presentValue
+ * @property {number|string|null|undefined} presentValue Undefined when it cannot be read.
  * @property {boolean} isOutOfService
  * @property {Period} effectivePeriod
  * @property {Object<string, {name: string, periods: Period[]}|null>} calendars By ref; null when
