@@ -93,6 +93,7 @@ test("accepts a reply above the device's own limit", async () => {
         segmentation: 'none',
         ignoresOwnApduLimit: true,
     });
+    device.listPoints().forEach((point) => (point.name = point.name.repeat(4)));
 
     await expectCompleteList(device);
 
