@@ -6,6 +6,7 @@ export const NO_READING_TEXT = 'No reading';
 
 const DEFAULT_BINARY_STATES = ['Off', 'On'];
 const TEMPERATURE_DECIMAL_COUNT = 1;
+const MAX_OPTION_COUNT = 256;
 const MAX_SETTING_DIGIT_COUNT = 5;
 const WHOLE_NUMBER_UNITS = new Set([
     'percent',
@@ -45,10 +46,14 @@ export function getStateText({ type, states }, value) {
     return states?.[value - 1] || `State ${value}`;
 }
 
-/** Returns the `{ value, label }` options of a binary or multi-state point. */
+/** Returns the `{ value, label }` options of a binary or multi-state point: none above 256. */
 export function listStateOptions(point) {
+    const reportedCount = point.states?.length ?? point.max ?? 0;
+    const stateCount = reportedCount <= MAX_OPTION_COUNT ? reportedCount : 0;
     const values =
-        point.type === 'binary' ? [0, 1] : (point.states ?? []).map((_, index) => index + 1);
+        point.type === 'binary'
+            ? [0, 1]
+            : Array.from({ length: stateCount }, (_, index) => index + 1);
     return values.map((value) => ({ value, label: getStateText(point, value) }));
 }
 

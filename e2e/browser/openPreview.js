@@ -7,11 +7,15 @@ const ACTION_TIMEOUT_MS = 30_000;
 const TRANSITION_MS = 600;
 const CLOCK_STEP_MS = 1000;
 
+// @gorhom/bottom-sheet logs this for each of its text inputs, in a browser only.
+const LIBRARY_WARNING = 'could not find scrollable ref!';
+
+/** `insets` are those of the status bar and the home bar. */
 export const VIEWPORTS = {
-    small: { width: 360, height: 640 },
-    phone: { width: 390, height: 844 },
-    portrait: { width: 820, height: 1180 },
-    landscape: { width: 1180, height: 820 },
+    small: { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
+    phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+    portrait: { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
+    landscape: { width: 1180, height: 820, insets: { top: 24, bottom: 20 } },
 };
 
 function serveBuildFile(route) {
@@ -30,8 +34,9 @@ export async function openPreview(
     browser,
     { viewport = VIEWPORTS.phone, deviceScaleFactor, options },
 ) {
+    const { insets, ...size } = viewport;
     const page = await browser.newPage({
-        viewport,
+        viewport: size,
         deviceScaleFactor,
         locale: 'en-US',
         timezoneId: 'UTC',
@@ -41,10 +46,12 @@ export async function openPreview(
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     page.on('pageerror', (error) => consoleProblems.push(error.stack));
     page.on('console', (message) => {
-        if (['error', 'warning'].includes(message.type())) {
+        if (['error', 'warning'].includes(message.type()) && message.text() !== LIBRARY_WARNING) {
             consoleProblems.push(message.text());
         }
     });
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.route('**/*', serveBuildFile);
     await page.clock.install({ time: START_TIME });
     await page.addInitScript(

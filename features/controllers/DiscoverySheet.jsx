@@ -34,8 +34,7 @@ function DeviceRow({ device, onSelect }) {
     );
 }
 
-function DiscoveryPlaceholder({ isDone, error }) {
-    const isPermissionDenied = useNetworkStore((network) => network.isPermissionDenied);
+function DiscoveryPlaceholder({ isDone, error, isPermissionDenied }) {
     if (!isDone) {
         return <Placeholder isLoading title="Looking for controllers…" />;
     }
@@ -67,6 +66,7 @@ export default function DiscoverySheet({ bbmd, onSelect, onClose }) {
     const [addressText, setAddressText] = useState('');
     const [addressError, setAddressError] = useState();
     const { devices, error, isDone } = useDiscovery(request);
+    const isPermissionDenied = useNetworkStore((network) => network.isPermissionDenied);
     const progress = isDone ? `${formatCount(devices.length, 'controller')} found` : 'Searching…';
 
     function searchAgain() {
@@ -102,6 +102,7 @@ export default function DiscoverySheet({ bbmd, onSelect, onClose }) {
                         icon="refresh"
                         variant="secondary"
                         isCompact
+                        isDisabled={isPermissionDenied}
                         onPress={searchAgain}
                     />
                 </>
@@ -120,7 +121,13 @@ export default function DiscoverySheet({ bbmd, onSelect, onClose }) {
                         />
                     ) : null
                 }
-                ListEmptyComponent={<DiscoveryPlaceholder isDone={isDone} error={error} />}
+                ListEmptyComponent={
+                    <DiscoveryPlaceholder
+                        isDone={isDone}
+                        error={error}
+                        isPermissionDenied={isPermissionDenied}
+                    />
+                }
                 renderItem={({ item }) => <DeviceRow device={item} onSelect={onSelect} />}
             />
         </Sheet>

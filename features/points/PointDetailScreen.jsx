@@ -17,7 +17,6 @@ export default function PointDetailScreen() {
     const isFocused = useIsFocused();
     const { ref, label, value } = useLocalSearchParams();
     const { point, error, reload, showPoint } = usePointDetail(ref);
-    const readError = point?.errorCode ? { code: point.errorCode } : error;
 
     function closeSheet() {
         if (isFocused) {
@@ -27,7 +26,7 @@ export default function PointDetailScreen() {
 
     return (
         <SheetFrame onClose={closeSheet}>
-            {point && !point.errorCode ? (
+            {point ? (
                 // A draft typed in one unit must not be sent in another.
                 <PointPanel
                     key={`${ref} ${point.units}`}
@@ -42,10 +41,10 @@ export default function PointDetailScreen() {
                     subtitle={label ? ref : undefined}
                     onClose={closeSheet}
                 >
-                    {readError ? (
+                    {error ? (
                         <ErrorPlaceholder
                             title="Could not read this point"
-                            error={readError}
+                            error={error}
                             onRetry={reload}
                         />
                     ) : (

@@ -26,8 +26,8 @@ export function usePointDraft({ point, settings, format, initialValue }) {
         const value = options.find((option) => option.value === input)?.value;
         return { options, input, setInput, value };
     }
-    // A multi-state point that reports no states takes a state number.
-    const range = isAnalog ? getWritableRange(point, settings) : { min: 1, max: null };
+    // A multi-state point without a list of options takes a state number.
+    const range = getWritableRange(point, settings);
     const entry = createValueEntry({ units: point.units, ...range }, format);
     return { entry, input, setInput, value: entry.parseText(input).value };
 }

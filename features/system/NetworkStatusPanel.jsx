@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import Banner from '../../components/Banner';
 import DetailRow from '../../components/DetailRow';
 import ErrorPlaceholder from '../../components/ErrorPlaceholder';
 import ListRow from '../../components/ListRow';
@@ -11,6 +12,7 @@ import { Fallback } from '../../constants/bacnetFallbacks.js';
 import { useControllerQuery } from '../../hooks/useControllerQuery.js';
 import { useNetworkStore } from '../../hooks/useStores.js';
 import { formatHostAndPort, formatRoutedAddress } from '../../utils/addresses.js';
+import { describeError } from '../../utils/describeError.js';
 import { formatInteger } from '../../utils/numbers.js';
 
 const STATUS_REFRESH_MS = 1000;
@@ -59,6 +61,9 @@ export default function NetworkStatusPanel() {
     }
     return (
         <ScrollArea>
+            {status.bbmdErrorCode && (
+                <Banner tone="warning" message={describeError({ code: status.bbmdErrorCode })} />
+            )}
             <SectionLabel title="Address" />
             <RowGroup>
                 <DetailRow label="Controller" value={formatHostAndPort(status)} />
@@ -90,6 +95,10 @@ export default function NetworkStatusPanel() {
                     value={formatInteger(status.retransmissionCount)}
                 />
                 <DetailRow label="Unanswered" value={formatInteger(status.timeoutCount)} />
+                <DetailRow
+                    label="Unreadable messages"
+                    value={formatInteger(status.malformedCount)}
+                />
                 <DetailRow label="Requests at once" value={`Up to ${status.maxInFlight}`} />
                 <DetailRow
                     label="Largest message (APDU)"
