@@ -18,7 +18,7 @@ function getWave(hoursAgo, periodHours) {
 
 function getRipple(hoursAgo) {
     return (
-        0.6 * getWave(hoursAgo, 1.7) + 0.3 * getWave(hoursAgo, 0.63) + 0.1 * getWave(hoursAgo, 0.23)
+        0.6 * getWave(hoursAgo, 4.3) + 0.3 * getWave(hoursAgo, 1.1) + 0.1 * getWave(hoursAgo, 0.37)
     );
 }
 
@@ -93,7 +93,7 @@ function createHistory({ pointRef, intervalMs, getValue, gapHoursAgo }, nowMs) {
 /** Rows are [pointRef, minutes between records, getValue(hoursAgo), gapHoursAgo?]. */
 const AHU_PANEL_LOGS = [
     ['analog-input:1', 1, followCycle(55.4, 70.9, 0.6), [9.3, 7.7]],
-    ['analog-input:5', 5, followCycle(76.4, 80, 0.3)],
+    ['analog-input:5', 5, followWeather(76.4, 1.8)],
     ['analog-input:4', 15, followWeather(84.6, 7)],
     ['analog-output:1', 5, whileRunning(64, 14)],
     ['analog-output:4', 5, whileRunning(78, 4)],

@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ProgressBar from '../../components/ProgressBar';
 import { colors, spacing } from '../../constants/theme.js';
+import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { useIsConnected } from '../../hooks/useStores.js';
 import TrendChart from './chart/TrendChart';
 import LatestReading from './LatestReading';
 import { prepareTrend } from './series/prepareTrend.js';
 import TrendSummary from './TrendSummary';
-import { useLayoutSize } from './useLayoutSize.js';
 import { useLogFormat } from './useLogFormat.js';
 
 const WIDE_LAYOUT_WIDTH_PT = 600;
@@ -22,10 +22,11 @@ const RANGE_CONTROL_WIDTH_PT = 220;
  */
 export default function TrendPanel({ log, trend, title, latestLabel, rangeControl, placeholder }) {
     const isConnected = useIsConnected();
+    const { fontScale } = useWindowDimensions();
     const format = useLogFormat(log);
     const [{ width }, onLayout] = useLayoutSize();
     const chartData = useMemo(() => trend && prepareTrend(trend, log), [trend, log]);
-    const isWide = width >= WIDE_LAYOUT_WIDTH_PT;
+    const isWide = width >= WIDE_LAYOUT_WIDTH_PT * fontScale;
     const isPartial = Boolean(trend?.nextPage);
     const hasSamples = Boolean(chartData?.summary);
 

@@ -1,15 +1,16 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconDisc from '../../components/IconDisc';
 import Reading from '../../components/Reading';
+import RowGroup from '../../components/RowGroup';
 import { spacing } from '../../constants/theme.js';
 import { formatDayAndTime } from '../../utils/formatTime.js';
 import { formatCount } from '../../utils/numbers.js';
 import { findLongestState } from './series/summarizeSeries.js';
 
-const MIN_CARD_WIDTH_PT = 88;
+const ROW_ICON_SIZE_PT = 32;
 
 /** The mean of state numbers says nothing, so a log of states shows the one that it held longest. */
 function describeAverage({ series, summary }, pointType) {
@@ -37,57 +38,84 @@ function listStatistics(chartData, pointType) {
     ];
 }
 
-/** Minimum, average and maximum. While `isPartial` they cover only the records read so far. */
-export default function TrendSummary({ chartData, pointType, format, isPartial, isWide }) {
-    const { fontScale } = useWindowDimensions();
+function StatisticCard({ label, icon, note, reading, accessibilityLabel }) {
     return (
-        <View style={[styles.row, isWide && styles.wideRow]}>
-            {listStatistics(chartData, pointType).map(({ label, icon, value, note }) => {
-                const caption = isPartial ? 'So far' : note;
-                const tone = isPartial ? 'muted' : 'primary';
-                return (
-                    <Card
-                        key={label}
-                        accessible
-                        aria-label={`${label}, ${format.formatValue(value)}, ${caption}`}
-                        style={[
-                            styles.card,
-                            isWide && styles.wideCard,
-                            { flexBasis: MIN_CARD_WIDTH_PT * fontScale },
-                        ]}
-                    >
-                        {isWide && <IconDisc icon={icon} tone="accent" />}
-                        <View style={styles.text}>
-                            <AppText variant="caption" tone="neutral">
-                                {label}
-                            </AppText>
-                            {pointType === 'analog' ? (
-                                <Reading
-                                    text={format.formatReading(value)}
-                                    unitSymbol={format.unitSymbol}
-                                    variant={isWide ? 'reading' : 'headline'}
-                                    tone={tone}
-                                />
-                            ) : (
-                                <AppText variant={isWide ? 'headline' : 'bodyStrong'} tone={tone}>
-                                    {format.formatReading(value)}
-                                </AppText>
-                            )}
-                            <AppText variant={isWide ? 'caption' : 'micro'} tone="muted">
-                                {caption}
-                            </AppText>
-                        </View>
-                    </Card>
-                );
-            })}
+        <Card accessible aria-label={accessibilityLabel} style={[styles.statistic, styles.card]}>
+            <IconDisc icon={icon} tone="accent" />
+            <View style={styles.text}>
+                <AppText variant="caption" tone="neutral">
+                    {label}
+                </AppText>
+                {reading}
+                <AppText variant="caption" tone="muted">
+                    {note}
+                </AppText>
+            </View>
+        </Card>
+    );
+}
+
+function StatisticRow({ label, icon, note, reading, accessibilityLabel }) {
+    return (
+        <View accessible aria-label={accessibilityLabel} style={[styles.statistic, styles.row]}>
+            <IconDisc icon={icon} tone="accent" size={ROW_ICON_SIZE_PT} />
+            <View style={styles.text}>
+                <AppText variant="captionStrong">{label}</AppText>
+                <AppText variant="caption" tone="muted">
+                    {note}
+                </AppText>
+            </View>
+            <View style={styles.rowReading}>{reading}</View>
         </View>
     );
 }
 
+/** Minimum, average and maximum. While `isPartial` they cover only the records read so far. */
+export default function TrendSummary({ chartData, pointType, format, isPartial, isWide }) {
+    const statistics = listStatistics(chartData, pointType).map(
+        ({ label, icon, value, note: fullNote }) => {
+            const note = isPartial ? 'So far' : fullNote;
+            const reading = (
+                <Reading
+                    text={format.formatReading(value)}
+                    unitSymbol={format.unitSymbol}
+                    variant={pointType === 'analog' ? 'reading' : 'headline'}
+                    tone={isPartial ? 'muted' : 'primary'}
+                />
+            );
+            return {
+                label,
+                icon,
+                note,
+                reading,
+                accessibilityLabel: `${label}, ${format.formatValue(value)}, ${note}`,
+            };
+        },
+    );
+
+    if (isWide) {
+        return (
+            <View style={styles.cards}>
+                {statistics.map((statistic) => (
+                    <StatisticCard key={statistic.label} {...statistic} />
+                ))}
+            </View>
+        );
+    }
+    return (
+        <RowGroup>
+            {statistics.map((statistic) => (
+                <StatisticRow key={statistic.label} {...statistic} />
+            ))}
+        </RowGroup>
+    );
+}
+
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    wideRow: { gap: spacing.md },
-    card: { flexGrow: 1, flexDirection: 'row', padding: spacing.md },
-    wideCard: { alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
-    text: { flex: 1, gap: 2 },
+    statistic: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    text: { flex: 1 },
+    cards: { flexDirection: 'row', gap: spacing.md },
+    card: { flex: 1, paddingVertical: spacing.md },
+    row: { paddingVertical: spacing.sm },
+    rowReading: { maxWidth: '50%' },
 });

@@ -3,7 +3,7 @@ import Svg, { Line } from 'react-native-svg';
 
 import AppText from '../../../components/AppText';
 import { colors, radii, shadows, spacing, withAlpha } from '../../../constants/theme.js';
-import { useLayoutSize } from '../useLayoutSize.js';
+import { useLayoutSize } from '../../../hooks/useLayoutSize.js';
 import { MAX_AXIS_FONT_SCALE } from './AxisLabel';
 
 const HALO_SIZE_PT = 28;
@@ -13,8 +13,8 @@ const CURSOR_WIDTH_PT = 2;
 
 /** Beside the cursor and above the dot where there is room, so that a finger does not cover it. */
 function getTooltipPosition({ x, y, plotWidth }, tooltip) {
-    const isOnRight = x < plotWidth / 2;
-    const left = isOnRight ? x + spacing.md : x - spacing.md - tooltip.width;
+    const leftOfCursor = x - spacing.md - tooltip.width;
+    const left = leftOfCursor >= 0 || x > plotWidth / 2 ? leftOfCursor : x + spacing.md;
     const topAbove = (y ?? 0) - tooltip.height - spacing.md;
     return {
         transform: [

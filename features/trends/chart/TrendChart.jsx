@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { useLayoutSize } from '../../../hooks/useLayoutSize.js';
 import { inspectSeries } from '../series/inspectSeries.js';
-import { useLayoutSize } from '../useLayoutSize.js';
 import ChartAxes from './ChartAxes';
 import { describeInspection } from './chartLabels.js';
 import ChartPlot from './ChartPlot';

@@ -11,6 +11,7 @@ export async function readOlderRecords({ client, ref, signal }, trend) {
         ...page,
         range: trend.range,
         records: [...page.records, ...trend.records],
+        previousRecord: trend.previousRecord ?? page.previousRecord,
         isComplete: page.nextPage === null,
     };
 }

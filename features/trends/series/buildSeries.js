@@ -19,7 +19,7 @@ function isAfterPause(records, index, intervalMs) {
     );
 }
 
-function splitIntoSegments(records, { intervalMs, isChangeOfValue }, range) {
+function splitIntoSegments(records, { intervalMs, isChangeOfValue, isEnabled }, range) {
     const segments = [];
     let segment = null;
     for (let index = 0; index < records.length; index++) {
@@ -42,7 +42,7 @@ function splitIntoSegments(records, { intervalMs, isChangeOfValue }, range) {
         segment.samples.push(record);
         segment.endMs = record.t;
     }
-    if (segment !== null && isChangeOfValue) {
+    if (segment !== null && isChangeOfValue && isEnabled) {
         segment.endMs = range.endWallClockMs;
     }
     return segments;
@@ -84,7 +84,8 @@ function prependHeldValue({ records, previousRecord, range }, { isChangeOfValue 
  *
  * @param {{records: object[], previousRecord: ?object, range: object, isComplete: boolean}} trend
  *     Records in logging order. Until `isComplete`, the time before the first one is not a gap.
- * @param {{intervalMs: ?number, isChangeOfValue: boolean, point: {type: string}}} log
+ * @param {{intervalMs: ?number, isChangeOfValue: boolean, isEnabled: boolean,
+ *     point: {type: string}}} log
  * @returns {{segments: {samples: object[], startMs: number, endMs: number}[],
  *     gaps: {startMs: number, endMs: number}[], isStepped: boolean}} Times are wall-clock ms.
  */

@@ -87,6 +87,15 @@ describe('a change-of-value log', () => {
         expect(listMinutes(series.gaps)).toEqual([[20, 50]]);
     });
 
+    test('does not hold its last value while it is disabled', () => {
+        const trend = createTrend([0, 1], [20, 0]);
+        trend.range.endWallClockMs = 60 * MINUTE_MS;
+
+        const { series } = prepareTrend(trend, { ...CHANGE_OF_VALUE_LOG, isEnabled: false });
+
+        expect(listMinutes(series.gaps)).toEqual([[20, 60]]);
+    });
+
     test('reports the state that it held longest', () => {
         const trend = createTrend([0, 2], [10, 3], [70, 2], [80, 1]);
 

@@ -7,6 +7,7 @@ export const POLLED_LOG = {
 export const CHANGE_OF_VALUE_LOG = {
     intervalMs: null,
     isChangeOfValue: true,
+    isEnabled: true,
     point: { type: 'binary' },
 };
 

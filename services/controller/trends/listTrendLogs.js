@@ -3,11 +3,13 @@ import { PropertyId } from '../../../constants/bacnetProperties.js';
 import { LoggingType } from '../../bacnet/codec/logRecord.js';
 import { getObjectInstance, getObjectTypeName } from '../../bacnet/codec/objectRef.js';
 import { readPropertyReference } from '../../bacnet/codec/propertyReference.js';
+import { readText } from '../device/readText.js';
+import { getPointType } from '../points/pointTypes.js';
 
 const MS_PER_HUNDREDTH = 10;
 const LOG_SOURCE_LENGTH_BYTES = 12;
 const LOG_PROPERTIES = [
-    { propertyId: PropertyId.OBJECT_NAME },
+    { propertyId: PropertyId.OBJECT_NAME, decode: readText },
     {
         propertyId: PropertyId.LOG_DEVICE_OBJECT_PROPERTY,
         decode: readPropertyReference,
@@ -17,14 +19,13 @@ const LOG_PROPERTIES = [
     { propertyId: PropertyId.LOGGING_TYPE },
     { propertyId: PropertyId.ENABLE },
 ];
-const POINT_TYPES_BY_PREFIX = { analog: 'analog', binary: 'binary', multi: 'multistate' };
 
 /** Returns the type of point whose Present_Value `source` names, or null. */
 function getSourcePointType(source) {
     if (source?.propertyId !== PropertyId.PRESENT_VALUE) {
         return null;
     }
-    return POINT_TYPES_BY_PREFIX[getObjectTypeName(source.ref).split('-')[0]] ?? null;
+    return getPointType(source.ref)?.type ?? null;
 }
 
 function isOwnPoint(source, deviceRef) {
@@ -46,7 +47,7 @@ function createLog(ref, results, deviceRef) {
     const isPolled = (loggingType ?? LoggingType.POLLED) === LoggingType.POLLED && logInterval > 0;
     return {
         ref,
-        name: (typeof name === 'string' && name.trim()) || ref,
+        name: name ?? ref,
         pointRef: pointType !== null && isOwnPoint(source, deviceRef) ? source.ref : null,
         point: { name: null, type: pointType ?? 'analog', units: null, states: null },
         intervalMs: isPolled ? logInterval * MS_PER_HUNDREDTH : null,

@@ -10,6 +10,8 @@ import { addToSequenceNumber, getSequenceDistance } from './sequenceNumbers.js';
 const PAGE_RECORD_COUNT = 200;
 /** Seven days at one record every 15 s are 40,320. */
 const MAX_RANGE_RECORD_COUNT = 50_000;
+/** Records read from before the range. The nearest may be clock changes, which have no value. */
+const LOOKBACK_RECORD_COUNT = 3;
 /** A read by time returns records after its reference, and timestamps count hundredths. */
 const TIMESTAMP_RESOLUTION_MS = 10;
 
@@ -28,7 +30,7 @@ async function readNewestSequenceNumber({ connection, ref, signal }) {
 }
 
 /**
- * Fixes the sequence numbers to read: from the newest record back to the one before the range.
+ * Fixes the sequence numbers to read: from the newest record back to just before the range.
  * Unlike positions and timestamps, they do not move when the log wraps or the clock changes.
  */
 async function locateRange(source, { startWallClockMs }) {
@@ -41,7 +43,10 @@ async function locateRange(source, { startWallClockMs }) {
         }),
     ]);
     if (records.length === 0) {
-        return { lastSequenceNumber: totalRecordCount, count: Math.min(1, totalRecordCount) };
+        return {
+            lastSequenceNumber: totalRecordCount,
+            count: Math.min(LOOKBACK_RECORD_COUNT, totalRecordCount),
+        };
     }
     // The distance is negative when the range's first record was logged between the two reads.
     const distance = Math.max(0, getSequenceDistance(firstSequenceNumber, totalRecordCount));
@@ -54,7 +59,7 @@ async function locateRange(source, { startWallClockMs }) {
     }
     return {
         lastSequenceNumber: addToSequenceNumber(firstSequenceNumber, distance),
-        count: distance + 2,
+        count: distance + 1 + LOOKBACK_RECORD_COUNT,
     };
 }
 
@@ -81,7 +86,11 @@ async function readMoreRecords(location, { startWallClockMs, endWallClockMs }, p
 
     const isInRange = (record) =>
         record !== null && record.t >= startWallClockMs && record.t <= endWallClockMs;
-    const oldestRecord = records[records.length - 1];
+    const oldestInRangeIndex = records.findLastIndex(isInRange);
+    const earlierRecord = records
+        .slice(oldestInRangeIndex + 1)
+        .find((record) => record !== null && record.t < startWallClockMs);
+    const knownRecord = oldestInRangeIndex === -1 ? page.previousRecord : null;
     return {
         ...page,
         unreadSpan: {
@@ -90,7 +99,7 @@ async function readMoreRecords(location, { startWallClockMs, endWallClockMs }, p
         },
         recordsPerRequest: source.recordsPerRequest,
         bufferedRecords: [...bufferedRecords, ...records.filter(isInRange)],
-        previousRecord: oldestRecord && oldestRecord.t < startWallClockMs ? oldestRecord : null,
+        previousRecord: knownRecord ?? earlierRecord ?? null,
     };
 }
 

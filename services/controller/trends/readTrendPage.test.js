@@ -191,6 +191,14 @@ describe('records that are not samples', () => {
         expect(await readValues()).toEqual([0, 1, null, 3, 4]);
     });
 
+    test('a clock change just before the range does not hide the record before it', async () => {
+        site = await connectWithMiddleRecord({ kind: LogDatumKind.TIME_CHANGE, value: 2 });
+
+        const [page] = await readPages(getLastMinutes(1));
+
+        expect(page.previousRecord.v).toBe(1);
+    });
+
     test('a clock change is left out', async () => {
         site = await connectWithMiddleRecord({ kind: LogDatumKind.TIME_CHANGE, value: -3600 });
 
