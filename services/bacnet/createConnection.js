@@ -1,9 +1,11 @@
 import { Fallback } from '../../constants/bacnetFallbacks.js';
+import { WILDCARD_INSTANCE } from '../../constants/bacnetObjects.js';
 import { PropertyId } from '../../constants/bacnetProperties.js';
 import { ConfirmedService, MAX_APDU_LENGTH } from '../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../constants/errorCodes.js';
 import { PlenumError } from '../../utils/PlenumError.js';
 import { decodeAtomicReadFileAck, encodeAtomicReadFile } from './codec/atomicReadFile.js';
+import { getObjectInstance } from './codec/objectRef.js';
 import { encodeWriteProperty } from './codec/writeProperty.js';
 import { waitForFrame } from './link/waitForFrame.js';
 import { createBatchPlanner } from './properties/createBatchPlanner.js';
@@ -120,7 +122,10 @@ export function createConnection({ link, invokeIds }, address) {
                         signal,
                     },
                 );
-                objectRefs = [...new Set(refs)];
+                // The wildcard instance marks an unused entry.
+                objectRefs = [...new Set(refs)].filter(
+                    (ref) => getObjectInstance(ref) !== WILDCARD_INSTANCE,
+                );
             }
             return [...objectRefs];
         },

@@ -147,6 +147,9 @@ export function createCovSubscriber(connection, onNotification) {
                 ),
             );
             requestedRefs = new Set(refs);
+            if (!connection.isCovSupported) {
+                connection.addFallback(Fallback.POLLING_ONLY);
+            }
             updateRenewalTimer();
             synchronize();
         },

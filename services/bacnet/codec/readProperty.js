@@ -96,11 +96,12 @@ export function encodeReadPropertyMultiple(reads) {
  * Assigns each result to the read with the same object, property and index, in any order.
  *
  * @returns {(?ReadOutcome)[] | undefined} In the order of `reads`, with null for a read that the
- *     device left out; undefined when the reply holds a property that was not requested.
+ *     device left out; undefined when the reply holds other properties in place of the requested ones.
  */
 export function decodeReadPropertyMultipleAck(reader, reads) {
     const outcomes = new Array(reads.length).fill(null);
     let index = -1;
+    let hasUnrequestedResult = false;
 
     function findUnansweredIndex(ref, propertyId, arrayIndex) {
         // The search starts after the previous match, so results in order take one step each.
@@ -125,15 +126,18 @@ export function decodeReadPropertyMultipleAck(reader, reads) {
         while (!reader.hasClosingTag(1)) {
             const propertyId = reader.readEnumerated(2);
             const arrayIndex = reader.hasContextTag(3) ? reader.readUnsigned(3) : null;
-            index = findUnansweredIndex(ref, propertyId, arrayIndex);
-            if (index === -1) {
-                return undefined;
+            const readIndex = findUnansweredIndex(ref, propertyId, arrayIndex);
+            if (readIndex === -1) {
+                hasUnrequestedResult = true;
+                reader.skipValue();
+            } else {
+                index = readIndex;
+                outcomes[index] = reader.hasOpeningTag(4)
+                    ? readOutcome(reader, 4, reads[index].decode)
+                    : readErrorOutcome(reader);
             }
-            outcomes[index] = reader.hasOpeningTag(4)
-                ? readOutcome(reader, 4, reads[index].decode)
-                : readErrorOutcome(reader);
         }
         reader.readClosingTag(1);
     }
-    return outcomes;
+    return hasUnrequestedResult && outcomes.includes(null) ? undefined : outcomes;
 }

@@ -48,7 +48,9 @@ function sumReplyLength(reads, getValueLength) {
 export function createBatchPlanner(initialApduLength) {
     let apduLength = initialApduLength;
     let learnedLimit = Infinity;
+    /** The largest measured and estimated length among the replies that arrived. */
     let longestReplyLength = 0;
+    let longestEstimate = 0;
     /** Moving `{ count, mean, variance }` of the encoded length of each text property. */
     const textStatistics = new Map();
 
@@ -74,13 +76,15 @@ export function createBatchPlanner(initialApduLength) {
         textStatistics.set(propertyId, statistics);
     }
 
+    const estimateReplyLength = (reads) => sumReplyLength(reads, estimateValueLength);
+
     function measureReplyLength(reads, outcomes) {
         return sumReplyLength(reads, (_, index) => outcomes[index].byteLength);
     }
 
     return {
-        estimateReplyLength: (reads) => sumReplyLength(reads, estimateValueLength),
-        getLongestReplyLength: () => longestReplyLength,
+        estimateReplyLength,
+        getLongestEstimate: () => longestEstimate,
         isLimitReduced: () => learnedLimit < apduLength,
 
         setApduLength(length) {
@@ -114,6 +118,7 @@ export function createBatchPlanner(initialApduLength) {
         /** Learns from a request that the device answered in full. */
         recordReply(reads, outcomes) {
             longestReplyLength = Math.max(longestReplyLength, measureReplyLength(reads, outcomes));
+            longestEstimate = Math.max(longestEstimate, estimateReplyLength(reads));
             reads.forEach(({ ref, propertyId, arrayIndex }, index) => {
                 const isText = INITIAL_TEXT_LENGTHS.has(propertyId) && arrayIndex === undefined;
                 if (isText && !ref.startsWith('device:') && !outcomes[index].error) {

@@ -91,7 +91,7 @@ export function createPropertyReader({ transport, planner, fallbacks }) {
 
     /** Some devices and routers drop a long message silently, while they answer a short one. */
     async function isDroppedForLength(reads, options) {
-        const provenLength = Math.max(SAFE_APDU_LENGTH, planner.getLongestReplyLength());
+        const provenLength = Math.max(SAFE_APDU_LENGTH, planner.getLongestEstimate());
         if (planner.estimateReplyLength(reads) <= provenLength) {
             return false;
         }
@@ -154,11 +154,13 @@ export function createPropertyReader({ transport, planner, fallbacks }) {
         });
         const outcomes = new Array(reads.length);
         for (const [key, indexes] of indexGroups) {
-            isolatedRefs.delete(key);
             const groupReads = indexes.map((index) => reads[index]);
             (await readWithFallback(groupReads, options)).forEach((outcome, groupIndex) => {
                 outcomes[indexes[groupIndex]] = outcome;
             });
+            if (!isUnknownObject(outcomes[indexes[0]].error)) {
+                isolatedRefs.delete(key);
+            }
         }
         return outcomes;
     }

@@ -48,11 +48,19 @@ export async function readArray(connection, ref, propertyId, options = {}) {
     }
 
     const readLength = () => readOne({ arrayIndex: 0, decode: (reader) => reader.readUnsigned() });
-    const readWhole = (hasUnsegmentedAlternative) =>
-        readOne(
-            { decode: (reader) => reader.readList(decodeElement) },
-            { hasUnsegmentedAlternative },
-        );
+
+    /** Some devices never answer a read whose reply would be too long, so a timeout is a result. */
+    async function readWhole(hasUnsegmentedAlternative) {
+        const decode = (reader) => reader.readList(decodeElement);
+        try {
+            return await readOne({ decode }, { hasUnsegmentedAlternative });
+        } catch (error) {
+            if (error.code !== ErrorCode.TIMEOUT) {
+                throw error;
+            }
+            return { error };
+        }
+    }
 
     async function readByIndex(firstElements, totalCount) {
         const reads = Array.from({ length: totalCount - firstElements.length }, (_, offset) => ({

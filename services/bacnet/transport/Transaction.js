@@ -2,6 +2,7 @@ import { ABORT_REASON_NAMES } from '../../../constants/bacnetErrors.js';
 import { MAX_APDU_LENGTH, PduType } from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
+import { createMalformedError } from '../codec/createMalformedError.js';
 import { decodeFailure, hasDeviceReason } from '../codec/deviceErrors.js';
 import { TagReader } from '../codec/TagReader.js';
 import { createReassembler } from './createReassembler.js';
@@ -10,6 +11,8 @@ export const MAX_SEGMENT_COUNT = 64;
 const MAX_MALFORMED_SEND_COUNT = 2;
 const MAX_BUSY_SEND_COUNT = 3;
 const MAX_RESTART_COUNT = 2;
+/** Longer than the 2 to 5 s after which a device retransmits a segment by itself. */
+const SEGMENT_TIMEOUT_MS = 6000;
 
 const BUSY_REASONS = ['device-busy', 'busy', 'preempted-by-higher-priority-task'];
 /** The device has lost track of the transaction, typically after a segment was lost. */
@@ -44,7 +47,7 @@ export class Transaction {
         this.reassembler = null;
         this.isAnswered = false;
         this.malformedSendNumbers = new Set();
-        this.firstDelayMs = this.context.roundTrip.getDelayMs(1);
+        this.startedAt = Date.now();
         this.context.counters.requestCount++;
         this.transmit();
     }
@@ -122,7 +125,7 @@ export class Transaction {
         if (this.sendCount === 1) {
             roundTrip.addSample(Date.now() - this.sentAt);
         } else {
-            roundTrip.addAmbiguousSample(this.firstDelayMs);
+            roundTrip.addAmbiguousSample(Date.now() - this.startedAt);
         }
         if (this.overlapGapMs !== null) {
             inFlightLimit.recordOverlapReply(this.overlapGapMs);
@@ -177,10 +180,11 @@ export class Transaction {
 
     handlePayload(payload, source) {
         const result = this.request.decodeReply?.(new TagReader(payload));
-        if (result !== undefined) {
-            this.recordAnswer(source);
-            this.handlers.onResult(result);
+        if (result === undefined) {
+            throw createMalformedError(`Reply ${this.invokeId} does not answer its request`);
         }
+        this.recordAnswer(source);
+        this.handlers.onResult(result);
     }
 
     handleFailure(error, source) {
@@ -217,9 +221,9 @@ export class Transaction {
         const status = this.reassembler.addSegment(apdu);
         if (status === 'conflict') {
             this.abandonSegments(ErrorCode.MALFORMED_MESSAGE, 'A repeated segment has changed');
-        } else if (status === 'progress') {
+        } else if (status === 'progress' && !this.isStopped) {
             this.handlers.onProgress();
-            this.scheduleStallCheck(1);
+            this.watchForStall();
             const payload = this.reassembler.getPayload();
             if (payload !== null) {
                 this.handlePayload(payload, source);
@@ -231,16 +235,16 @@ export class Transaction {
      * Only one negative acknowledgement is sent for a gap, because each one restarts the sender's
      * own retransmission timer, which is what recovers the first segment of a window.
      */
-    scheduleStallCheck(checkNumber) {
+    watchForStall() {
+        const delayMs = this.context.roundTrip.getDelayMs(1);
         clearTimeout(this.timer);
         this.timer = setTimeout(() => {
-            if (checkNumber === 1) {
-                this.reassembler.requestMissingSegments();
-                this.scheduleStallCheck(2);
-            } else if (this.request.hasUnsegmentedAlternative) {
-                this.abandonSegments(ErrorCode.DEVICE_ABORTED, 'The segmented reply stalled');
-            }
-        }, this.context.roundTrip.getDelayMs(1));
+            this.timer = setTimeout(
+                () => this.abandonSegments(ErrorCode.DEVICE_ABORTED, 'The segmented reply stalled'),
+                this.request.hasUnsegmentedAlternative ? delayMs : SEGMENT_TIMEOUT_MS - delayMs,
+            );
+            this.reassembler.requestMissingSegments();
+        }, delayMs);
     }
 
     abandonSegments(code, message) {

@@ -41,6 +41,11 @@ export function createPeer(link, { host, port, routedAddress = null }) {
             canMatchHost(currentHost, source.host) &&
             getRoutedAddressKey(source.routedAddress) === routedAddressKey,
 
+        /** Like isSource, for a frame without an invoke ID, which any device could have sent. */
+        isKnownSource: (source) =>
+            canMatchHost(lastReplyHost ?? currentHost, source.host) &&
+            getRoutedAddressKey(source.routedAddress) === routedAddressKey,
+
         recordReply(source) {
             lastReplyHost = source.host;
         },

@@ -27,12 +27,16 @@ export function createRoundTripEstimator({ isRouted }) {
         },
 
         /**
-         * Records a reply that came after a retransmission, and so cannot be timed. The delay
-         * stays doubled until the next sample, or a device that slowed down would never give one.
+         * Records a reply that came after a retransmission, `elapsedMs` after the first send. That
+         * is only an upper bound on the round trip, so it holds until the next real sample; without
+         * it, a device that has slowed down would be sent every request twice.
          */
-        addAmbiguousSample(firstDelayMs) {
-            baseDelayMs = Math.min(Math.max(baseDelayMs, 2 * firstDelayMs), MAX_DELAY_MS);
+        addAmbiguousSample(elapsedMs) {
+            baseDelayMs = Math.min(Math.max(baseDelayMs, 1.5 * elapsedMs), MAX_DELAY_MS);
         },
+
+        /** Requests that queue inside a device this slow would reach their timeout there. */
+        isDeviceSlow: () => baseDelayMs > MAX_BACKOFF_DELAY_MS,
 
         /** Returns how long to wait after transmission number `sendCount`, counted from 1. */
         getDelayMs(sendCount) {

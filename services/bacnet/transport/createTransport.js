@@ -30,7 +30,8 @@ export function createTransport({ link, peer, invokeIds }) {
     const inFlight = new Set();
     const countInFlight = () => inFlight.size;
     const context = { link, peer, invokeIds, roundTrip, inFlightLimit, counters, countInFlight };
-    let answerCount = 0;
+    /** Rises with each sign that the queue is moving, and not waiting on a silent device. */
+    let progressCount = 0;
     let isClosed = false;
 
     function removeCall(call) {
@@ -61,20 +62,36 @@ export function createTransport({ link, peer, invokeIds }) {
         }
     }
 
+    function expireCall(call, timeoutMs) {
+        const message = `Service ${call.request.serviceChoice} got no reply in ${timeoutMs} ms`;
+        const error = new PlenumError(ErrorCode.TIMEOUT, message, {
+            cause: peer.getLastSendError(),
+        });
+        counters.timeoutCount++;
+        if (call.request.isCommand) {
+            // A command is sent only once, so one lost datagram explains this silence.
+            progressCount++;
+        } else {
+            // The device is gone. A command must not wait in the queue for it to come back.
+            for (const command of [...userQueue].filter(({ request }) => request.isCommand)) {
+                removeCall(command);
+                command.reject(error);
+            }
+        }
+        rejectCall(call, error);
+    }
+
     function restartDeadline(call) {
-        const { serviceChoice, timeoutMs = REQUEST_TIMEOUT_MS } = call.request;
+        const { timeoutMs = REQUEST_TIMEOUT_MS } = call.request;
         clearTimeout(call.deadlineTimer);
-        call.answerCount = answerCount;
+        call.progressCount = progressCount;
         call.deadlineTimer = setTimeout(() => {
             // Time in the queue counts only while the device is silent.
-            if (call.transaction === null && call.answerCount !== answerCount) {
+            if (call.transaction === null && call.progressCount !== progressCount) {
                 restartDeadline(call);
-                return;
+            } else {
+                expireCall(call, timeoutMs);
             }
-            counters.timeoutCount++;
-            const message = `Service ${serviceChoice} got no reply in ${timeoutMs} ms`;
-            const cause = peer.getLastSendError();
-            rejectCall(call, new PlenumError(ErrorCode.TIMEOUT, message, { cause }));
         }, timeoutMs);
     }
 
@@ -87,7 +104,7 @@ export function createTransport({ link, peer, invokeIds }) {
             return;
         }
         inFlight.add(call);
-        if (call.answerCount !== answerCount) {
+        if (call.progressCount !== progressCount) {
             restartDeadline(call);
         }
         call.transaction = new Transaction(call.request, context, {
@@ -95,7 +112,7 @@ export function createTransport({ link, peer, invokeIds }) {
             onError: (error) => rejectCall(call, error),
             onProgress: () => restartDeadline(call),
             onAnswer() {
-                answerCount++;
+                progressCount++;
                 inFlight.forEach((other) => other.transaction.recordOverlap(call.transaction));
             },
         });
@@ -115,7 +132,7 @@ export function createTransport({ link, peer, invokeIds }) {
             startCall(call, userQueue);
         }
         for (const call of backgroundQueue) {
-            if (inFlight.size >= getMaxBackgroundCount()) {
+            if (inFlight.size >= (roundTrip.isDeviceSlow() ? 1 : getMaxBackgroundCount())) {
                 return;
             }
             startCall(call, backgroundQueue);

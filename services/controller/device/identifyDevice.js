@@ -17,6 +17,7 @@ import { readText } from './readText.js';
 
 const WHO_IS_INTERVAL_MS = 1000;
 const SILENCE_PROBE_DELAY_MS = 4000;
+const SECOND_BATCH_TIMEOUT_MS = 4000;
 
 const readUnsigned = (reader) => reader.readUnsigned();
 
@@ -71,7 +72,7 @@ async function findDeviceRef({ link, peer }, signal) {
         timeoutMs: REQUEST_TIMEOUT_MS,
         resendIntervalMs: WHO_IS_INTERVAL_MS,
         send: () => peer.sendApdu(WHO_IS_APDU),
-        matchFrame: ({ source, apdu }) => (peer.isSource(source) ? decodeIAm(apdu) : null),
+        matchFrame: ({ source, apdu }) => (peer.isKnownSource(source) ? decodeIAm(apdu) : null),
         signal,
     });
     return iAm && `device:${iAm.deviceInstance}`;
@@ -100,41 +101,51 @@ async function readUnknownDevice(connection, failedRef, createReads, options) {
 const createAllReads = (ref) => [...bindReads(DEVICE_READS, ref), ...EXTENSION_READS];
 
 /**
- * Reads everything in one request where the device allows it. Some devices ignore a service or an
- * instance that they do not know, so after a long silence two simpler questions are asked as well.
+ * Some devices ignore a service or an instance that they do not know. After a long silence, this
+ * asks two simpler questions; `stop()` returns the device ref that got an answer, or null.
  */
-async function readFirstResults(connection, deviceRef, signal) {
-    const probes = createLinkedAbortController(signal);
-    const answers = { isSingleReadAnswered: false, announcedRef: null };
-    const probeTimer = setTimeout(() => {
+function startSilenceProbes(connection, deviceRef, parentSignal) {
+    const abortController = createLinkedAbortController(parentSignal);
+    const { signal } = abortController;
+    let answeredRef = null;
+    const timer = setTimeout(() => {
         const reads = bindReads(IDENTITY_READS.slice(0, 1), deviceRef);
         Promise.allSettled([
-            connection.readProperties(reads, { signal: probes.signal }).then(() => {
-                answers.isSingleReadAnswered = true;
-            }),
-            findDeviceRef(connection, probes.signal).then((ref) => {
-                answers.announcedRef = ref;
-            }),
+            connection.readProperties(reads, { signal }).then(() => (answeredRef ??= deviceRef)),
+            findDeviceRef(connection, signal).then((ref) => (answeredRef = ref ?? answeredRef)),
         ]);
     }, SILENCE_PROBE_DELAY_MS);
-    const [batch] = await Promise.allSettled([
-        connection.readBatch(createAllReads(deviceRef), { signal }),
-    ]);
-    clearTimeout(probeTimer);
-    probes.abort();
-    if (batch.status === 'fulfilled') {
-        return batch.value;
-    }
 
-    const isSilent = batch.reason.code === ErrorCode.TIMEOUT;
-    if (isSilent && answers.isSingleReadAnswered) {
-        connection.addFallback(Fallback.SINGLE_READS);
-    } else if (isSilent && answers.announcedRef !== null) {
-        return connection.readProperties(createAllReads(answers.announcedRef), { signal });
-    } else if (!isRefusal(batch.reason)) {
-        throw batch.reason;
+    return {
+        stop() {
+            clearTimeout(timer);
+            abortController.abort();
+            return answeredRef;
+        },
+    };
+}
+
+/** Reads everything in one request, or the device object alone when the device refuses that. */
+async function readFirstResults(connection, firstRef, signal) {
+    const readAll = (ref, timeoutMs) =>
+        connection.readBatch(createAllReads(ref), { signal, timeoutMs }).then(
+            (results) => ({ results }),
+            (error) => ({ error }),
+        );
+    const probes = startSilenceProbes(connection, firstRef, signal);
+    let batch = await readAll(firstRef);
+    const answeredRef = probes.stop();
+    const isIgnored = () => answeredRef !== null && batch.error?.code === ErrorCode.TIMEOUT;
+    if (isIgnored()) {
+        batch = await readAll(answeredRef, SECOND_BATCH_TIMEOUT_MS);
     }
-    return connection.readProperties(bindReads(DEVICE_READS, deviceRef), { signal });
+    if (isIgnored()) {
+        connection.addFallback(Fallback.SINGLE_READS);
+    } else if (batch.error && !isRefusal(batch.error)) {
+        throw batch.error;
+    }
+    const deviceReads = bindReads(DEVICE_READS, answeredRef ?? firstRef);
+    return batch.results ?? connection.readProperties(deviceReads, { signal });
 }
 
 /**

@@ -3,7 +3,7 @@ import { ErrorCode } from '../../../constants/errorCodes.js';
 import { createConnection } from '../../bacnet/createConnection.js';
 import { readText } from '../device/readText.js';
 
-const MAX_ACTIVE_COUNT = 16;
+const MAX_ACTIVE_COUNT = 8;
 const IP_TIMEOUT_MS = 1200;
 const ROUTED_TIMEOUT_MS = 2500;
 

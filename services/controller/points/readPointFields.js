@@ -62,7 +62,7 @@ function isArrayIncomplete({ value, error }, expectedLength) {
     if (!error) {
         return value.length < expectedLength;
     }
-    return error.code !== ErrorCode.DEVICE_ERROR || error.details.errorClass !== 'property';
+    return !['object', 'property'].includes(error.details.errorClass);
 }
 
 async function completeArray(connection, record, fieldName, expectedLength, options) {
