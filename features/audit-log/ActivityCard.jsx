@@ -11,6 +11,7 @@ import { describeEntry } from './describeEntry.js';
 
 export default function ActivityCard({ entry }) {
     const { icon, action, title, summary, status } = describeEntry(entry);
+    const timeText = formatTimeOfDay(getPhoneWallClockMs(entry.recordedAt));
 
     return (
         <Card accessible style={styles.card}>
@@ -19,12 +20,9 @@ export default function ActivityCard({ entry }) {
                 <View style={styles.titles}>
                     <AppText variant="headline">{title}</AppText>
                     <AppText variant="caption" tone="neutral">
-                        {action}
+                        {`${timeText} · ${action}`}
                     </AppText>
                 </View>
-                <AppText variant="caption" tone="muted">
-                    {formatTimeOfDay(getPhoneWallClockMs(entry.recordedAt))}
-                </AppText>
             </View>
             <View style={styles.result}>
                 <AppText variant={entry.change ? 'bodyStrong' : 'body'} style={styles.summary}>
@@ -44,7 +42,7 @@ export default function ActivityCard({ entry }) {
 
 const styles = StyleSheet.create({
     card: { gap: spacing.md },
-    heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     titles: { flex: 1 },
     result: {
         flexDirection: 'row',

@@ -10,7 +10,9 @@ import { spacing } from '../../constants/theme.js';
 import { useOpenPoint } from '../../hooks/useOpenPoint.js';
 import { useIsConnected } from '../../hooks/useStores.js';
 import { useValueFormat } from '../../hooks/useValueFormat.js';
+import { formatTimeOfDay } from '../../utils/formatTime.js';
 import { getPointIcon } from '../../utils/pointStatus.js';
+import { getPhoneWallClockMs } from '../../utils/wallClock.js';
 import SlotRow from './SlotRow';
 
 /** An item of `listOverriddenPoints`. Without `onRelease(ref, priority)` it is view only. */
@@ -20,7 +22,8 @@ export default function OverrideCard({ item, isReleasing, onRelease }) {
     const isConnected = useIsConnected();
     const openPoint = useOpenPoint();
     const name = point.name ?? point.ref;
-    const reading = `Last read ${format.formatValue(point.value)}`;
+    const readTime = point.readAt && `read ${formatTimeOfDay(getPhoneWallClockMs(point.readAt))}`;
+    const reading = [format.formatValue(point.value), readTime].filter(Boolean).join(' · ');
 
     return (
         <Card tone={isOwn ? 'accent' : undefined} style={styles.card}>

@@ -25,13 +25,15 @@ export function useRelease({ ownOverrides, onFinished }) {
         }
         const result = await releaseSlots(session, releases);
         setProblems(result.problems);
-        if (result.releasedCount > 0) {
-            showToast({ message: `Released ${formatCount(result.releasedCount, 'override')}.` });
-        }
+        const slotCount = result.releasedCount + result.problems.length;
+        const slotCountText = formatCount(slotCount, 'override');
         if (result.problems.length > 0) {
             haptics.playError();
+            const message = `Released ${result.releasedCount} of ${slotCountText}.`;
+            showToast({ message, tone: 'warning' });
         } else {
             haptics.playSuccess();
+            showToast({ message: `Released ${slotCountText}.` });
         }
     }
 

@@ -86,6 +86,15 @@ test('keeps the screen awake only while connected', async () => {
     expect(app.recorded.isKeptAwake).toBe(false);
 });
 
+test('follows a clock that is set during the session', async () => {
+    const app = await startConnectedApp();
+    const { clockOffsetMs } = app.getSession();
+    const device = app.getDevice();
+    device.setOptions({ clockOffsetMs: device.options.clockOffsetMs + 3_600_000 });
+    await app.advanceTime(60_000);
+    expect(app.getSession().clockOffsetMs - clockOffsetMs).toBe(3_600_000);
+});
+
 describe('without a local network', () => {
     test.each([
         [false, { state: 'failed', error: { code: 'noLocalNetwork' } }],

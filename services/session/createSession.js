@@ -8,6 +8,7 @@ import { createLifecycle } from './createLifecycle.js';
 import { createLivePoints } from './createLivePoints.js';
 import { createLocalNetwork } from './createLocalNetwork.js';
 import { createPointCache } from './createPointCache.js';
+import { followClock } from './followClock.js';
 import { replaceDevice } from './replaceDevice.js';
 
 /**
@@ -40,14 +41,6 @@ export function createSession({ platform, stores, storage, reportError, reportSt
         return stores.controllers.getState().controllers.find(({ id }) => id === controllerId);
     }
 
-    async function readClock({ client, signal }) {
-        const dispatch = lifecycle.getDispatch();
-        const wallClockMs = await client.readClock({ signal });
-        if (wallClockMs !== null) {
-            dispatch({ type: 'clockRead', clockOffsetMs: wallClockMs - Date.now() });
-        }
-    }
-
     function handleAppStateChange(appState) {
         if (appState === 'background') {
             localNetwork.cancelDiscoveries();
@@ -66,7 +59,8 @@ export function createSession({ platform, stores, storage, reportError, reportSt
             connection.signal.addEventListener('abort', () => {
                 platform.keepAwake.deactivate().catch(reportError);
             });
-            readClock(connection).catch(reportError);
+            const dispatch = lifecycle.getDispatch();
+            followClock(connection, { dispatch, reportError }).catch(reportError);
             reconcileRecords(records, connection).catch(reportError);
         },
     });

@@ -19,6 +19,8 @@ export const INITIAL_SESSION = Object.freeze({
     error: null,
 });
 
+/** A smaller change of the clock offset is network delay, and must not reload the screens. */
+const CLOCK_TOLERANCE_MS = 5000;
 const READY_STATES = ['ready', 'readyFallback'];
 const ESTABLISHED_STATES = [...READY_STATES, 'reconnecting'];
 const ACTIVE_STATES = ['reaching', 'authenticating', 'loadingView', ...ESTABLISHED_STATES];
@@ -74,7 +76,10 @@ const TRANSITIONS = {
     },
     clockRead: {
         from: READY_STATES,
-        getChanges: ({ clockOffsetMs }) => ({ clockOffsetMs }),
+        getChanges: ({ clockOffsetMs }, session) =>
+            Math.abs(clockOffsetMs - (session.clockOffsetMs ?? Infinity)) > CLOCK_TOLERANCE_MS
+                ? { clockOffsetMs }
+                : {},
     },
     viewOnlyChanged: {
         from: [...ACTIVE_STATES, 'failed'],
