@@ -9,7 +9,7 @@ import { useConfirm } from './useConfirm.js';
  * `confirmDiscard()` asks the same question for a change within the screen, and resolves to true
  * when it may proceed. `allowLeaving()` lifts the guard for a navigation that follows a save.
  */
-export function useUnsavedChanges(hasChanges) {
+export function useUnsavedChanges(hasChanges, message = 'They have not been saved.') {
     const navigation = useNavigation();
     const confirm = useConfirm();
     const isLeavingAllowed = useRef(false);
@@ -20,7 +20,7 @@ export function useUnsavedChanges(hasChanges) {
         }
         return confirm({
             title: 'Discard your changes?',
-            message: 'They have not been saved.',
+            message,
             confirmLabel: 'Discard',
             cancelLabel: 'Keep editing',
             isDestructive: true,

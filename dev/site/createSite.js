@@ -6,6 +6,7 @@ import { installBoilerPlant } from './equipment/installBoilerPlant.js';
 import { installChillerPlant } from './equipment/installChillerPlant.js';
 import { installRooftopUnit } from './equipment/installRooftopUnit.js';
 import { installVavBox } from './equipment/installVavBox.js';
+import { installSiteSchedules } from './schedules.js';
 import { setLoginRequired } from './setLoginRequired.js';
 import { setViewFile } from './setViewFile.js';
 import { installSiteTrends } from './trends.js';
@@ -128,6 +129,7 @@ export function createSite() {
     const devices = Object.fromEntries(
         Object.entries(site).map(([name, { device }]) => [name, device]),
     );
+    installSiteSchedules(devices);
     installSiteTrends(devices);
     installSiteAlarms(devices);
     setLoginRequired(devices.chillerPlant, true);

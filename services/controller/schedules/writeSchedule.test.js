@@ -159,7 +159,10 @@ describe('a save that does not start', () => {
 
     test('has one day that exceeds the APDU', async () => {
         const weekly = buildWeek(buildHourlyValues(24, 70));
-        const { client, device, original } = await connectToSchedule({ weekly }, { ...SMALL_APDU, segmentation: 'supported' });
+        const { client, device, original } = await connectToSchedule(
+            { weekly },
+            { ...SMALL_APDU, segmentation: 'supported' },
+        );
         const edited = appendException(setMonday(original, buildHourlyValues(24, 71)));
         expect((await client.writeSchedule(edited, original)).error.code).toBe('limitExceeded');
         expect(device.writes).toEqual([]);
