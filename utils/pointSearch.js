@@ -11,11 +11,11 @@ function normalizeText(text) {
 export function indexPoints(points) {
     return points.map((point) => ({
         point,
-        searchText: normalizeText(`${point.name} ${point.ref}`),
+        searchText: normalizeText(`${point.name} ${point.ref} ${point.description ?? ''}`),
     }));
 }
 
-/** Returns the points whose name or ref contains every word of `query`; whole phrases come first. */
+/** Returns the points whose name, ref or description has every word of `query`; phrases come first. */
 export function searchPoints(entries, query) {
     const phrase = normalizeText(query).trim();
     const words = phrase.split(' ');

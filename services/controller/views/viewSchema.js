@@ -9,7 +9,7 @@ export const MAX_ELEMENTS_PER_PAGE = 500;
 
 const MAX_PROBLEM_COUNT = 20;
 const MAX_ID_LENGTH = 64;
-const MAX_TEXT_LENGTH = 255;
+export const MAX_TEXT_LENGTH = 255;
 const MAX_COORDINATE = 100_000;
 const MAX_INSTANCE = 4_194_302;
 const POINT_REF_PATTERN = /^(analog|binary|multi-state)-(input|output|value):(0|[1-9]\d*)$/;

@@ -1,0 +1,80 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import ConnectionBanner from '../../components/ConnectionBanner';
+import ConnectionStatus from '../../components/ConnectionStatus';
+import ListDetail from '../../components/ListDetail';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { useSessionStore } from '../../hooks/useStores.js';
+import { describeError } from '../../utils/describeError.js';
+import ReviewList from './review/ReviewList';
+import SectionContent from './review/SectionContent';
+import { getDefaultSectionId, getSectionTitle } from './review/sections.js';
+import { useReview } from './ReviewContext.js';
+import ScanProgress from './ScanProgress';
+
+export default function CreateScreensScreen() {
+    const router = useRouter();
+    const isTablet = useIsTablet();
+    const hasSavedScreens = useSessionStore(({ createdScreens }) => createdScreens !== null);
+    const { draft, isSaving, saveError, startReview, saveScreens } = useReview();
+    const [chosenSectionId, setChosenSectionId] = useState(null);
+
+    const headerProps = {
+        title: hasSavedScreens ? 'Review screens' : 'Create screens',
+        subtitle: <ConnectionStatus showsName />,
+        onBack: () => router.back(),
+    };
+    if (draft === null) {
+        return (
+            <Screen header={<ScreenHeader {...headerProps} />}>
+                <ConnectionBanner />
+                <ScanProgress onDone={startReview} onCancel={headerProps.onBack} />
+            </Screen>
+        );
+    }
+
+    function openSection(sectionId) {
+        if (isTablet) {
+            setChosenSectionId(sectionId);
+        } else {
+            router.push({ pathname: '/create-screens/detail', params: { sectionId } });
+        }
+    }
+
+    const hasChosenSection = getSectionTitle(draft, chosenSectionId) !== null;
+    const sectionId = hasChosenSection ? chosenSectionId : getDefaultSectionId(draft);
+    const saveButton = (
+        <Button
+            label="Save screens"
+            icon="check"
+            isCompact={isTablet}
+            isBusy={isSaving}
+            onPress={saveScreens}
+        />
+    );
+    return (
+        <Screen
+            isWide
+            header={<ScreenHeader {...headerProps}>{isTablet && saveButton}</ScreenHeader>}
+            footer={!isTablet && saveButton}
+        >
+            <ConnectionBanner />
+            {saveError && (
+                <Banner tone="alarm" title="Not saved" message={describeError(saveError)} />
+            )}
+            <ListDetail
+                list={
+                    <ReviewList
+                        selectedSectionId={isTablet ? sectionId : null}
+                        onOpenSection={openSection}
+                    />
+                }
+                detail={<SectionContent key={sectionId} sectionId={sectionId} />}
+            />
+        </Screen>
+    );
+}

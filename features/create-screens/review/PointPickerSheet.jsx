@@ -1,0 +1,95 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Icon from '../../../components/Icon';
+import ListRow from '../../../components/ListRow';
+import SearchField from '../../../components/SearchField';
+import Sheet from '../../../components/Sheet';
+import StatusPill from '../../../components/StatusPill';
+import VirtualList from '../../../components/VirtualList';
+import { indexPoints, searchPoints } from '../../../utils/pointSearch.js';
+import { assignRole, clearRole } from '../draft/editDraft.js';
+import {
+    getPointTitle,
+    getUnitTitle,
+    indexRoles,
+    rankPointsForRole,
+    suitsRole,
+} from '../draft/readDraft.js';
+import { getRoleLabel } from '../recognition/equipmentKinds.js';
+import { useReview } from '../ReviewContext.js';
+import { describePoint } from './describePoint.js';
+
+/** Chooses the point of one role. Points whose type and units suit the role come first. */
+export default function PointPickerSheet({ unit, roleId, onClose }) {
+    const { draft, editDraft } = useReview();
+    const [query, setQuery] = useState('');
+    const searchEntries = useMemo(
+        () => indexPoints(rankPointsForRole(draft, unit, roleId)),
+        [draft, unit, roleId],
+    );
+    const roleByRef = useMemo(() => indexRoles(draft), [draft]);
+    const assignedRef = unit.roles[roleId];
+
+    function applyEdit(edit, ref) {
+        editDraft(edit, unit.id, roleId, ref);
+        onClose();
+    }
+
+    function renderPoint({ item: point }) {
+        const isSelected = point.ref === assignedRef;
+        const otherUse = isSelected ? undefined : roleByRef.get(point.ref);
+        const lines = [
+            describePoint(point),
+            otherUse &&
+                `In use: ${getRoleLabel(otherUse.unit.kind, otherUse.roleId)}, ${getUnitTitle(otherUse.unit)}`,
+        ];
+        const mismatchPill = !suitsRole(point, roleId) && <StatusPill label="Other type" />;
+        return (
+            <ListRow
+                title={getPointTitle(point)}
+                subtitle={lines.filter(Boolean).join('\n')}
+                isSelected={isSelected}
+                trailing={isSelected ? <Icon name="check" tone="accent" /> : mismatchPill}
+                onPress={() => applyEdit(assignRole, point.ref)}
+            />
+        );
+    }
+
+    return (
+        <Sheet
+            title={getRoleLabel(unit.kind, roleId)}
+            subtitle={getUnitTitle(unit)}
+            isScrollable={false}
+            footer={
+                assignedRef && (
+                    <Button
+                        label="Clear role"
+                        variant="secondary"
+                        isCompact
+                        onPress={() => applyEdit(clearRole)}
+                    />
+                )
+            }
+            onClose={onClose}
+        >
+            <SearchField label="Search points" value={query} onChangeText={setQuery} />
+            <VirtualList
+                data={searchPoints(searchEntries, query)}
+                keyExtractor={({ ref }) => ref}
+                renderItem={renderPoint}
+                contentContainerStyle={styles.list}
+                ListEmptyComponent={
+                    <AppText tone="neutral" isCentered>
+                        No point matches. Try part of its name.
+                    </AppText>
+                }
+            />
+        </Sheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    list: { gap: 0 },
+});
