@@ -69,7 +69,7 @@ describe('Overrides', () => {
         const services = await openWithOwnOverrides();
         await pressControl('Release mine (2)');
         expect(screen.getByText('Returns to 73.0 °F')).toBeVisible();
-        await pressControl('Release');
+        await pressControl('Release now');
         expect(getPoint(services, SETPOINT).priorityArray[7]).toBeNull();
         expect(screen.getByText('No overrides')).toBeVisible();
     });
@@ -78,7 +78,7 @@ describe('Overrides', () => {
         const services = await openWithOwnOverrides();
         await pressControl('Release mine (2)');
         getPoint(services, SETPOINT).writeSlot(8, 66);
-        await pressControl('Release');
+        await pressControl('Release now');
         expect(getPoint(services, SETPOINT).priorityArray[7]).toBe(66);
         expect(getPoint(services, DAMPER).priorityArray[7]).toBeNull();
         expect(screen.getByText(/Zone setpoint \(priority 8\): Skipped/)).toBeVisible();

@@ -20,7 +20,7 @@ export function useRelease({ ownOverrides, onFinished }) {
 
     async function confirmAndRelease(releases, dialog) {
         const content = <ReleasePreview releases={releases} />;
-        if (!(await confirm({ ...dialog, content, confirmLabel: 'Release' }))) {
+        if (!(await confirm({ ...dialog, content, confirmLabel: 'Release now' }))) {
             return;
         }
         const result = await releaseSlots(session, releases);

@@ -51,7 +51,7 @@ export const scenes = [
         async run(app) {
             await askToReleaseOwn(app);
             await writeSlots(app, [{ ...OWN_SLOTS[0], value: 66 }]);
-            await app.pressControl('Release');
+            await app.pressControl('Release now');
             await app.waitForText('Skipped');
             await app.advanceTime(5000);
         },
