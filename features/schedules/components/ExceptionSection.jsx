@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Placeholder from '../../../components/Placeholder';
+import VirtualList from '../../../components/VirtualList';
+import { spacing } from '../../../constants/theme.js';
+import { MAX_EXCEPTIONS } from '../../../services/controller/schedules/scheduleModel.js';
+import { setException } from '../editing/editSchedule.js';
+import ExceptionCard from './ExceptionCard';
+import ExceptionSheet from './ExceptionSheet';
+
+/** The exceptions below `header`. The last in the array, which is the newest, is listed first. */
+export default function ExceptionSection({
+    header,
+    editor,
+    display,
+    nowWallClockMs,
+    expandedIndex,
+    onExpand,
+}) {
+    const { draft, query, isEditable, isLocked, setDraft } = editor;
+    const [sheetIndex, setSheetIndex] = useState(null);
+    const [incompleteException, setIncompleteException] = useState(null);
+    const { exceptions } = draft;
+    const isFull = exceptions.length >= MAX_EXCEPTIONS;
+
+    function submitException(exception, { needsMoreEntries }) {
+        setDraft(setException(draft, sheetIndex, exception));
+        setIncompleteException(needsMoreEntries ? exception : null);
+        onExpand(sheetIndex);
+        setSheetIndex(null);
+    }
+
+    function expandException(index) {
+        setIncompleteException(null);
+        onExpand(index);
+    }
+
+    function deleteException(index) {
+        setDraft(setException(draft, index, null));
+        expandException(null);
+    }
+
+    const listHeader = (
+        <View style={styles.header}>
+            {header}
+            {isEditable && (
+                <Button
+                    label="Add exception"
+                    icon="calendar-plus"
+                    variant="secondary"
+                    isDisabled={isFull || isLocked}
+                    onPress={() => setSheetIndex(exceptions.length)}
+                />
+            )}
+            {isEditable && isFull && (
+                <AppText variant="caption" tone="muted" isCentered>
+                    A schedule takes up to {MAX_EXCEPTIONS} exceptions. Delete one to add another.
+                </AppText>
+            )}
+        </View>
+    );
+
+    return (
+        <>
+            <VirtualList
+                data={[...exceptions.keys()].reverse()}
+                keyExtractor={String}
+                isRefreshing={query.isRefreshing}
+                onRefresh={query.reload}
+                ListHeaderComponent={listHeader}
+                ListEmptyComponent={
+                    <Placeholder
+                        icon="calendar-blank-outline"
+                        title="No exceptions"
+                        message="An exception replaces the week on a holiday or a special day."
+                    />
+                }
+                renderItem={({ item: index }) => (
+                    <ExceptionCard
+                        index={index}
+                        editor={editor}
+                        display={display}
+                        nowWallClockMs={nowWallClockMs}
+                        isExpanded={index === expandedIndex}
+                        startsAdding={exceptions[index] === incompleteException}
+                        onToggle={() => expandException(index === expandedIndex ? null : index)}
+                        onEditDates={() => setSheetIndex(index)}
+                        onDelete={() => deleteException(index)}
+                    />
+                )}
+            />
+            {sheetIndex !== null && (
+                <ExceptionSheet
+                    schedule={draft}
+                    index={sheetIndex}
+                    display={display}
+                    nowWallClockMs={nowWallClockMs}
+                    onSubmit={submitException}
+                    onClose={() => setSheetIndex(null)}
+                />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { gap: spacing.md },
+});

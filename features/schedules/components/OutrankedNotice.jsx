@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+
+import Banner from '../../../components/Banner';
+import { toIsoDate } from '../../../services/controller/schedules/scheduleModel.js';
+import { formatDate } from '../../../utils/formatTime.js';
+import { findStrongerException } from '../editing/editSchedule.js';
+import { describePeriod } from '../wording/describePeriod.js';
+
+/** Warns when another exception wins on a date of the exception at `index`. */
+export default function OutrankedNotice({ schedule, index, nowWallClockMs }) {
+    const todayIsoDate = toIsoDate(nowWallClockMs);
+    const stronger = useMemo(
+        () => findStrongerException(schedule, index, todayIsoDate),
+        [schedule, index, todayIsoDate],
+    );
+    if (!stronger) {
+        return null;
+    }
+    const name = describePeriod(stronger.exception, schedule.calendars, nowWallClockMs);
+    const date = formatDate(stronger.wallClockMs, nowWallClockMs);
+    return (
+        <Banner
+            tone="warning"
+            message={`Another exception wins on ${date}: ${name} (priority ${stronger.exception.priority}).`}
+        />
+    );
+}
