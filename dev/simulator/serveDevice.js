@@ -1,3 +1,4 @@
+import { BACNET_PORT } from '../../constants/bacnetProtocol.js';
 import { createLink } from './network/createLink.js';
 import { openNodeSocket } from './network/openNodeSocket.js';
 import { createDatagramHandler } from './transport/createDatagramHandler.js';
@@ -15,19 +16,18 @@ export async function serveDevice(
     { host = '127.0.0.1', port = 0, routedNetwork, conditions } = {},
 ) {
     const link = createLink(conditions);
-    let handleDatagram;
+    const broadcastHost = host.startsWith('127.') ? '127.255.255.255' : '255.255.255.255';
+    const handleDatagram = createDatagramHandler(device, {
+        sendDatagram: (bytes, address) =>
+            link.transmit(() => socket.sendDatagram(bytes, address).catch(reportSocketError)),
+        broadcastAddress: { host: broadcastHost, port: port || BACNET_PORT },
+        routedNetwork,
+    });
     const socket = await openNodeSocket({
         host,
         port,
         onDatagram: (bytes, sender) => link.transmit(() => handleDatagram(bytes, sender)),
         onError: reportSocketError,
-    });
-    const broadcastHost = host.startsWith('127.') ? '127.255.255.255' : '255.255.255.255';
-    handleDatagram = createDatagramHandler(device, {
-        sendDatagram: (bytes, address) =>
-            link.transmit(() => socket.sendDatagram(bytes, address).catch(reportSocketError)),
-        broadcastAddress: { host: broadcastHost, port: socket.port },
-        routedNetwork,
     });
 
     function stop() {
