@@ -1,5 +1,7 @@
 import { createSite } from './createSite.js';
 
+const MONDAY_MORNING = new Date(2027, 0, 11, 9, 41);
+
 let site;
 
 function advanceDevice(device, seconds) {
@@ -8,7 +10,7 @@ function advanceDevice(device, seconds) {
 }
 
 beforeEach(() => {
-    jest.useFakeTimers();
+    jest.useFakeTimers({ now: MONDAY_MORNING });
     site = createSite();
 });
 
@@ -47,4 +49,14 @@ test('a stopped pump stops the chiller', () => {
     advanceDevice(device, 1);
 
     expect(device.getPoint('binary-input:1').getValue()).toBe(0);
+});
+
+test('an unoccupied air handler cools a warm zone without outside air', () => {
+    const { device } = site.ahuPanel;
+
+    device.getPoint('binary-value:1').writeSlot(8, 0);
+    advanceDevice(device, 30);
+
+    expect(device.getPoint('binary-input:1').getValue()).toBe(1);
+    expect(device.getPoint('analog-output:3').getValue()).toBeLessThan(1);
 });

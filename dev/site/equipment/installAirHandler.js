@@ -10,9 +10,13 @@ function getStateText(point) {
 
 function controlFans(points) {
     const fanMode = getStateText(points.fanMode);
-    const isScheduled = fanMode === 'Auto' && points.occupancy.getValue() === 1;
+    // An unoccupied unit still runs while the zone is above its setpoint.
+    const isNeeded =
+        points.occupancy.getValue() === 1 ||
+        points.zoneTemp.getValue() > points.zoneSetpoint.getValue();
     const isRequested =
-        getStateText(points.unitMode) !== 'Off' && (isScheduled || fanMode === 'On');
+        getStateText(points.unitMode) !== 'Off' &&
+        (fanMode === 'On' || (fanMode === 'Auto' && isNeeded));
     commandOutput(points.supplyFanCommand, Number(isRequested));
     points.supplyFanStatus.setValue(points.supplyFanCommand.getValue());
     commandOutput(points.returnFanCommand, points.supplyFanStatus.getValue());
@@ -42,7 +46,8 @@ function controlCoilsAndDampers(points) {
         demand > 0 &&
         points.economizerEnable.getValue() === 1 &&
         points.outsideTemp.getValue() < points.economizerLimit.getValue();
-    const outsideAirPercent = isEconomizing ? 100 : points.minimumOutsideAir.getValue();
+    const ventilationPercent = points.minimumOutsideAir.getValue() * points.occupancy.getValue();
+    const outsideAirPercent = isEconomizing ? 100 : ventilationPercent;
 
     moveActuator(points.coolingValve, demand);
     moveActuator(points.heatingValve, -demand);
