@@ -166,7 +166,7 @@ export function createPropertyReader({ transport, planner, fallbacks }) {
     }
 
     /** Each batch is sized just before it is sent, with all that the earlier ones have shown. */
-    async function readInBatches(reads, options, { workerCount = 1, onProgress } = {}) {
+    async function readInBatches(reads, options, { workerCount = 1, isRetried, onProgress } = {}) {
         const outcomes = new Array(reads.length).fill(null);
         let nextIndex = 0;
         let reportedCount = 0;
@@ -182,6 +182,19 @@ export function createPropertyReader({ transport, planner, fallbacks }) {
             }
         }
 
+        /** Once part of a long read has arrived, one unlucky request does not discard it. */
+        async function readBatchWithRetry(batch) {
+            try {
+                return await readAroundIsolatedObjects(batch, options);
+            } catch (error) {
+                const isWorthRetrying = isRetried && !hasFailed && outcomes.some(Boolean);
+                if (error.code !== ErrorCode.TIMEOUT || !isWorthRetrying) {
+                    throw error;
+                }
+                return readAroundIsolatedObjects(batch, options);
+            }
+        }
+
         async function runWorker() {
             while (nextIndex < reads.length && !hasFailed) {
                 const start = nextIndex;
@@ -189,7 +202,7 @@ export function createPropertyReader({ transport, planner, fallbacks }) {
                     ? start + 1
                     : planner.findBatchEnd(reads, start);
                 const batch = reads.slice(start, nextIndex);
-                (await readAroundIsolatedObjects(batch, options)).forEach((outcome, index) => {
+                (await readBatchWithRetry(batch)).forEach((outcome, index) => {
                     outcomes[start + index] = outcome;
                 });
                 reportProgress();
@@ -220,6 +233,7 @@ export function createPropertyReader({ transport, planner, fallbacks }) {
         async readProperties(reads, { onResults, ...options } = {}) {
             const outcomes = await readInBatches(reads, options, {
                 workerCount: transport.getMaxBackgroundCount(),
+                isRetried: true,
                 onProgress: onResults && ((newOutcomes) => onResults(newOutcomes.map(toResult))),
             });
             return outcomes.map(toResult);

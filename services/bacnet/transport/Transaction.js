@@ -79,7 +79,7 @@ export class Transaction {
         this.sentAt = Date.now();
         this.sendOrder = counters.requestCount + counters.retransmissionCount;
         this.isConcurrent = countInFlight() > 1;
-        this.overlapGapMs = null;
+        this.overlap = null;
         if (!isCommand) {
             this.timer = setTimeout(() => this.retransmit(), roundTrip.getDelayMs(this.sendCount));
         }
@@ -101,17 +101,18 @@ export class Transaction {
             this.handlers.onError(this.malformedError);
             return;
         }
-        if (this.overlapGapMs !== null) {
+        if (this.overlap?.isSentLater) {
             this.context.inFlightLimit.recordOverlapLoss();
         }
         this.context.counters.retransmissionCount++;
         this.transmit();
     }
 
-    /** Notes that this request was sent while the device served `answeredTransaction`. */
-    recordOverlap(answeredTransaction) {
-        if (!this.isAnswered && this.sendOrder > answeredTransaction.sendOrder) {
-            this.overlapGapMs = this.sentAt - answeredTransaction.sentAt;
+    /** Notes that this transmission was in flight together with one that the device answered. */
+    recordOverlap(answered) {
+        if (!this.isAnswered && !this.overlap?.isSentLater) {
+            const gapMs = Math.abs(this.sentAt - answered.sentAt);
+            this.overlap = { gapMs, isSentLater: this.sendOrder > answered.sendOrder };
         }
     }
 
@@ -125,10 +126,13 @@ export class Transaction {
         if (this.sendCount === 1) {
             roundTrip.addSample(Date.now() - this.sentAt);
         } else {
-            roundTrip.addAmbiguousSample(Date.now() - this.startedAt);
+            roundTrip.addAmbiguousSample({
+                sinceFirstSendMs: Date.now() - this.startedAt,
+                sinceLastSendMs: Date.now() - this.sentAt,
+            });
         }
-        if (this.overlapGapMs !== null) {
-            inFlightLimit.recordOverlapReply(this.overlapGapMs);
+        if (this.overlap !== null) {
+            inFlightLimit.recordOverlapReply(this.overlap.gapMs);
         }
         this.handlers.onAnswer();
     }

@@ -6,7 +6,7 @@ const LOSS_SCORE = 2;
 const BURST_REPLY_SCORE = -4;
 const STAGGERED_REPLY_SCORE = -1;
 const MIN_SCORE = -24;
-const SERIAL_DEVICE_SCORE = 8;
+const SERIAL_DEVICE_SCORE = 10;
 
 /**
  * Decides how many requests may be in flight, from the fate of overlapping transmissions: those
