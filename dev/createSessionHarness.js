@@ -2,6 +2,7 @@ import { createStores } from '../stores/createStores.js';
 import { createDevServices } from './createDevServices.js';
 
 export const SITE_HOSTS = { ahu: '10.0.0.20', chiller: '10.0.0.31', boiler: '10.0.0.40' };
+const START_TIME = new Date(2027, 0, 11, 9, 41);
 const runningApps = [];
 
 /**
@@ -61,7 +62,7 @@ export async function startConnectedApp(host, options) {
 
 /** Registers the Jest hooks that `startApp` needs. */
 export function setUpSessionTests() {
-    beforeEach(() => jest.useFakeTimers());
+    beforeEach(() => jest.useFakeTimers({ now: START_TIME }));
     afterEach(() => {
         runningApps.splice(0).forEach((services) => {
             services.dispose();
