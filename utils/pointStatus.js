@@ -34,9 +34,9 @@ export function listPointStatuses(point, writePriority) {
 }
 
 /** Returns the Material Community icon for what a point measures or commands. */
-export function getPointIcon({ type, units, writable }) {
+export function getPointIcon({ type, units, writable, value }) {
     if (type === 'binary') {
-        return 'toggle-switch-outline';
+        return value === 0 ? 'toggle-switch-off-outline' : 'toggle-switch-outline';
     }
     if (type === 'multistate') {
         return 'format-list-bulleted';

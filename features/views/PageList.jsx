@@ -55,6 +55,6 @@ export default function PageList({ page, onOpenPage }) {
 }
 
 const styles = StyleSheet.create({
-    content: { gap: spacing.sm },
+    content: { width: '100%', maxWidth: sizes.readableWidth, gap: spacing.sm },
     action: { minHeight: sizes.largeTouchTarget, paddingVertical: spacing.sm },
 });

@@ -88,7 +88,7 @@ const zonesPage = buildTilePage({
                 createBinding(`analog-input:${FIRST_ZONE_INSTANCE + index}`, zoneName),
                 createBinding(
                     `analog-value:${FIRST_ZONE_INSTANCE + index}`,
-                    `${zoneName} setpoint`,
+                    `${zoneName.split(' ')[0]} setpoint`,
                 ),
             ]),
         },

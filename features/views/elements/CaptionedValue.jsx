@@ -26,10 +26,11 @@ function getReadingTone(element, { point, statuses }) {
 export default function CaptionedValue({ element, display, styleName, width }) {
     const variants = TEXT_VARIANTS[styleName];
     const isNarrow = width < NARROW_WIDTH_PT;
+    const isNarrowState = isNarrow && display.isStateText;
     const reading = (
         <PageReading
             display={display}
-            variant={variants.reading}
+            variant={isNarrowState ? 'captionStrong' : variants.reading}
             tone={getReadingTone(element, display)}
             unitSymbol={isNarrow ? display.unitSymbol.replace(' w.c.', '') : display.unitSymbol}
         />

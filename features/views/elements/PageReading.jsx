@@ -36,7 +36,7 @@ export default function PageReading({
 }
 
 const styles = StyleSheet.create({
-    reading: { maxWidth: '100%', flexShrink: 1, flexDirection: 'row', gap: 2 },
+    reading: { maxWidth: '100%', flexShrink: 1, flexDirection: 'row', gap: 3 },
     baseline: { alignItems: 'baseline' },
     text: { flexShrink: 1 },
     raised: { paddingTop: 6 },

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import PageText from './PageText';
 
 /** A point's own name. A long one loses its start, which the points of one unit usually share. */
@@ -6,13 +8,13 @@ export default function PointName({ name, style }) {
         return null;
     }
     return (
-        <PageText
-            variant="micro"
-            tone="muted"
-            ellipsizeMode="head"
-            style={[{ maxWidth: '100%' }, style]}
-        >
+        <PageText variant="micro" tone="muted" ellipsizeMode="head" style={[styles.name, style]}>
             {name}
         </PageText>
     );
 }
+
+const styles = StyleSheet.create({
+    // The margin separates the names of adjacent readings.
+    name: { maxWidth: '92%' },
+});

@@ -9,8 +9,13 @@ import PointName from './PointName';
 import StatusLine from './StatusLine';
 import ValueCard from './ValueCard';
 
-export default function TileValue({ element, display }) {
-    const { point } = display;
+/** Estimates that decide whether the label leaves room for the icon. */
+const CHARACTER_WIDTH_PT = 6.6;
+const ICON_AND_PADDING_WIDTH_PT = 52;
+
+export default function TileValue({ element, display, width }) {
+    const { point, label } = display;
+    const hasRoomForIcon = label.length * CHARACTER_WIDTH_PT <= width - ICON_AND_PADDING_WIDTH_PT;
     return (
         <ValueCard display={display} style={styles.tile}>
             <View>
@@ -21,9 +26,9 @@ export default function TileValue({ element, display }) {
                         ellipsizeMode={element.text ? 'tail' : 'head'}
                         style={styles.label}
                     >
-                        {display.label}
+                        {label}
                     </PageText>
-                    {point && point.value !== null && (
+                    {hasRoomForIcon && point && point.value !== null && (
                         <Icon
                             name={getPointIcon(point)}
                             tone={point.writable ? 'accent' : 'muted'}
@@ -41,6 +46,6 @@ export default function TileValue({ element, display }) {
 
 const styles = StyleSheet.create({
     tile: { justifyContent: 'space-evenly', paddingVertical: 6 },
-    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    header: { minHeight: 18, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     label: { flex: 1 },
 });

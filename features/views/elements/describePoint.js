@@ -33,7 +33,7 @@ function listStatuses(point, { isRenamed, writePriority }) {
  * Derives everything that an element shows of its point.
  * @param {object|undefined} point undefined until the first read.
  * @returns {{label: string, ownName: ?string, text: string, unitSymbol: string, isLive: boolean,
- *   statuses: {id, label, icon, tone}[], accessibilityLabel: string}} `ownName` is the point's
+ *   isStateText: boolean, statuses: {id, label, icon, tone}[], accessibilityLabel: string}} `ownName` is the point's
  *   Object_Name where the label differs from it. `statuses` is empty for a normal, live reading.
  */
 export function describePoint(element, point, { format, isRenamed, writePriority }) {
@@ -53,6 +53,7 @@ export function describePoint(element, point, { format, isRenamed, writePriority
         ownName,
         text: hasValue ? format.formatReading(point.value) : PLACEHOLDER_TEXT,
         unitSymbol: hasValue ? format.unitSymbol : '',
+        isStateText: hasValue && point.type !== 'analog',
         isLive: hasValue && !point.isStale,
         statuses,
         accessibilityLabel: spokenParts.filter(Boolean).join(', '),

@@ -10,7 +10,7 @@ const MIN_TILE_SCALE = 0.85;
 const MIN_VALUE_SIZES = {
     hero: { width: 110, height: 62 },
     tile: { width: 100, height: ELEMENT_HEIGHTS.tile * MIN_TILE_SCALE },
-    row: { width: 150, height: 40 },
+    row: { width: 140, height: 40 },
     compact: { width: 36, height: 33 },
     inline: { width: 56, height: 18 },
     pill: { width: 64, height: 26 },

@@ -9,8 +9,9 @@ import { splitPage } from './splitPage.js';
 const MAX_PHONE_PAGE_WIDTH = 480;
 const MIN_GRID_WIDTH_PT = 600;
 const MIN_COLUMN_WIDTH_PT = 160;
-const MAX_COLUMN_COUNT = 5;
-const DRAWING_COLUMN_COUNT = 3;
+/** An even count keeps together the pairs of a two-column phone page. */
+const GRID_COLUMN_COUNT = 4;
+const MAX_DRAWING_WIDTH_PT = 620;
 /** Rows beside a drawing stretch by at most this factor to end level with it. */
 const MAX_ROW_STRETCH = 1.35;
 
@@ -28,29 +29,15 @@ function getBottom(frames) {
     return Math.max(0, ...frames.map(({ top, height }) => top + height));
 }
 
-function createGrid(page, width) {
-    const columnCount = Math.min(
-        MAX_COLUMN_COUNT,
-        Math.floor((width + CARD_GAP) / (MIN_COLUMN_WIDTH_PT + CARD_GAP)),
-    );
-    const columnPitch = (width + CARD_GAP) / columnCount;
-    return {
-        columnCount,
-        columnPitch,
-        getSpanWidth: (span) => span * columnPitch - CARD_GAP,
-        getCardHeight: ({ h }) => Math.max(ELEMENT_HEIGHTS.row, (h * PAGE_WIDTH) / page.width),
-    };
-}
-
 /** Packs cards into rows of `columnCount` columns. Cards of another height start a new row. */
-function packRows(grid, cards, columnCount) {
+function packRows(cards, { page, columnCount }) {
     const rows = [];
     for (const element of cards) {
         const span = Math.min(element.style === 'row' ? 2 : 1, columnCount);
-        const height = grid.getCardHeight(element);
+        const height = Math.max(ELEMENT_HEIGHTS.row, (element.h * PAGE_WIDTH) / page.width);
         let row = rows[rows.length - 1];
         if (row?.height !== height || row.usedColumnCount + span > columnCount) {
-            row = { cells: [], height, usedColumnCount: 0 };
+            row = { cells: [], height, columnCount, usedColumnCount: 0 };
             rows.push(row);
         }
         row.cells.push({ element, span, column: row.usedColumnCount });
@@ -59,66 +46,85 @@ function packRows(grid, cards, columnCount) {
     return rows;
 }
 
-function placeRows(grid, rows, { top, firstColumn = 0, stretch = 1 }) {
+function getRowsHeight(rows, stretch = 1) {
+    return rows.reduce((sum, { height }) => sum + height * stretch + CARD_GAP, -CARD_GAP);
+}
+
+/** The cards of a short row widen to fill it, up to twice their normal width. */
+function placeRows(rows, { left = 0, top, width, stretch = 1 }) {
     let nextTop = top;
-    return rows.flatMap(({ cells, height }) => {
+    return rows.flatMap(({ cells, height, columnCount, usedColumnCount }) => {
         const rowTop = nextTop;
+        const columnPitch = (width + CARD_GAP) / Math.max(usedColumnCount, columnCount / 2);
         nextTop += height * stretch + CARD_GAP;
         return cells.map(({ element, span, column }) => ({
             element,
-            left: (firstColumn + column) * grid.columnPitch,
+            left: left + column * columnPitch,
             top: rowTop,
-            width: grid.getSpanWidth(span),
+            width: span * columnPitch - CARD_GAP,
             height: height * stretch,
         }));
     });
 }
 
-/** Places the first of `cards` in the columns to the right of a drawing. */
-function placeCardsBeside(grid, cards, { top, bottom }) {
-    const columnCount = grid.columnCount - DRAWING_COLUMN_COUNT;
+/** Places as many of `cards` as fit in `area`, in one column if that holds them all. */
+function placeCardsInArea(cards, page, area) {
+    const singleColumnRows = packRows(cards, { page, columnCount: 1 });
+    const hasTwoColumns =
+        area.width >= 2 * MIN_COLUMN_WIDTH_PT + CARD_GAP &&
+        getRowsHeight(singleColumnRows) > area.height;
     const rows = [];
-    let rowsHeight = 0;
-    for (const row of columnCount > 0 ? packRows(grid, cards, columnCount) : []) {
-        if (rowsHeight + row.height + rows.length * CARD_GAP > bottom - top) {
+    for (const row of hasTwoColumns
+        ? packRows(cards, { page, columnCount: 2 })
+        : singleColumnRows) {
+        if (getRowsHeight([...rows, row]) > area.height) {
             break;
         }
         rows.push(row);
-        rowsHeight += row.height;
     }
-    const fullStretch = (bottom - top - (rows.length - 1) * CARD_GAP) / rowsHeight;
-    const stretch = Math.min(fullStretch, MAX_ROW_STRETCH);
-    return placeRows(grid, rows, { top, firstColumn: DRAWING_COLUMN_COUNT, stretch });
+    const gapsHeight = getRowsHeight(rows, 0);
+    const fullStretch = (area.height - gapsHeight) / (getRowsHeight(rows) - gapsHeight);
+    return placeRows(rows, { ...area, stretch: Math.min(fullStretch, MAX_ROW_STRETCH) });
 }
 
-function placeBlock(grid, block, { page, top, previousDrawing }) {
+/** `sideArea` is the space to the right of the block above, if that is a drawing. */
+function placeBlock(block, { page, top, width, drawingWidth, sideArea }) {
     if (block.type === 'drawing') {
-        const scale = grid.getSpanWidth(DRAWING_COLUMN_COUNT) / page.width;
+        const scale = drawingWidth / page.width;
         return scaleElements(block.elements, { scale, top, originY: block.top });
     }
     if (block.type === 'heading') {
-        const width = grid.getSpanWidth(grid.columnCount);
         return [
             { element: block.elements[0], left: 0, top, width, height: ELEMENT_HEIGHTS.heading },
         ];
     }
-    const sideFrames = previousDrawing
-        ? placeCardsBeside(grid, block.elements, previousDrawing)
-        : [];
-    const rows = packRows(grid, block.elements.slice(sideFrames.length), grid.columnCount);
-    return [...sideFrames, ...placeRows(grid, rows, { top })];
+    const sideFrames = sideArea ? placeCardsInArea(block.elements, page, sideArea) : [];
+    const rows = packRows(block.elements.slice(sideFrames.length), {
+        page,
+        columnCount: GRID_COLUMN_COUNT,
+    });
+    return [...sideFrames, ...placeRows(rows, { top, width })];
 }
 
 function layoutOnGrid(page, width) {
-    const grid = createGrid(page, width);
+    const drawingWidth = Math.min(
+        MAX_DRAWING_WIDTH_PT,
+        ((width + CARD_GAP) * 3) / GRID_COLUMN_COUNT - CARD_GAP,
+    );
+    const sideLeft = drawingWidth + CARD_GAP;
     const frameByElement = new Map();
     let top = 0;
-    let previousDrawing = null;
+    let sideArea = null;
     for (const block of splitPage(page)) {
-        const frames = placeBlock(grid, block, { page, top, previousDrawing });
+        const frames = placeBlock(block, { page, top, width, drawingWidth, sideArea });
         frames.forEach((frame) => frameByElement.set(frame.element, frame));
         const bottom = getBottom(frames);
-        previousDrawing = block.type === 'drawing' ? { top, bottom } : null;
+        sideArea = block.type === 'drawing' && {
+            left: sideLeft,
+            top,
+            width: width - sideLeft,
+            height: bottom - top,
+        };
         top = Math.max(top, bottom + CARD_GAP);
     }
     return page.elements.map((element) => frameByElement.get(element));
@@ -126,7 +132,7 @@ function layoutOnGrid(page, width) {
 
 /**
  * Positions the elements of a page in `width` points. A page is scaled as a whole, except that a
- * phone page on a wide screen is rearranged on a grid.
+ * phone page on a wide screen is rearranged on a grid, with cards beside its schematic.
  * @returns {{frames: {element, left, top, width, height}[], height: number}} In drawing order.
  */
 export function layoutPage(page, width) {

@@ -10,7 +10,15 @@ export default function FilterSymbol({ width, height, state }) {
     const cleanColor =
         state.isActive === null ? schematicColors.symbolOutline : colors.secondaryText;
     return (
-        <Housing width={width} height={height} viewWidth={26} viewHeight={70} color={color} isLit>
+        <Housing
+            width={width}
+            height={height}
+            viewWidth={26}
+            viewHeight={70}
+            color={color}
+            isLit
+            hasGlow={false}
+        >
             <Path d={PLEATS_PATH} stroke={color ?? cleanColor} />
         </Housing>
     );

@@ -8,15 +8,24 @@ const MAX_CORNER_RADIUS = 18;
 
 /**
  * The rounded case of a symbol. `children` are SVG shapes in a view box of `viewWidth` by
- * `viewHeight`. `color` tints the case, and `isLit` makes it glow.
+ * `viewHeight`. `color` tints the case, and `isLit` brightens it.
  */
-export default function Housing({ width, height, viewWidth, viewHeight, color, isLit, children }) {
+export default function Housing({
+    width,
+    height,
+    viewWidth,
+    viewHeight,
+    color,
+    isLit,
+    hasGlow = isLit,
+    children,
+}) {
     const borderRadius = Math.min(Math.min(width, height) * CORNER_RATIO, MAX_CORNER_RADIUS);
     const tint = color && {
         borderColor: withAlpha(color, isLit ? 1 : 0.45),
         backgroundColor: withAlpha(color, isLit ? 0.13 : 0.06),
     };
-    const glow = color && isLit && { boxShadow: `0 0 16px ${withAlpha(color, 0.35)}` };
+    const glow = color && hasGlow && { boxShadow: `0 0 16px ${withAlpha(color, 0.35)}` };
     return (
         <View style={[styles.housing, { borderRadius }, glow]}>
             <View style={[StyleSheet.absoluteFill, styles.outline, { borderRadius }, tint]} />

@@ -18,7 +18,7 @@ function listCoilSectionSymbols(y) {
         { symbol: 'heating-coil', role: 'heatingValve', x: 159, y, w: 31, h },
         { symbol: 'cooling-coil', role: 'coolingValve', x: 205, y, w: 31, h },
         { symbol: 'fan', role: FAN_ROLES, statusRole: 'supplyFanStatus', x: 243, y, w: h, h },
-        { ...FLOW, direction: 'right', tone: 'supply', x: 314, y: y + 28, w: 30, h: 14 },
+        { ...FLOW, direction: 'right', tone: 'supply', x: 314, y: y + 28, w: 32, h: 14 },
     ];
 }
 

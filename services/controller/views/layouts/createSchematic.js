@@ -18,6 +18,7 @@ export function createSchematic(roles) {
     const nameHeight = Object.values(roles).some(({ pointName }) => pointName)
         ? POINT_NAME_HEIGHT
         : 0;
+    const readingRowHeight = ELEMENT_HEIGHTS.compact + (nameHeight && nameHeight + ROW_GAP);
     const elements = [];
     const shownRoles = new Set();
     let nextTop = 0;
@@ -84,7 +85,7 @@ export function createSchematic(roles) {
         nextTop += ROW_GAP;
         readings.forEach(addReading);
         const hasReadings = readings.some(({ role }) => findRole(role));
-        nextTop += hasReadings ? ELEMENT_HEIGHTS.compact + nameHeight : PANEL_PADDING;
+        nextTop += hasReadings ? readingRowHeight : PANEL_PADDING;
     }
 
     /** Adds a row of symbols, with readings on top of them that are centered on `centerY`. */
