@@ -5,6 +5,7 @@ import { ErrorCode } from '../../constants/errorCodes.js';
 import { addZoneAlarms } from '../../dev/simulator/alarms/addZoneAlarms.js';
 import { installAlarms } from '../../dev/simulator/alarms/installAlarms.js';
 import { createDevice } from '../../dev/simulator/createDevice.js';
+import { createErrorReply } from '../../dev/simulator/refusals.js';
 import { createTestBench, defineRawValue, getApdu, runUntilSettled } from './testBench.js';
 
 const REF = 'analog-input:1';
@@ -69,6 +70,17 @@ describe('an alarm', () => {
         device.alarms.addAlarm({ ref: 'analog-input:2', history });
 
         expect(await connectAndList()).toMatchObject([{ message: 'Lobby: below low limit' }]);
+    });
+
+    test('gets its name on the next refresh when the device was busy', async () => {
+        addActiveAlarm();
+        const nameProperty = device.getObject(REF).properties.get(PropertyId.OBJECT_NAME);
+        jest.spyOn(nameProperty, 'encode').mockImplementationOnce(() => {
+            throw createErrorReply('device', 'device-busy');
+        });
+
+        expect(await connectAndList()).toMatchObject([{ sourceName: REF }]);
+        expect(await listAgain()).toMatchObject([{ sourceName: 'Zone temp' }]);
     });
 
     test('is raised by a limit, and returns only beyond the deadband', async () => {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import Banner from '../../components/Banner';
+import ClockDriftBanner from '../../components/ClockDriftBanner';
 import ListDetail from '../../components/ListDetail';
 import AlarmDetail from './AlarmDetail';
 import AlarmList from './AlarmList';
@@ -20,7 +21,11 @@ export default function AlarmBrowser({ alarms, ...actions }) {
                 <AlarmList
                     alarms={alarms}
                     notice={
-                        selectedAlarm.canAcknowledge ? null : <Banner message={SUMMARY_NOTICE} />
+                        selectedAlarm.canAcknowledge ? (
+                            <ClockDriftBanner />
+                        ) : (
+                            <Banner message={SUMMARY_NOTICE} />
+                        )
                     }
                     selectedRef={selectedAlarm.sourceRef}
                     onSelect={setSelectedRef}

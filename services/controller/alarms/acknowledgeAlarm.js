@@ -2,7 +2,6 @@ import { AlarmState } from '../../../constants/alarms.js';
 import { EventState, Transition } from '../../../constants/bacnetEvents.js';
 import { ConfirmedService } from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
-import { waitForDelay } from '../../../utils/abortSignals.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
 import { getPhoneWallClockMs } from '../../../utils/wallClock.js';
 import { encodeAcknowledgeAlarm } from '../../bacnet/codec/alarmServices.js';
@@ -101,7 +100,7 @@ async function waitUntilAcknowledged(connection, listedAlarm, options) {
     const deadline = Date.now() + READ_BACK_TIMEOUT_MS;
     let status = await readStatus(connection, listedAlarm, options);
     while (isPending(status) && Date.now() < deadline) {
-        await waitForDelay(READ_BACK_INTERVAL_MS, options.signal);
+        await connection.waitForDelay(READ_BACK_INTERVAL_MS, options);
         status = await readStatus(connection, listedAlarm, options);
     }
     return status;

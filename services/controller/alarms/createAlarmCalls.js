@@ -100,16 +100,16 @@ export function createAlarmCalls(getConnection) {
             .sort((a, b) => compareTimestamps(getRaisingTimestamp(a), getRaisingTimestamp(b)))
             .map((summary) => {
                 const id = formatAlarmId(summary);
-                return { id, summary, details: cache.detailsById.get(id) };
+                return { id, summary, details: cache.detailsById.get(id), isComplete: true };
             });
 
         const newEntries = entries.filter((entry) => !entry.details);
         const newSummaries = newEntries.map((entry) => entry.summary);
         const newDetails = await readAlarmDetails(connection, newSummaries, { signal });
-        newEntries.forEach((entry, index) => {
-            entry.details = newDetails[index];
-        });
-        cache.detailsById = new Map(entries.map(({ id, details }) => [id, details]));
+        newEntries.forEach((entry, index) => Object.assign(entry, newDetails[index]));
+        cache.detailsById = new Map(
+            entries.filter((entry) => entry.isComplete).map(({ id, details }) => [id, details]),
+        );
         return entries.map(({ id, summary, details }) => createAlarm(id, summary, details));
     }
 

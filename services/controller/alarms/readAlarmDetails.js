@@ -1,56 +1,45 @@
 import { EventState, Transition } from '../../../constants/bacnetEvents.js';
 import { PropertyId } from '../../../constants/bacnetProperties.js';
 import { getUnitName } from '../../../constants/engineeringUnits.js';
+import { isTransientFailure } from '../../bacnet/codec/deviceErrors.js';
 import { getObjectTypeName } from '../../bacnet/codec/objectRef.js';
+import { readPropertyReference } from '../../bacnet/codec/propertyReference.js';
+import { readText } from '../device/readText.js';
+import { getPointType } from '../points/pointTypes.js';
 import { getRaisingTransition } from './eventRules.js';
 
 const TEXT_LENGTH_BYTES = 40;
 const REFERENCE_LENGTH_BYTES = 15;
-const POINT_REF_PATTERN = /^(analog|binary|multi-state)-(input|output|value):/;
 const STATE_TEXTS = {
     [EventState.HIGH_LIMIT]: 'above high limit',
     [EventState.LOW_LIMIT]: 'below low limit',
     [EventState.LIFE_SAFETY_ALARM]: 'life safety alarm',
 };
 
-/** Reads the object and the optional device of a BACnetDeviceObjectPropertyReference. */
-function readReference(reader) {
-    const ref = reader.readObjectRef(0);
-    while (!reader.isAtEnd() && !reader.hasContextTag(3)) {
-        reader.skipValue();
-    }
-    return { ref, deviceRef: reader.isAtEnd() ? null : reader.readObjectRef(3) };
-}
-
 /** Returns the property requests for one alarm, by the name of the result. */
 function createRequests(summary) {
     const { ref } = summary;
-    const typeName = getObjectTypeName(ref);
+    const textRequest = { ref, decode: readText, valueLength: TEXT_LENGTH_BYTES };
     const requests = {
-        name: { ref, propertyId: PropertyId.OBJECT_NAME, valueLength: TEXT_LENGTH_BYTES },
-        description: { ref, propertyId: PropertyId.DESCRIPTION, valueLength: TEXT_LENGTH_BYTES },
+        name: { ...textRequest, propertyId: PropertyId.OBJECT_NAME },
+        description: { ...textRequest, propertyId: PropertyId.DESCRIPTION },
         messageText: {
-            ref,
+            ...textRequest,
             propertyId: PropertyId.EVENT_MESSAGE_TEXTS,
             arrayIndex: getRaisingTransition(summary) + 1,
-            valueLength: TEXT_LENGTH_BYTES,
         },
     };
-    if (typeName.startsWith('analog-')) {
+    if (getPointType(ref)?.type === 'analog') {
         requests.units = { ref, propertyId: PropertyId.UNITS };
-    } else if (typeName === 'event-enrollment') {
+    } else if (getObjectTypeName(ref) === 'event-enrollment') {
         requests.reference = {
             ref,
             propertyId: PropertyId.OBJECT_PROPERTY_REFERENCE,
-            decode: readReference,
+            decode: readPropertyReference,
             valueLength: REFERENCE_LENGTH_BYTES,
         };
     }
     return requests;
-}
-
-function trimText(value) {
-    return typeof value === 'string' ? value.trim() : '';
 }
 
 function getStateText(summary) {
@@ -64,15 +53,15 @@ function getStateText(summary) {
 function getPointRef(ref, reference, localDeviceRef) {
     const isLocal = reference && (reference.deviceRef ?? localDeviceRef) === localDeviceRef;
     const monitoredRef = isLocal ? reference.ref : ref;
-    return POINT_REF_PATTERN.test(monitoredRef) ? monitoredRef : null;
+    return getPointType(monitoredRef) ? monitoredRef : null;
 }
 
 function createDetails(summary, values, localDeviceRef) {
-    const sourceName = trimText(values.name) || summary.ref;
-    const subject = trimText(values.description) || sourceName;
+    const sourceName = values.name?.trim() || summary.ref;
+    const subject = values.description?.trim() || sourceName;
     return {
         sourceName,
-        message: trimText(values.messageText) || `${subject}: ${getStateText(summary)}`,
+        message: values.messageText?.trim() || `${subject}: ${getStateText(summary)}`,
         units: typeof values.units === 'number' ? getUnitName(values.units) : null,
         pointRef: getPointRef(summary.ref, values.reference, localDeviceRef),
     };
@@ -81,7 +70,8 @@ function createDetails(summary, values, localDeviceRef) {
 /**
  * Reads the texts of each alarm in one batch. A property that the device refuses counts as absent.
  *
- * @returns {Promise<{sourceName: string, message: string, units: ?string, pointRef: ?string}[]>}
+ * @returns {Promise<{details: {sourceName, message, units, pointRef}, isComplete: boolean}[]>}
+ *     `isComplete` is false when the device was too busy to give a property.
  */
 export async function readAlarmDetails(connection, summaries, options) {
     const requestsByAlarm = summaries.map(createRequests);
@@ -92,10 +82,12 @@ export async function readAlarmDetails(connection, summaries, options) {
     let resultIndex = 0;
     return summaries.map((summary, alarmIndex) => {
         const values = {};
+        let isComplete = true;
         for (const name of Object.keys(requestsByAlarm[alarmIndex])) {
             values[name] = results[resultIndex].value;
+            isComplete &&= !isTransientFailure(results[resultIndex].error);
             resultIndex += 1;
         }
-        return createDetails(summary, values, connection.deviceRef);
+        return { details: createDetails(summary, values, connection.deviceRef), isComplete };
     });
 }

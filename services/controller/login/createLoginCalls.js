@@ -3,6 +3,8 @@ import { ConfirmedService } from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
 import { TagWriter } from '../../bacnet/codec/TagWriter.js';
+import { encodeWriteProperty } from '../../bacnet/codec/writeProperty.js';
+import { readText } from '../device/readText.js';
 import { LOGIN_OBJECT_NAME, LOGIN_OBJECT_REF } from './loginObject.js';
 import { encodeBase64, NONCE_LENGTH_BYTES, parseAttributes } from './scram.js';
 import {
@@ -16,13 +18,13 @@ const MAX_EXCHANGE_COUNT = 3;
 
 async function readLoginText(connection, propertyId, options) {
     const [{ value, error }] = await connection.readProperties(
-        [{ ref: LOGIN_OBJECT_REF, propertyId }],
+        [{ ref: LOGIN_OBJECT_REF, propertyId, decode: readText }],
         options,
     );
     if (error) {
         throw error;
     }
-    return typeof value === 'string' ? value : '';
+    return value ?? '';
 }
 
 /** Nothing is written to an object that only shares the login object's identifier. */
@@ -42,11 +44,11 @@ async function exchangeMessage(connection, message, options) {
     const valueBytes = new TagWriter().writeCharacterString(message).toBytes();
     await connection.sendRequest({
         serviceChoice: ConfirmedService.WRITE_PROPERTY,
-        payload: new TagWriter()
-            .writeObjectRef(LOGIN_OBJECT_REF, 0)
-            .writeEnumerated(PropertyId.PRESENT_VALUE, 1)
-            .writeEnclosedBytes(valueBytes, 3)
-            .toBytes(),
+        payload: encodeWriteProperty({
+            ref: LOGIN_OBJECT_REF,
+            propertyId: PropertyId.PRESENT_VALUE,
+            valueBytes,
+        }),
         ...options,
     });
     return readLoginText(connection, PropertyId.PRESENT_VALUE, options);

@@ -1,0 +1,125 @@
+import { EventState } from '../../../constants/bacnetEvents.js';
+import { ConfirmedService } from '../../../constants/bacnetProtocol.js';
+import {
+    AHU_PANEL,
+    BOILER_ROOM,
+    ROOFTOP_UNIT,
+    VAV_BOX,
+} from '../../../e2e/support/sampleControllers.js';
+
+const ACKNOWLEDGE_ZONE = 'Acknowledge Zone above 76 °F';
+const ACKNOWLEDGE_ALL = 'Acknowledge all visible';
+const NOTE_LABEL = 'Note (optional)';
+
+/** Calls `action(device, argument)` in the page, so `action` can use no variable of this module. */
+async function changeDevice(app, action, argument) {
+    const device = await app.page.evaluateHandle(
+        (host) => globalThis.plenum.fakeController.getDevice(host),
+        AHU_PANEL.host,
+    );
+    await device.evaluate(action, argument);
+}
+
+function addLongAlarms(device, eventState) {
+    for (let zone = 1; zone <= 496; zone += 1) {
+        const ref = `analog-input:${1000 + zone}`;
+        const name = `NORTH-TOWER.LEVEL-12.VAV-${zone}.ZONE-TEMPERATURE`;
+        device.addPoint({ ref, name, value: 81.2, units: 'degrees-fahrenheit' });
+        device.alarms.addAlarm({
+            ref,
+            message: `Zone ${zone} has been above its occupied cooling setpoint for more than 30 minutes`,
+            history: [{ eventState, ageMinutes: zone * 3 }],
+        });
+    }
+}
+
+/** `prepare(app)` runs before connecting, and `run(app)` on the Alarms screen. */
+function defineScene(name, { controller = AHU_PANEL, prepare, run } = {}) {
+    return {
+        name,
+        options: { controllers: [controller] },
+        async run(app) {
+            await prepare?.(app);
+            await app.connectTo(controller);
+            await app.pressControl(/^Alarms/, app.page.url().includes('/site') ? 'tab' : 'button');
+            await app.waitForTransition();
+            await run?.(app);
+        },
+    };
+}
+
+const prepareManyAlarms = (app) => changeDevice(app, addLongAlarms, EventState.HIGH_LIMIT);
+
+async function writeNote(app) {
+    await app.pressControl(ACKNOWLEDGE_ZONE);
+    await app.typeText(NOTE_LABEL, 'Checked damper');
+}
+
+export const scenes = [
+    defineScene('list'),
+    defineScene('note', { run: writeNote }),
+    defineScene('acknowledged', {
+        async run(app) {
+            await writeNote(app);
+            await app.pressControl('Acknowledge 1 alarm');
+            await app.waitForText('Alarm acknowledged');
+        },
+    }),
+    defineScene('acknowledge-all', { run: (app) => app.pressControl(ACKNOWLEDGE_ALL) }),
+    defineScene('failures', {
+        async run(app) {
+            await app.pressControl(ACKNOWLEDGE_ALL);
+            await app.setSwitches({ isRefusingWrites: true });
+            await changeDevice(
+                app,
+                (device, eventState) => device.alarms.setEventState('analog-input:5', eventState),
+                EventState.HIGH_LIMIT,
+            );
+            await app.pressControl('Acknowledge 3 alarms');
+            await app.waitForText('0 of 3 acknowledged');
+        },
+    }),
+    defineScene('many-long', { prepare: prepareManyAlarms }),
+    defineScene('many-progress', {
+        prepare: prepareManyAlarms,
+        async run(app) {
+            await app.pressControl(ACKNOWLEDGE_ALL);
+            await app.setSwitches({ latencyMs: 20 });
+            await app.pressControl('Acknowledge 499 alarms');
+            await app.waitForText(/Stop \(\d\d/);
+        },
+    }),
+    defineScene('empty-filter', {
+        controller: BOILER_ROOM,
+        run: (app) => app.pressControl('Acked, 0', 'tab'),
+    }),
+    defineScene('system', { controller: BOILER_ROOM }),
+    defineScene('empty', { controller: ROOFTOP_UNIT }),
+    defineScene('not-supported', { controller: VAV_BOX }),
+    defineScene('summary-only', {
+        prepare: (app) =>
+            changeDevice(app, (device) => device.alarms.setOptions({ hasEventInformation: false })),
+    }),
+    defineScene('view-only', { controller: { ...AHU_PANEL, isViewOnly: true } }),
+    defineScene('reconnecting', {
+        async run(app) {
+            await app.setSwitches({ isOffline: true });
+            await app.advanceTime(15_000);
+        },
+    }),
+    defineScene('loading', {
+        async prepare(app) {
+            await prepareManyAlarms(app);
+            await app.setSwitches({ latencyMs: 500 });
+        },
+    }),
+    defineScene('error', {
+        prepare: (app) =>
+            changeDevice(
+                app,
+                (device, serviceChoice) => device.addService(serviceChoice, () => Uint8Array.of(0)),
+                ConfirmedService.GET_EVENT_INFORMATION,
+            ),
+        run: (app) => app.waitForText('Alarms could not be read'),
+    }),
+];
