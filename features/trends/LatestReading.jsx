@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Reading from '../../components/Reading';
 import { spacing } from '../../constants/theme.js';
-import { formatDay, formatDayAndTime, formatTimeOfDay } from '../../utils/formatTime.js';
+import { formatDayAndTime, formatTimeOfDay } from '../../utils/formatTime.js';
+import { isSameDay } from './chart/chartLabels.js';
 import { findLatestSample } from './trendLogs.js';
 
 /** The newest value of a trend, with the time at which it was recorded. */
@@ -13,9 +14,9 @@ export default function LatestReading({ trend, label, format, variant, tone }) {
         return null;
     }
     const nowWallClockMs = trend.range.endWallClockMs;
-    const isToday =
-        formatDay(sample.t, nowWallClockMs) === formatDay(nowWallClockMs, nowWallClockMs);
-    const time = isToday ? formatTimeOfDay(sample.t) : formatDayAndTime(sample.t, nowWallClockMs);
+    const time = isSameDay(sample.t, nowWallClockMs)
+        ? formatTimeOfDay(sample.t)
+        : formatDayAndTime(sample.t, nowWallClockMs);
     return (
         <View
             accessible

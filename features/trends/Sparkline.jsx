@@ -3,11 +3,13 @@ import Svg, { Path } from 'react-native-svg';
 import { createSparklinePath } from './series/createChartGeometry.js';
 
 const SIZE_PT = { width: 84, height: 30 };
+const COMPACT_SIZE_PT = { width: 52, height: 26 };
 const LINE_WIDTH_PT = 1.75;
 
-export default function Sparkline({ chartData, color }) {
-    const width = SIZE_PT.width + 2 * LINE_WIDTH_PT;
-    const height = SIZE_PT.height + 2 * LINE_WIDTH_PT;
+export default function Sparkline({ chartData, color, isCompact }) {
+    const size = isCompact ? COMPACT_SIZE_PT : SIZE_PT;
+    const width = size.width + 2 * LINE_WIDTH_PT;
+    const height = size.height + 2 * LINE_WIDTH_PT;
     return (
         <Svg
             width={width}
@@ -15,7 +17,7 @@ export default function Sparkline({ chartData, color }) {
             viewBox={`${-LINE_WIDTH_PT} ${-LINE_WIDTH_PT} ${width} ${height}`}
         >
             <Path
-                d={createSparklinePath(chartData, SIZE_PT)}
+                d={createSparklinePath(chartData, size)}
                 fill="none"
                 stroke={color}
                 strokeWidth={LINE_WIDTH_PT}

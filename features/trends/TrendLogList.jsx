@@ -1,14 +1,16 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import Card from '../../components/Card';
 import SectionLabel from '../../components/SectionLabel';
 import VirtualList from '../../components/VirtualList';
 import { spacing } from '../../constants/theme.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { useTrendPreviews } from './loading/useTrendPreviews.js';
 import TrendLogRow from './TrendLogRow';
 
+const COMPACT_WIDTH_PT = 280;
 /** The rows that are read before the list reports which ones are on screen. */
 const INITIAL_VISIBLE_ROW_COUNT = 6;
 /** A row that scrolls past faster than `minimumViewTime` ms is not read. */
@@ -17,6 +19,8 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1, minimumViewTime: 15
 /** The list of logs. Only the rows on screen read their records. */
 export default function TrendLogList({ logs, selectedRef, onSelect, isRefreshing, onRefresh }) {
     const isTablet = useIsTablet();
+    const { fontScale } = useWindowDimensions();
+    const [{ width }, onLayout] = useLayoutSize();
     const [visibleRefs, setVisibleRefs] = useState(() =>
         logs.slice(0, INITIAL_VISIBLE_ROW_COUNT).map(({ ref }) => ref),
     );
@@ -34,6 +38,7 @@ export default function TrendLogList({ logs, selectedRef, onSelect, isRefreshing
     const list = (
         <VirtualList
             data={logs}
+            onLayout={onLayout}
             keyExtractor={({ ref }) => ref}
             renderItem={({ item: log }) => (
                 <TrendLogRow
@@ -41,6 +46,7 @@ export default function TrendLogList({ logs, selectedRef, onSelect, isRefreshing
                     trend={previewsByRef[log.ref]?.trend}
                     error={previewsByRef[log.ref]?.error ?? error}
                     isSelected={log.ref === selectedRef}
+                    isCompact={width < COMPACT_WIDTH_PT * fontScale}
                     onSelect={onSelect}
                 />
             )}

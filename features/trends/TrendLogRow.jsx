@@ -21,7 +21,7 @@ function explainMissingValue(log, trend, error) {
 }
 
 /** A log with its latest value and its last 24 hours. `trend` is undefined until it is read. */
-function TrendLogRow({ log, trend, error, isSelected, onSelect }) {
+function TrendLogRow({ log, trend, error, isSelected, isCompact, onSelect }) {
     const isTablet = useIsTablet();
     const isConnected = useIsConnected();
     const format = useLogFormat(log);
@@ -57,6 +57,7 @@ function TrendLogRow({ log, trend, error, isSelected, onSelect }) {
             {chartData?.summary && (
                 <Sparkline
                     chartData={chartData}
+                    isCompact={isCompact}
                     color={isHighlighted ? colors.cooling : colors.mutedText}
                 />
             )}

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { sizes } from '../../../constants/theme.js';
 import { useLayoutSize } from '../../../hooks/useLayoutSize.js';
 import { inspectSeries } from '../series/inspectSeries.js';
 import ChartAxes from './ChartAxes';
@@ -22,15 +23,29 @@ function clampToRange(wallClockMs, { startWallClockMs, endWallClockMs }) {
     return Math.max(startWallClockMs, Math.min(wallClockMs, endWallClockMs));
 }
 
-function createInspectionGesture(inspectAt) {
+/** A drag or a tap moves the cursor. A tap on the cursor removes it. */
+function createInspectionGesture(layout, setCursorMs) {
+    const getWallClockMs = ({ x }) => layout.geometry.getWallClockMs(x - layout.plot.left);
+    const moveCursor = (event) => setCursorMs(getWallClockMs(event));
+
+    function toggleCursor(event) {
+        const tappedMs = getWallClockMs(event);
+        const radiusMs = (sizes.touchTarget / 2) * layout.geometry.msPerPt;
+        setCursorMs((cursorMs) =>
+            cursorMs !== null && Math.abs(cursorMs - tappedMs) < radiusMs ? null : tappedMs,
+        );
+    }
+
     const drag = Gesture.Pan()
         .withTestId('trend-chart-drag')
         .activeOffsetX([-DRAG_THRESHOLD_PT, DRAG_THRESHOLD_PT])
         .failOffsetY([-DRAG_THRESHOLD_PT, DRAG_THRESHOLD_PT])
-        .runOnJS(true)
-        .onStart(inspectAt)
-        .onUpdate(inspectAt);
-    return Gesture.Race(drag, Gesture.Tap().runOnJS(true).onEnd(inspectAt));
+        .onStart(moveCursor)
+        .onUpdate(moveCursor);
+    const tap = Gesture.Tap().maxDistance(DRAG_THRESHOLD_PT).onStart(toggleCursor);
+    return Gesture.Race(
+        ...[drag, tap].map((gesture) => gesture.runOnJS(true).enabled(layout !== null)),
+    );
 }
 
 /** The end of the line: a change-of-value log holds its last value past its last record. */
@@ -46,13 +61,7 @@ export default function TrendChart({ chartData, log, format, color }) {
     const [cursorMs, setCursorMs] = useState(null);
     const layout = useChartLayout({ chartData, pointType: log.point.type, format, size });
     const lineEnd = useMemo(() => getLineEnd(series), [series]);
-    const gesture = useMemo(
-        () =>
-            createInspectionGesture(({ x }) =>
-                setCursorMs(layout?.geometry.getWallClockMs(x - layout.plot.left) ?? null),
-            ),
-        [layout],
-    );
+    const gesture = useMemo(() => createInspectionGesture(layout, setCursorMs), [layout]);
 
     const inspectedMs = clampToRange(cursorMs ?? range.endWallClockMs, range);
     const toleranceMs =
@@ -97,7 +106,7 @@ export default function TrendChart({ chartData, log, format, color }) {
     }
 
     return (
-        <GestureDetector gesture={gesture}>
+        <GestureDetector gesture={gesture} touchAction="pan-y">
             <View
                 accessible
                 role="slider"

@@ -10,6 +10,13 @@ const STATUS_LABELS = {
     overridden: 'Overridden',
 };
 
+export function isSameDay(firstWallClockMs, secondWallClockMs) {
+    return (
+        Math.floor(firstWallClockMs / millisecondsInDay) ===
+        Math.floor(secondWallClockMs / millisecondsInDay)
+    );
+}
+
 /** "Mon", "3 PM" or "3:15 PM", by the distance between ticks. */
 export function formatTimeTick(wallClockMs, stepMs) {
     if (stepMs >= millisecondsInDay) {
@@ -35,7 +42,10 @@ export function formatValueTicks(tickValues, pointType, format) {
 export function describeInspection({ sample, gap }, { log, format, nowWallClockMs }) {
     const formatTime = (wallClockMs) => formatDayAndTime(wallClockMs, nowWallClockMs);
     if (gap) {
-        return { time: `${formatTime(gap.startMs)} to ${formatTime(gap.endMs)}`, value: 'No data' };
+        const end = isSameDay(gap.startMs, gap.endMs)
+            ? formatTimeOfDay(gap.endMs)
+            : formatTime(gap.endMs);
+        return { time: `${formatTime(gap.startMs)} to ${end}`, value: 'No data' };
     }
     let time = formatTime(sample.t);
     if (log.isChangeOfValue) {

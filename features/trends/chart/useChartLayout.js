@@ -10,6 +10,13 @@ import { formatValueTicks } from './chartLabels.js';
 
 const CHARACTER_WIDTH_PT = 7;
 const MAX_VALUE_AXIS_SHARE = 0.3;
+const MIN_SPAN_DIGIT_STEPS = 10;
+
+/** Ten steps of the last digit that a reading shows: 1 for "55.4". */
+function getMinValueSpan({ maximum }, format) {
+    const [, decimals = ''] = format.formatReading(maximum.v).split(/[.,]/);
+    return MIN_SPAN_DIGIT_STEPS / 10 ** decimals.length;
+}
 
 /** The room that a label of formatTimeTick needs. */
 function getTimeLabelWidthPt(stepMs) {
@@ -30,7 +37,12 @@ export function useChartLayout({ chartData, pointType, format, size }) {
             return null;
         }
         const height = size.height - 2 * LABEL_HEIGHT_PT - spacing.sm;
-        const valueAxis = { pointType, toDisplayValue: format.toDisplay, height };
+        const valueAxis = {
+            pointType,
+            toDisplayValue: format.toDisplay,
+            minValueSpan: getMinValueSpan(chartData.summary, format),
+            height,
+        };
         const valueLabels = formatValueTicks(
             listValueTicks(chartData.summary, valueAxis),
             pointType,

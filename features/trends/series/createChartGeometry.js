@@ -12,8 +12,6 @@ const MIN_VALUE_TICK_COUNT = 3;
 const MAX_STATE_TICK_COUNT = 8;
 /** Room above the highest state and below the lowest, in states. */
 const STATE_MARGIN = 0.2;
-/** Room around a flat line, as a share of its value. */
-const FLAT_MARGIN_RATIO = 0.02;
 
 /** Ticks at round times, as close together as `getMinSpacingPt(stepMs)` allows. */
 function createTimeAxis({ startWallClockMs, endWallClockMs }, msPerPt, getMinSpacingPt) {
@@ -28,8 +26,9 @@ function createTimeAxis({ startWallClockMs, endWallClockMs }, msPerPt, getMinSpa
     return { stepMs, ticksMs };
 }
 
-function createAnalogAxis(lowValue, highValue, height) {
-    const margin = lowValue === highValue ? Math.abs(lowValue) * FLAT_MARGIN_RATIO || 1 : 0;
+/** The axis spans at least `minValueSpan`, so that a steady value does not look like a swing. */
+function createAnalogAxis(lowValue, highValue, { height, minValueSpan }) {
+    const margin = Math.max(0, minValueSpan - (highValue - lowValue)) / 2;
     const tickCount = Math.max(MIN_VALUE_TICK_COUNT, Math.floor(height / VALUE_TICK_SPACING_PT));
     const scale = scaleLinear([lowValue - margin, highValue + margin], [height, 0]).nice(tickCount);
     return { scale, ticks: scale.ticks(tickCount) };
@@ -41,9 +40,10 @@ function createStateAxis(lowValue, highValue, height) {
     return { scale, ticks: scale.ticks(tickCount).filter(Number.isInteger) };
 }
 
-function createValueAxis({ minimum, maximum }, { pointType, toDisplayValue, height }) {
+function createValueAxis({ minimum, maximum }, plot) {
+    const { pointType, toDisplayValue, height } = plot;
     if (pointType === 'analog') {
-        return createAnalogAxis(toDisplayValue(minimum.v), toDisplayValue(maximum.v), height);
+        return createAnalogAxis(toDisplayValue(minimum.v), toDisplayValue(maximum.v), plot);
     }
     return pointType === 'binary'
         ? createStateAxis(Math.min(0, minimum.v), Math.max(1, maximum.v), height)
@@ -70,7 +70,7 @@ function createTimeProjection({ startWallClockMs, endWallClockMs }, width) {
  *
  * @param {{series: object, summary: object, range: object}} trend With at least one sample.
  * @param {{width: number, height: number, pointType: string, toDisplayValue: Function,
- *     getMinTickSpacingPt: Function}} plot
+ *     minValueSpan: number, getMinTickSpacingPt: Function}} plot
  */
 export function createChartGeometry({ series, summary, range }, plot) {
     const projection = createTimeProjection(range, plot.width);

@@ -6,6 +6,7 @@ function createGeometry(trend, log, plotOverrides) {
     return createChartGeometry(prepareTrend(trend, log), {
         width: 400,
         height: 140,
+        minValueSpan: 2,
         pointType: log.point.type,
         toDisplayValue: (value) => value,
         getMinTickSpacingPt: () => 90,

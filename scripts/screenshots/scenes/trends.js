@@ -1,3 +1,4 @@
+import { PropertyId } from '../../../constants/bacnetProperties.js';
 import { ConfirmedService } from '../../../constants/bacnetProtocol.js';
 import { AHU_PANEL } from '../../../e2e/support/sampleControllers.js';
 
@@ -87,6 +88,21 @@ const SCENES = {
     async 'clock-drift'(app) {
         await changePanel(app, (device) => device.setOptions({ clockOffsetMs: -47 * 60_000 }));
         await openLog(app, 'Outside air temp');
+    },
+    async 'long-names'(app) {
+        await changePanel(
+            app,
+            (device, propertyId) => {
+                const name =
+                    'North tower level 12 air handler supply air temperature after the cooling coil';
+                device.setProperty('analog-input:1', propertyId, {
+                    encode: (writer) => writer.writeCharacterString(name),
+                });
+            },
+            PropertyId.OBJECT_NAME,
+        );
+        await openLog(app, 'North tower .*');
+        await app.findControl(/^Chart of/, 'slider').click();
     },
     async 'no-logs'(app) {
         const refs = Array.from(
