@@ -29,7 +29,7 @@ export default function Chip({
             role={role}
             label={hasCount ? `${label}, ${count}` : label}
             onPress={handlePress}
-            style={[styles.chip, isSelected && styles.selectedChip]}
+            style={[styles.chip, hasCount && styles.countedChip, isSelected && styles.selectedChip]}
             {...selectionState}
             {...touchableProps}
         >
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
         borderColor: colors.border,
         backgroundColor: colors.fill,
     },
+    countedChip: { gap: 6, paddingHorizontal: spacing.md },
     selectedChip: { backgroundColor: colors.text },
     label: { flexShrink: 1 },
     selectedText: { color: colors.textOnStatus },

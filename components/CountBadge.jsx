@@ -4,21 +4,26 @@ import { colors, radii, spacing } from '../constants/theme.js';
 import AppText from './AppText';
 
 const MAX_SHOWN_COUNT = 99;
+const BADGE_HEIGHT = 20;
+const CHARACTER_WIDTH = 7;
 
 /** A count on the top right corner of its parent. The parent's label states the count. */
 export default function CountBadge({ count, style }) {
     if (!count) {
         return null;
     }
+    const label = count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
+    // An absolute child grows no wider than its parent, which may be a small icon.
+    const minWidth = BADGE_HEIGHT + (label.length - 1) * CHARACTER_WIDTH;
     return (
-        <View style={[styles.badge, style]} aria-hidden>
+        <View style={[styles.badge, { minWidth }, style]} aria-hidden>
             <AppText
                 variant="micro"
                 maxFontSizeMultiplier={1.3}
                 numberOfLines={1}
                 style={styles.count}
             >
-                {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+                {label}
             </AppText>
         </View>
     );
@@ -29,8 +34,7 @@ const styles = StyleSheet.create({
         position: 'absolute',
         top: -spacing.xs,
         right: -spacing.xs,
-        minWidth: 20,
-        height: 20,
+        height: BADGE_HEIGHT,
         paddingHorizontal: spacing.xs,
         alignItems: 'center',
         justifyContent: 'center',
