@@ -52,19 +52,18 @@ function FailureReport({ failures }) {
 }
 
 function getTitles(totalCount, failureCount) {
-    if (failureCount > 0) {
-        const acknowledgedCount = formatInteger(totalCount - failureCount);
-        return {
-            title: `${formatAlarmCount(failureCount)} left`,
-            subtitle: `${acknowledgedCount} of ${formatInteger(totalCount)} acknowledged`,
-        };
+    if (totalCount === 1) {
+        return { title: 'Acknowledge alarm', subtitle: 'Marks it as seen for everyone' };
     }
-    return totalCount === 1
-        ? { title: 'Acknowledge alarm', subtitle: 'Tells the controller that you have seen it' }
-        : {
-              title: `Acknowledge ${formatAlarmCount(totalCount)}`,
-              subtitle: 'Alarms that arrive from now on are not included',
-          };
+    if (failureCount === 0) {
+        const title = `Acknowledge ${formatAlarmCount(totalCount)}`;
+        return { title, subtitle: 'New alarms are not included' };
+    }
+    const acknowledgedCount = formatInteger(totalCount - failureCount);
+    return {
+        title: `${formatAlarmCount(failureCount)} left`,
+        subtitle: `${acknowledgedCount} of ${formatInteger(totalCount)} acknowledged`,
+    };
 }
 
 /** Confirms and sends the acknowledgement of a fixed set of `alarms`, and reports each failure. */

@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import Banner from '../../components/Banner';
 import ClockDriftBanner from '../../components/ClockDriftBanner';
 import ListDetail from '../../components/ListDetail';
+import { spacing } from '../../constants/theme.js';
 import AlarmDetail from './AlarmDetail';
 import AlarmList from './AlarmList';
 
@@ -24,7 +26,7 @@ export default function AlarmBrowser({ alarms, ...actions }) {
                         selectedAlarm.canAcknowledge ? (
                             <ClockDriftBanner />
                         ) : (
-                            <Banner message={SUMMARY_NOTICE} />
+                            <Banner message={SUMMARY_NOTICE} style={styles.banner} />
                         )
                     }
                     selectedRef={selectedAlarm.sourceRef}
@@ -36,3 +38,7 @@ export default function AlarmBrowser({ alarms, ...actions }) {
         />
     );
 }
+
+const styles = StyleSheet.create({
+    banner: { marginBottom: spacing.md },
+});

@@ -16,6 +16,8 @@ import { isAcknowledgeable } from './alarmListRules.js';
 import AlarmStatus from './AlarmStatus';
 import SourceReading from './SourceReading';
 
+const MIN_HEADING_WIDTH = 320;
+
 function listDetails(alarm, nowWallClockMs) {
     const formatInstant = (wallClockMs) =>
         wallClockMs === null ? null : formatDayAndTime(wallClockMs, nowWallClockMs);
@@ -84,6 +86,13 @@ const styles = StyleSheet.create({
         gap: spacing.lg,
         padding: spacing.xl,
     },
-    heading: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+    heading: {
+        flexGrow: 1,
+        flexShrink: 1,
+        flexBasis: MIN_HEADING_WIDTH,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.lg,
+    },
     titles: { flexShrink: 1, gap: spacing.xs },
 });

@@ -1,8 +1,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { memo, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import SectionLabel from '../../components/SectionLabel';
 import VirtualList from '../../components/VirtualList';
+import { spacing } from '../../constants/theme.js';
 import { useControllerClock } from '../../hooks/useControllerClock.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
@@ -54,8 +56,14 @@ export default function AlarmList({ alarms, notice, selectedRef, onSelect, ...ro
             data={items}
             renderItem={renderItem}
             ListHeaderComponent={notice}
+            ListHeaderComponentStyle={styles.notice}
             isRefreshing={isRefreshing}
             onRefresh={handleRefresh}
         />
     );
 }
+
+const styles = StyleSheet.create({
+    // The list's gap follows the header also when the notice renders nothing.
+    notice: { marginBottom: -spacing.md },
+});

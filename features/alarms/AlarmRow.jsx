@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -12,8 +12,12 @@ import { isAcknowledgeable } from './alarmListRules.js';
 import AlarmStatus from './AlarmStatus';
 import AlarmSummary from './AlarmSummary';
 
-/** An alarm on a phone. Without `onOpenPoint` it opens nothing; without `onAcknowledge` it has no button. */
+/** The state wraps onto two lines down to this width. Below it, the button takes its own line. */
+const MIN_STATUS_WIDTH = 140;
+
+/** An alarm on a phone. `onOpenPoint` and `onAcknowledge` are null where they are not allowed. */
 export default function AlarmRow({ alarm, isConnected, onOpenPoint, onAcknowledge }) {
+    const { fontScale } = useWindowDimensions();
     const summary = <AlarmSummary alarm={alarm} />;
     return (
         <Card tone={getAlarmTone(alarm) === 'alarm' ? 'alarm' : undefined} style={styles.card}>
@@ -32,7 +36,10 @@ export default function AlarmRow({ alarm, isConnected, onOpenPoint, onAcknowledg
                 </View>
             )}
             <View style={styles.statusLine}>
-                <AlarmStatus alarm={alarm} />
+                <AlarmStatus
+                    alarm={alarm}
+                    style={{ flexGrow: 1, flexBasis: MIN_STATUS_WIDTH * fontScale }}
+                />
                 {onAcknowledge && isAcknowledgeable(alarm) && (
                     <Button
                         label="Acknowledge"
@@ -66,13 +73,12 @@ const styles = StyleSheet.create({
         flexWrap: 'wrap',
         alignItems: 'center',
         alignContent: 'center',
-        justifyContent: 'space-between',
         columnGap: spacing.sm,
         rowGap: spacing.xs,
         paddingHorizontal: spacing.lg,
         paddingBottom: spacing.md,
     },
-    button: { marginLeft: 'auto' },
+    button: { marginLeft: 'auto', paddingHorizontal: spacing.md },
     note: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     noteText: { flexShrink: 1 },
 });

@@ -5,10 +5,10 @@ import { radii, spacing, tones } from '../../constants/theme.js';
 import { getAlarmTone, STATE_LABELS } from './alarmAppearance.js';
 
 /** A dot and the alarm's state in words. */
-export default function AlarmStatus({ alarm }) {
+export default function AlarmStatus({ alarm, style }) {
     const tone = getAlarmTone(alarm);
     return (
-        <View style={styles.status}>
+        <View style={[styles.status, style]}>
             <View style={[styles.dot, { backgroundColor: tones[tone] }]} />
             <AppText variant="captionStrong" tone={tone} style={styles.label}>
                 {STATE_LABELS[alarm.state]}
@@ -18,7 +18,7 @@ export default function AlarmStatus({ alarm }) {
 }
 
 const styles = StyleSheet.create({
-    status: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    status: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
     dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
     label: { flexShrink: 1 },
 });

@@ -14,7 +14,7 @@ export default function AlarmsPlaceholder({ error }) {
                 icon="bell-off-outline"
                 tone="neutral"
                 title="Alarms not supported"
-                message="This controller does not list its alarms, so there may be some. Check the status of its points, or the building’s workstation."
+                message="This controller cannot list its alarms. Check the status of its points, or the building’s workstation."
             />
         );
     }

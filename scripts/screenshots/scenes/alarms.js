@@ -50,8 +50,13 @@ function defineScene(name, { controller = AHU_PANEL, prepare, run } = {}) {
 
 const prepareManyAlarms = (app) => changeDevice(app, addLongAlarms, EventState.HIGH_LIMIT);
 
+async function openSheet(app, buttonName) {
+    await app.pressControl(buttonName);
+    await app.waitForTransition();
+}
+
 async function writeNote(app) {
-    await app.pressControl(ACKNOWLEDGE_ZONE);
+    await openSheet(app, ACKNOWLEDGE_ZONE);
     await app.typeText(NOTE_LABEL, 'Checked damper');
 }
 
@@ -65,10 +70,10 @@ export const scenes = [
             await app.waitForText('Alarm acknowledged');
         },
     }),
-    defineScene('acknowledge-all', { run: (app) => app.pressControl(ACKNOWLEDGE_ALL) }),
+    defineScene('acknowledge-all', { run: (app) => openSheet(app, ACKNOWLEDGE_ALL) }),
     defineScene('failures', {
         async run(app) {
-            await app.pressControl(ACKNOWLEDGE_ALL);
+            await openSheet(app, ACKNOWLEDGE_ALL);
             await app.setSwitches({ isRefusingWrites: true });
             await changeDevice(
                 app,
@@ -83,7 +88,7 @@ export const scenes = [
     defineScene('many-progress', {
         prepare: prepareManyAlarms,
         async run(app) {
-            await app.pressControl(ACKNOWLEDGE_ALL);
+            await openSheet(app, ACKNOWLEDGE_ALL);
             await app.setSwitches({ latencyMs: 20 });
             await app.pressControl('Acknowledge 499 alarms');
             await app.waitForText(/Stop \(\d\d/);
@@ -99,6 +104,10 @@ export const scenes = [
     defineScene('summary-only', {
         prepare: (app) =>
             changeDevice(app, (device) => device.alarms.setOptions({ hasEventInformation: false })),
+    }),
+    defineScene('clock-off', {
+        prepare: (app) =>
+            changeDevice(app, (device) => device.setOptions({ clockOffsetMs: 3_600_000 })),
     }),
     defineScene('view-only', { controller: { ...AHU_PANEL, isViewOnly: true } }),
     defineScene('reconnecting', {
