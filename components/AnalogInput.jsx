@@ -51,7 +51,7 @@ export default function AnalogInput({
                         aria-label={`${label} slider`}
                         minimumValue={entry.min}
                         maximumValue={entry.max}
-                        value={displayValue ?? entry.min}
+                        value={entry.clampText(text)}
                         disabled={isDisabled}
                         onValueChange={(value) =>
                             onChangeText(

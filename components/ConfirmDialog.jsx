@@ -13,6 +13,7 @@ export default function ConfirmDialog({
     title,
     message,
     content,
+    alternative,
     confirmLabel,
     cancelLabel = 'Cancel',
     isDestructive = false,
@@ -44,6 +45,16 @@ export default function ConfirmDialog({
                         {Boolean(message) && <AppText tone="neutral">{message}</AppText>}
                         {content}
                     </ScrollView>
+                    {alternative && (
+                        <Button
+                            label={alternative.label}
+                            variant="secondary"
+                            onPress={() => {
+                                onAnswer(false);
+                                alternative.onPress();
+                            }}
+                        />
+                    )}
                     <ButtonRow>
                         <Button
                             label={cancelLabel}
@@ -74,7 +85,7 @@ const styles = StyleSheet.create({
         width: '100%',
         maxWidth: sizes.dialogWidth,
         maxHeight: '100%',
-        gap: spacing.gutter,
+        gap: spacing.md,
         padding: spacing.gutter,
         borderRadius: radii.sheet,
         borderWidth: 1,

@@ -2,7 +2,7 @@ import { useController, useIsConnected, useServices, useSessionStore } from '../
 import { describeError } from '../utils/describeError.js';
 import Banner from './Banner';
 import Button from './Button';
-import IdentityMismatchBanner from './IdentityMismatchBanner';
+import IdentityMismatch from './IdentityMismatch';
 
 /** Says why nothing is live, and what to do. Every screen of a session shows it above its content. */
 export default function ConnectionBanner() {
@@ -17,7 +17,7 @@ export default function ConnectionBanner() {
         return null;
     }
     if (identityMismatch) {
-        return <IdentityMismatchBanner {...identityMismatch} />;
+        return <IdentityMismatch {...identityMismatch} />;
     }
     if (state === 'failed') {
         return (

@@ -9,6 +9,11 @@ const SIGNED_DECIMAL_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation
 const DIGIT_WIDTH_RATIO = 0.62;
 const MAX_LENGTH = 16;
 
+function estimateWidth(text, fontSize) {
+    const separatorCount = text.match(/[.,]/g)?.length ?? 0;
+    return Math.max(2, text.length - separatorCount / 2) * fontSize * DIGIT_WIDTH_RATIO;
+}
+
 function getVariant(characterCount) {
     if (characterCount <= 5) {
         return 'heroReading';
@@ -43,7 +48,7 @@ export default function NumberEntry({
                 selectTextOnFocus
                 style={[
                     styles.input,
-                    { width: Math.max(2, text.length) * fontSize * DIGIT_WIDTH_RATIO },
+                    { width: estimateWidth(text, fontSize) },
                     isInvalid && { color: tones.alarm },
                     isDisabled && { color: tones.muted },
                 ]}

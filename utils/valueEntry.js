@@ -48,6 +48,7 @@ function getStep(units, min, max) {
  *     rangeText: ?string,
  *     formatLimit: (displayValue: number) => string,
  *     formatText: (displayValue: number) => string,
+ *     clampText: (text: string) => number,
  *     getSteppedText: (text: string, direction: -1|1) => string,
  *     parseText: (text: string) => {value: number, displayValue: number} | {error: string},
  * }} Converted limits are rounded inward. `value` is in the controller's units.
@@ -79,6 +80,10 @@ export function createValueEntry(point, format) {
     function formatText(displayValue) {
         const value = clampToRange(roundToDecimals(displayValue, countDecimals(step)));
         return formatDecimal(value, Math.max(countDecimals(step), countDecimals(value)));
+    }
+
+    function clampText(text) {
+        return clampToRange(parseDecimal(text).value ?? 0);
     }
 
     function getSteppedText(text, direction) {
@@ -116,6 +121,7 @@ export function createValueEntry(point, format) {
         rangeText: describeRange(),
         formatLimit,
         formatText,
+        clampText,
         getSteppedText,
         parseText,
     };

@@ -10,6 +10,9 @@ const CLOCK_STEP_MS = 1000;
 // @gorhom/bottom-sheet logs this for each of its text inputs, in a browser only.
 const LIBRARY_WARNING = 'could not find scrollable ref!';
 
+// A browser scrolls a clipped view to reveal a control that is still sliding in; a phone does not.
+const NO_SCROLL_STYLE = '[style*="overflow: hidden"] { overflow: clip !important }';
+
 /** `insets` are those of the status bar and the home bar. */
 export const VIEWPORTS = {
     small: { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
@@ -59,6 +62,7 @@ export async function openPreview(
         options,
     );
     await page.goto(PREVIEW_URL);
+    await page.addStyleTag({ content: NO_SCROLL_STYLE });
     await page.getByRole('heading', { name: 'Controllers', exact: true }).waitFor();
 
     const findControl = (name, role = 'button') =>

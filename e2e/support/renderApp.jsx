@@ -73,9 +73,9 @@ export function restartApp() {
     return startApp({ fakeController, fileSystem, secureStore });
 }
 
-/** Presses the control with this accessible name, and waits one simulated second. */
+/** Presses the topmost control with this accessible name, and waits one simulated second. */
 export async function pressControl(name, role = 'button') {
-    fireEvent.press(screen.getByRole(role, { name }));
+    fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
     await advanceTime();
 }
 

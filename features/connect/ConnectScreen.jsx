@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
 import Button from '../../components/Button';
-import IdentityMismatchBanner from '../../components/IdentityMismatchBanner';
+import IdentityMismatch from '../../components/IdentityMismatch';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import ScrollArea from '../../components/ScrollArea';
@@ -17,7 +17,7 @@ const ROUTES_BY_STATE = { ready: '/site/equipment', readyFallback: '/system' };
 
 function ConnectContent({ controller, session }) {
     if (session.identityMismatch) {
-        return <IdentityMismatchBanner {...session.identityMismatch} />;
+        return <IdentityMismatch {...session.identityMismatch} isFullScreen />;
     }
     if (session.state === 'failed') {
         return <ConnectFailure controller={controller} error={session.error} />;

@@ -4,10 +4,14 @@ import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import { describeOutcome, describeRelease, describeWrite } from './commandMessages.js';
 
-/** Write and Release, below what they will do or what the last command did. */
+/**
+ * Write and Release, below what they will do or what the last command did. Release keeps its
+ * position while disabled, so that a second tap on Write cannot land on it.
+ */
 export default function PointActions({ point, format, value, commands, isDisabled }) {
     const { writePriority, releasePriority, pendingKind, outcome } = commands;
     const canRelease = releasePriority !== null;
+    const isOtherLevel = canRelease && releasePriority !== writePriority;
     const isBlocked = isDisabled || pendingKind !== null;
     return (
         <>
@@ -20,15 +24,15 @@ export default function PointActions({ point, format, value, commands, isDisable
                 </AppText>
             )}
             <ButtonRow>
-                {canRelease && (
+                {point.priorityArray && (
                     <Button
                         label={
-                            releasePriority === writePriority
-                                ? 'Release override'
-                                : `Release priority ${releasePriority}`
+                            isOtherLevel
+                                ? `Release priority ${releasePriority}`
+                                : 'Release override'
                         }
                         variant="secondary"
-                        isDisabled={isBlocked}
+                        isDisabled={isBlocked || !canRelease}
                         isBusy={pendingKind === 'release'}
                         onPress={commands.releaseOverride}
                     />

@@ -2,6 +2,7 @@ import { useServices } from '../hooks/useStores.js';
 import { useShowError } from '../hooks/useToast.js';
 import Banner from './Banner';
 import Button from './Button';
+import Placeholder from './Placeholder';
 
 const IDENTITY_LABELS = { name: 'Name', deviceInstance: 'Device instance', vendorId: 'Vendor' };
 
@@ -12,7 +13,8 @@ function describeDifferences(expected, actual) {
 }
 
 /** Lists what differs between the saved identity and that of the device at the address. */
-export default function IdentityMismatchBanner({ expected, actual }) {
+export default function IdentityMismatch({ expected, actual, isFullScreen = false }) {
+    const Notice = isFullScreen ? Placeholder : Banner;
     const { session } = useServices();
     const showError = useShowError();
     const lines = [
@@ -20,7 +22,7 @@ export default function IdentityMismatchBanner({ expected, actual }) {
         'Changes are blocked until you accept it.',
     ];
     return (
-        <Banner
+        <Notice
             tone="alarm"
             icon="swap-horizontal"
             title="Another controller answers at this address"
@@ -29,9 +31,9 @@ export default function IdentityMismatchBanner({ expected, actual }) {
             <Button
                 label="Use this controller"
                 variant="secondary"
-                isCompact
+                isCompact={!isFullScreen}
                 onPress={() => session.acceptIdentity().catch(showError)}
             />
-        </Banner>
+        </Notice>
     );
 }
