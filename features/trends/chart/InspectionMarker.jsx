@@ -8,7 +8,7 @@ import { MAX_AXIS_FONT_SCALE } from './AxisLabel';
 
 const HALO_SIZE_PT = 28;
 const DOT_SIZE_PT = 14;
-const MAX_TOOLTIP_WIDTH_PT = 190;
+const MAX_TOOLTIP_WIDTH_PT = 230;
 const CURSOR_WIDTH_PT = 2;
 
 /** Beside the cursor and above the dot where there is room, so that a finger does not cover it. */

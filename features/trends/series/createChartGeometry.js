@@ -7,7 +7,7 @@ const TIME_TICK_STEPS_MS = [
     ...[1, 2, 5, 10, 15, 20, 30].map((minutes) => minutes * millisecondsInMinute),
     ...[1, 2, 3, 4, 6, 8, 24, 48, 72].map((hours) => hours * millisecondsInHour),
 ];
-const VALUE_TICK_SPACING_PT = 88;
+const VALUE_TICK_SPACING_PT = 72;
 const MIN_VALUE_TICK_COUNT = 3;
 const MAX_STATE_TICK_COUNT = 8;
 /** Room above the highest state and below the lowest, in states. */

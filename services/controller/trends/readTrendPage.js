@@ -8,6 +8,8 @@ import { requestRange } from './requestRange.js';
 import { addToSequenceNumber, getSequenceDistance } from './sequenceNumbers.js';
 
 const PAGE_RECORD_COUNT = 200;
+/** Pages after the first read ahead, to keep the connection's background requests in flight. */
+const CONCURRENT_REQUEST_COUNT = 3;
 /** Seven days at one record every 15 s are 40,320. */
 const MAX_RANGE_RECORD_COUNT = 50_000;
 /** Records read from before the range. The nearest may be clock changes, which have no value. */
@@ -75,12 +77,20 @@ async function createFirstPage(source, range) {
 }
 
 /** Reads enough to fill the page, in full requests. What is left over starts the next page. */
-async function readMoreRecords(location, { startWallClockMs, endWallClockMs }, page) {
+async function readMoreRecords(
+    location,
+    { startWallClockMs, endWallClockMs },
+    page,
+    minRequestCount,
+) {
     const { unreadSpan, recordsPerRequest, bufferedRecords } = page;
     const requestCount = Math.ceil(
         (PAGE_RECORD_COUNT - bufferedRecords.length) / recordsPerRequest,
     );
-    const count = Math.min(unreadSpan.count, requestCount * recordsPerRequest);
+    const count = Math.min(
+        unreadSpan.count,
+        Math.max(minRequestCount, requestCount) * recordsPerRequest,
+    );
     const source = { ...location, recordsPerRequest };
     const records = await readRecordSpan(source, { ...unreadSpan, count });
 
@@ -106,8 +116,9 @@ async function readMoreRecords(location, { startWallClockMs, endWallClockMs }, p
 /** Implements `readTrend` (see createTrendCalls.js) for `{ connection, ref, signal }`. */
 export async function readTrendPage(location, range, requestedPage) {
     let page = requestedPage || (await createFirstPage(location, range));
+    const minRequestCount = requestedPage ? CONCURRENT_REQUEST_COUNT : 1;
     while (page.bufferedRecords.length < PAGE_RECORD_COUNT && page.unreadSpan.count > 0) {
-        page = await readMoreRecords(location, range, page);
+        page = await readMoreRecords(location, range, page, minRequestCount);
     }
     const bufferedRecords = page.bufferedRecords.slice(PAGE_RECORD_COUNT);
     const pendingCount = page.unreadSpan.count + bufferedRecords.length;
