@@ -16,7 +16,7 @@ import { isAcknowledgeable } from './alarmListRules.js';
 import AlarmStatus from './AlarmStatus';
 import SourceReading from './SourceReading';
 
-const MIN_HEADING_WIDTH = 320;
+const MIN_HEADING_WIDTH = 200;
 
 function listDetails(alarm, nowWallClockMs) {
     const formatInstant = (wallClockMs) =>

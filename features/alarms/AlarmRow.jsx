@@ -18,6 +18,7 @@ const MIN_STATUS_WIDTH = 140;
 /** An alarm on a phone. `onOpenPoint` and `onAcknowledge` are null where they are not allowed. */
 export default function AlarmRow({ alarm, isConnected, onOpenPoint, onAcknowledge }) {
     const { fontScale } = useWindowDimensions();
+    const hasButton = onAcknowledge !== null && isAcknowledgeable(alarm);
     const summary = <AlarmSummary alarm={alarm} />;
     return (
         <Card tone={getAlarmTone(alarm) === 'alarm' ? 'alarm' : undefined} style={styles.card}>
@@ -38,9 +39,12 @@ export default function AlarmRow({ alarm, isConnected, onOpenPoint, onAcknowledg
             <View style={styles.statusLine}>
                 <AlarmStatus
                     alarm={alarm}
-                    style={{ flexGrow: 1, flexBasis: MIN_STATUS_WIDTH * fontScale }}
+                    style={[
+                        styles.status,
+                        hasButton && { flexBasis: MIN_STATUS_WIDTH * fontScale },
+                    ]}
                 />
-                {onAcknowledge && isAcknowledgeable(alarm) && (
+                {hasButton && (
                     <Button
                         label="Acknowledge"
                         accessibilityLabel={`Acknowledge ${alarm.message}`}
@@ -78,6 +82,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.lg,
         paddingBottom: spacing.md,
     },
+    status: { flexGrow: 1 },
     button: { marginLeft: 'auto', paddingHorizontal: spacing.md },
     note: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     noteText: { flexShrink: 1 },

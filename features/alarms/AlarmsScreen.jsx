@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import Banner from '../../components/Banner';
@@ -26,12 +27,15 @@ import {
 import AlarmsPlaceholder from './AlarmsPlaceholder';
 import NoAlarmsPlaceholder from './NoAlarmsPlaceholder';
 
+const MIN_WIDTH_WITH_BUTTON_ICON = 385;
+
 /** The Alarms tab. With `isSystemScreen` it has a back button, and nothing opens a point. */
 export default function AlarmsScreen({ isSystemScreen = false }) {
     const { alarmMonitor, stores } = useServices();
     const router = useRouter();
     const openPoint = useOpenPoint();
     const isTablet = useIsTablet();
+    const { width, fontScale } = useWindowDimensions();
     const isScreenVisible = useIsScreenVisible();
     const isConnected = useIsConnected();
     const canWrite = useSessionStore((session) => session.canWrite);
@@ -50,18 +54,18 @@ export default function AlarmsScreen({ isSystemScreen = false }) {
         }
     }, [alarmMonitor, isScreenVisible]);
 
+    // Beside a back button or large text, a phone's header has no room for the button.
+    const isButtonInFooter = !isTablet && (isSystemScreen || fontScale > 1);
     const acknowledgeAllButton = canWrite && acknowledgeableAlarms.length > 0 && (
         <Button
             label="Acknowledge all visible"
-            icon="check-all"
+            icon={isButtonInFooter || width >= MIN_WIDTH_WITH_BUTTON_ICON ? 'check-all' : undefined}
             variant="secondary"
             isCompact
             isDisabled={!isConnected}
             onPress={() => setAlarmsToAcknowledge(acknowledgeableAlarms)}
         />
     );
-    // Beside a back button, a phone's header has no room for the button.
-    const isButtonInFooter = isSystemScreen && !isTablet;
     const status = <ConnectionStatus showsName />;
     const headerProps = isSystemScreen
         ? { subtitle: status, onBack: router.back }
