@@ -10,6 +10,7 @@ import {
     typeText,
 } from './support/renderApp';
 import { AHU_PANEL } from './support/sampleControllers.js';
+import { addScheduleEntry } from './support/scheduleSteps.js';
 
 const ZONE_SETPOINT_REF = 'analog-value:1';
 
@@ -135,6 +136,26 @@ test('acceptance 9: acknowledge an alarm', async () => {
     expect(screen.getByLabelText(/^Zone above 76 °F.*Active, acknowledged/)).toBeOnTheScreen();
     expect(screen.getByRole('tab', { name: 'Alarms, 2 to acknowledge' })).toBeOnTheScreen();
     expect(getAhuPanel(app).alarms.acknowledgements).toMatchObject([{ source: 'Checked damper' }]);
+});
+
+test('acceptance 10: schedule time order', async () => {
+    const app = await renderConnectedApp();
+    await pressControl('Schedules', 'tab');
+    await pressControl(/^Office hours/);
+    await pressControl(/^Monday/, 'tab');
+    for (const entryName of [/^Edit 6:00.AM/, /^Edit 6:00.PM/]) {
+        await pressControl(entryName);
+        await pressControl('Delete entry');
+    }
+
+    await addScheduleEntry('8:00 AM');
+    await addScheduleEntry('7:00 AM');
+    await pressControl('Save');
+
+    expect(
+        screen.getByText('Monday: Times must be in increasing order. Nothing was written.'),
+    ).toBeOnTheScreen();
+    expect(getAhuPanel(app).writes).toEqual([]);
 });
 
 test('acceptance 11: empty trend range', async () => {
