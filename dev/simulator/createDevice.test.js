@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { TagReader } from '../../services/bacnet/codec/TagReader.js';
 import { createDevice } from './createDevice.js';
 import { addFile } from './objects/addFile.js';
@@ -139,6 +141,26 @@ test.each([
 
 test('ignores a confirmed request that is broadcast', () => {
     expect(sendDatagram('810b001101040265010c0c000000011955')).toEqual([]);
+});
+
+test('survives any corruption of a request', () => {
+    const requests = RECORDED_EXCHANGES.map(([, request]) => request);
+    const corruption = fc.record({ offset: fc.nat(30), byte: fc.nat(255) });
+
+    fc.assert(
+        fc.property(
+            fc.constantFrom(...requests),
+            fc.array(corruption, { maxLength: 3 }),
+            (request, corruptions) => {
+                const bytes = Buffer.from(request, 'hex');
+                corruptions.forEach(({ offset, byte }) =>
+                    bytes.writeUInt8(byte, offset % bytes.length),
+                );
+                expect(() => sendDatagram(bytes.toString('hex'))).not.toThrow();
+            },
+        ),
+        { seed: 1, numRuns: 500 },
+    );
 });
 
 test('splits the properties of an object into REQUIRED and OPTIONAL', () => {

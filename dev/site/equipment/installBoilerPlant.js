@@ -1,11 +1,5 @@
 import { commandOutput, getWave, moveActuator, moveSensor } from './physics.js';
 import {
-    DISABLED_ENABLED,
-    FAHRENHEIT,
-    NORMAL_ALARM,
-    OFF_ON,
-    PSI,
-    STOP_START,
     addPoints,
     defineActuator,
     defineCommand,
@@ -13,27 +7,28 @@ import {
     defineSetpoint,
     defineState,
 } from './pointDefinitions.js';
+import { States, Units } from './unitsAndStates.js';
 
 const IDLE_WATER_TEMP = 90;
 
 const POINTS = {
-    supplyTemp: defineSensor(1, 'HWS-T', 158.6, FAHRENHEIT),
-    returnTemp: defineSensor(2, 'HWR-T', 141.2, FAHRENHEIT),
-    outsideTemp: defineSensor(3, 'OA-T', 84.6, FAHRENHEIT),
-    pressure: defineSensor(4, 'HW-DP', 11.8, PSI),
+    supplyTemp: defineSensor(1, 'HWS-T', 158.6, Units.FAHRENHEIT),
+    returnTemp: defineSensor(2, 'HWR-T', 141.2, Units.FAHRENHEIT),
+    outsideTemp: defineSensor(3, 'OA-T', 84.6, Units.FAHRENHEIT),
+    pressure: defineSensor(4, 'HW-DP', 11.8, Units.PSI),
     flow: defineSensor(5, 'HW-FLOW', 126, 'us-gallons-per-minute'),
-    flueTemp: defineSensor(6, 'BLR1-FLUE-T', 212, FAHRENHEIT),
+    flueTemp: defineSensor(6, 'BLR1-FLUE-T', 212, Units.FAHRENHEIT),
     firingRate: defineActuator(1, 'BLR1-MOD', 42),
     pumpSpeed: defineActuator(2, 'HWP1-SPD', 64),
-    supplySetpoint: defineSetpoint(1, 'HWS-T-SP', 160, FAHRENHEIT, [110, 190]),
-    pressureSetpoint: defineSetpoint(2, 'HW-DP-SP', 12, PSI, [5, 25]),
-    lockoutSetpoint: defineSetpoint(3, 'OA-LOCKOUT-SP', 90, FAHRENHEIT, [40, 100]),
-    boilerStatus: defineState('binary-input:1', 'BLR1-S', 1, OFF_ON),
-    pumpStatus: defineState('binary-input:2', 'HWP1-S', 1, OFF_ON),
-    boilerAlarm: defineState('binary-input:3', 'BLR1-ALM', 0, NORMAL_ALARM),
-    boilerEnable: defineCommand(1, 'BLR1-EN', 1, DISABLED_ENABLED),
-    pumpCommand: defineCommand(2, 'HWP1-C', 1, STOP_START),
-    systemEnable: defineState('binary-value:1', 'HW-SYS-EN', 1, DISABLED_ENABLED),
+    supplySetpoint: defineSetpoint(1, 'HWS-T-SP', 160, Units.FAHRENHEIT, [110, 190]),
+    pressureSetpoint: defineSetpoint(2, 'HW-DP-SP', 12, Units.PSI, [5, 25]),
+    lockoutSetpoint: defineSetpoint(3, 'OA-LOCKOUT-SP', 90, Units.FAHRENHEIT, [40, 100]),
+    boilerStatus: defineState('binary-input:1', 'BLR1-S', 1, States.OFF_ON),
+    pumpStatus: defineState('binary-input:2', 'HWP1-S', 1, States.OFF_ON),
+    boilerAlarm: defineState('binary-input:3', 'BLR1-ALM', 0, States.NORMAL_ALARM),
+    boilerEnable: defineCommand(1, 'BLR1-EN', 1, States.DISABLED_ENABLED),
+    pumpCommand: defineCommand(2, 'HWP1-C', 1, States.STOP_START),
+    systemEnable: defineState('binary-value:1', 'HW-SYS-EN', 1, States.DISABLED_ENABLED),
 };
 
 function controlPlant(points) {

@@ -1,11 +1,5 @@
 import { clampPercent, getWave, moveSensor } from './physics.js';
 import {
-    DISABLED_ENABLED,
-    FAHRENHEIT,
-    PERCENT,
-    PSI,
-    STOPPED_RUNNING,
-    STOP_START,
     addPoints,
     defineActuator,
     defineCommand,
@@ -13,21 +7,22 @@ import {
     defineSetpoint,
     defineState,
 } from './pointDefinitions.js';
+import { States, Units } from './unitsAndStates.js';
 
 const IDLE_WATER_TEMP = 62;
 
 const POINTS = {
-    supplyTemp: defineSensor(1, 'Chilled water supply temp', 44.2, FAHRENHEIT),
-    returnTemp: defineSensor(2, 'Chilled water return temp', 54.1, FAHRENHEIT),
-    outsideTemp: defineSensor(3, 'Outside air temp', 84.6, FAHRENHEIT),
-    pressure: defineSensor(4, 'Differential pressure', 12, PSI),
-    load: defineSensor(5, 'Chiller load', 68, PERCENT),
+    supplyTemp: defineSensor(1, 'Chilled water supply temp', 44.2, Units.FAHRENHEIT),
+    returnTemp: defineSensor(2, 'Chilled water return temp', 54.1, Units.FAHRENHEIT),
+    outsideTemp: defineSensor(3, 'Outside air temp', 84.6, Units.FAHRENHEIT),
+    pressure: defineSensor(4, 'Differential pressure', 12, Units.PSI),
+    load: defineSensor(5, 'Chiller load', 68, Units.PERCENT),
     pumpSpeed: defineActuator(1, 'Pump speed', 72),
-    setpoint: defineSetpoint(1, 'Chilled water setpoint', 44, FAHRENHEIT, [40, 55]),
-    chillerStatus: defineState('binary-input:1', 'Chiller status', 1, STOPPED_RUNNING),
-    pumpStatus: defineState('binary-input:2', 'Pump status', 1, STOPPED_RUNNING),
-    chillerEnable: defineCommand(1, 'Chiller enable', 1, DISABLED_ENABLED),
-    pumpCommand: defineCommand(2, 'Pump command', 1, STOP_START),
+    setpoint: defineSetpoint(1, 'Chilled water setpoint', 44, Units.FAHRENHEIT, [40, 55]),
+    chillerStatus: defineState('binary-input:1', 'Chiller status', 1, States.STOPPED_RUNNING),
+    pumpStatus: defineState('binary-input:2', 'Pump status', 1, States.STOPPED_RUNNING),
+    chillerEnable: defineCommand(1, 'Chiller enable', 1, States.DISABLED_ENABLED),
+    pumpCommand: defineCommand(2, 'Pump command', 1, States.STOP_START),
 };
 
 /** One chiller, which runs only while its pump does. */

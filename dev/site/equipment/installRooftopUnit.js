@@ -1,11 +1,5 @@
 import { commandOutput, getWave, moveActuator, moveSensor } from './physics.js';
 import {
-    FAHRENHEIT,
-    INCHES_OF_WATER,
-    OCCUPANCY_STATES,
-    OFF_ON,
-    PERCENT,
-    STOP_START,
     addPoints,
     defineActuator,
     defineCommand,
@@ -13,26 +7,27 @@ import {
     defineSetpoint,
     defineState,
 } from './pointDefinitions.js';
+import { States, Units } from './unitsAndStates.js';
 
 const IDLE_ZONE_TEMP = 82;
 
 const POINTS = {
-    supplyTemp: defineSensor(1, 'SA-T', 57.2, FAHRENHEIT),
-    returnTemp: defineSensor(2, 'RA-T', 74.9, FAHRENHEIT),
-    mixedTemp: defineSensor(3, 'MA-T', 76.8, FAHRENHEIT),
-    outsideTemp: defineSensor(4, 'OA-T', 84.6, FAHRENHEIT),
-    zoneTemp: defineSensor(5, 'ZN-T', 74.2, FAHRENHEIT),
-    ductStatic: defineSensor(6, 'SA-SP', 1.1, INCHES_OF_WATER),
+    supplyTemp: defineSensor(1, 'SA-T', 57.2, Units.FAHRENHEIT),
+    returnTemp: defineSensor(2, 'RA-T', 74.9, Units.FAHRENHEIT),
+    mixedTemp: defineSensor(3, 'MA-T', 76.8, Units.FAHRENHEIT),
+    outsideTemp: defineSensor(4, 'OA-T', 84.6, Units.FAHRENHEIT),
+    zoneTemp: defineSensor(5, 'ZN-T', 74.2, Units.FAHRENHEIT),
+    ductStatic: defineSensor(6, 'SA-SP', 1.1, Units.INCHES_OF_WATER),
     coolingOutput: defineActuator(1, 'CLG-O', 58),
     heatingOutput: defineActuator(2, 'HTG-O', 0),
     outsideDamper: defineActuator(3, 'OAD-O', 20),
     fanSpeed: defineActuator(4, 'SF-SPD', 70),
-    zoneSetpoint: defineSetpoint(1, 'ZN-T-SP', 74, FAHRENHEIT, [60, 85]),
-    minimumOutsideAir: defineSetpoint(2, 'OAD-MINPOS', 20, PERCENT, [0, 100]),
-    fanStatus: defineState('binary-input:1', 'SF-S', 1, OFF_ON),
+    zoneSetpoint: defineSetpoint(1, 'ZN-T-SP', 74, Units.FAHRENHEIT, [60, 85]),
+    minimumOutsideAir: defineSetpoint(2, 'OAD-MINPOS', 20, Units.PERCENT, [0, 100]),
+    fanStatus: defineState('binary-input:1', 'SF-S', 1, States.OFF_ON),
     filterStatus: defineState('binary-input:2', 'FILT-S', 0, ['Clean', 'Dirty']),
-    fanCommand: defineCommand(1, 'SF-C', 1, STOP_START),
-    occupancy: defineState('binary-value:1', 'OCC-C', 1, OCCUPANCY_STATES),
+    fanCommand: defineCommand(1, 'SF-C', 1, States.STOP_START),
+    occupancy: defineState('binary-value:1', 'OCC-C', 1, States.OCCUPANCY),
 };
 
 function controlUnit(points) {

@@ -1,34 +1,32 @@
 import { getWave, moveActuator, moveSensor } from './physics.js';
 import {
-    CFM,
-    FAHRENHEIT,
-    OCCUPANCY_STATES,
     addPoints,
     defineActuator,
     defineSensor,
     defineSetpoint,
     defineState,
 } from './pointDefinitions.js';
+import { States, Units } from './unitsAndStates.js';
 
 const PRIMARY_AIR_TEMP = 55.4;
 const OPEN_DAMPER_CFM = 1000;
 
 function definePoints(zoneTemp) {
     return {
-        zoneTemp: defineSensor(1, 'ZN-T', zoneTemp, FAHRENHEIT),
-        dischargeTemp: defineSensor(2, 'DA-T', PRIMARY_AIR_TEMP, FAHRENHEIT),
-        airflow: defineSensor(3, 'SA-F', 480, CFM),
+        zoneTemp: defineSensor(1, 'ZN-T', zoneTemp, Units.FAHRENHEIT),
+        dischargeTemp: defineSensor(2, 'DA-T', PRIMARY_AIR_TEMP, Units.FAHRENHEIT),
+        airflow: defineSensor(3, 'SA-F', 480, Units.CFM),
         zoneCo2: defineSensor(4, 'ZN-CO2', 610, 'parts-per-million'),
         damper: defineActuator(1, 'DPR-O', 48),
         reheatValve: defineActuator(2, 'HTG-O', 0),
-        zoneSetpoint: defineSetpoint(1, 'ZN-SP', 72, FAHRENHEIT, [60, 85]),
-        minimumAirflow: defineSetpoint(2, 'CLG-MINFLOW', 200, CFM, [0, OPEN_DAMPER_CFM]),
-        maximumAirflow: defineSetpoint(3, 'CLG-MAXFLOW', 800, CFM, [0, OPEN_DAMPER_CFM]),
+        zoneSetpoint: defineSetpoint(1, 'ZN-SP', 72, Units.FAHRENHEIT, [60, 85]),
+        minimumAirflow: defineSetpoint(2, 'CLG-MINFLOW', 200, Units.CFM, [0, OPEN_DAMPER_CFM]),
+        maximumAirflow: defineSetpoint(3, 'CLG-MAXFLOW', 800, Units.CFM, [0, OPEN_DAMPER_CFM]),
         airflowSetpoint: {
-            ...defineSetpoint(4, 'SAFLOW-SP', 480, CFM, [0, OPEN_DAMPER_CFM]),
+            ...defineSetpoint(4, 'SAFLOW-SP', 480, Units.CFM, [0, OPEN_DAMPER_CFM]),
             isCommandable: false,
         },
-        occupancySensor: defineState('binary-input:1', 'OCC-S', 1, OCCUPANCY_STATES),
+        occupancySensor: defineState('binary-input:1', 'OCC-S', 1, States.OCCUPANCY),
         occupancy: defineState('multi-state-value:1', 'OCC-MODE', 1, [
             'Occupied',
             'Unoccupied',
