@@ -7,7 +7,7 @@ import Placeholder from '../../components/Placeholder';
 import ProgressBar from '../../components/ProgressBar';
 import { sizes, spacing } from '../../constants/theme.js';
 import { useControllerQuery } from '../../hooks/useControllerQuery.js';
-import { useController } from '../../hooks/useStores.js';
+import { useController, useIsConnected } from '../../hooks/useStores.js';
 import { formatInteger } from '../../utils/numbers.js';
 import { scanController } from './scanController.js';
 
@@ -22,6 +22,7 @@ function describeProgress({ step, loadedCount, totalCount }) {
 /** Scans the controller while mounted, and calls `onDone(scan)` if it has any points. */
 export default function ScanProgress({ onDone, onCancel }) {
     const deviceName = useController()?.identity?.name ?? '';
+    const isConnected = useIsConnected();
     const [progress, setProgress] = useState({ fraction: 0, totalCount: 0 });
     const { data, error, isLoading, isRefreshing, reload } = useControllerQuery(
         (client, { signal }) => scanController(client, { signal, onProgress: setProgress }),
@@ -33,6 +34,16 @@ export default function ScanProgress({ onDone, onCancel }) {
         }
     }, [data, deviceName, onDone]);
 
+    if (!isConnected) {
+        return (
+            <Placeholder
+                icon="lan-pending"
+                tone="warning"
+                title="Waiting for the controller"
+                message="The scan starts again once it is connected."
+            />
+        );
+    }
     if (error) {
         return (
             <ErrorPlaceholder title="Could not read the points" error={error} onRetry={reload} />

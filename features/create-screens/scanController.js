@@ -1,3 +1,5 @@
+import { ErrorCode } from '../../constants/errorCodes.js';
+
 const DESCRIPTION_BATCH_SIZE = 250;
 const POINT_LIST_SHARE = 0.65;
 
@@ -7,7 +9,8 @@ const POINT_LIST_SHARE = 0.65;
  * Returns { points: { ref, name, type, units, description }[], structuredViews }.
  */
 export async function scanController(client, { onProgress, signal }) {
-    const listedPoints = await client.listPoints({
+    const allPoints = await client.listPoints({
+        isRefresh: true,
         signal,
         onProgress: ({ loadedCount, totalCount }) => {
             const fraction = totalCount > 0 ? (POINT_LIST_SHARE * loadedCount) / totalCount : 0;
@@ -15,6 +18,9 @@ export async function scanController(client, { onProgress, signal }) {
         },
     });
 
+    const listedPoints = allPoints.filter(
+        ({ errorCode }) => errorCode !== ErrorCode.POINT_NOT_FOUND,
+    );
     const points = [];
     const totalCount = listedPoints.length;
     while (points.length < totalCount) {

@@ -32,8 +32,9 @@ export function useReviewState() {
 
     const startReview = useCallback(
         (scan) => {
-            const draft = createDraft(scan, stores.session.getState().createdScreens);
-            setReview({ scan, draft, hasChanges: false });
+            const { createdScreens } = stores.session.getState();
+            const draft = createDraft(scan, createdScreens);
+            setReview({ scan, draft, hasSavedChoices: createdScreens !== null, hasChanges: false });
         },
         [stores],
     );
@@ -97,5 +98,15 @@ export function useReviewState() {
     }
 
     const draft = review?.draft ?? null;
-    return { draft, isSaving, saveError, startReview, editDraft, startOver, saveScreens };
+    const canStartOver = review !== null && (review.hasSavedChoices || review.hasChanges);
+    return {
+        draft,
+        canStartOver,
+        isSaving,
+        saveError,
+        startReview,
+        editDraft,
+        startOver,
+        saveScreens,
+    };
 }

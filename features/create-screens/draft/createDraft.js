@@ -4,6 +4,7 @@ import { isPointRenamed } from '../../../services/session/commandRules.js';
 import { EQUIPMENT_KINDS } from '../recognition/equipmentKinds.js';
 import { recognizeEquipment } from '../recognition/recognizeEquipment.js';
 import { sortByName } from '../sortByName.js';
+import { listAssignedRoles } from './readDraft.js';
 
 const assignmentsSchema = z.object({
     units: z.array(
@@ -45,7 +46,7 @@ function mergeUnits(saved, recognizedUnits, context) {
     const newUnits = recognizedUnits.filter(
         (unit) => !knownIds.has(unit.id) && !listOwnRefs(unit).some((ref) => usedRefs.has(ref)),
     );
-    return [...keptUnits, ...sortByName(newUnits)];
+    return [...keptUnits, ...newUnits];
 }
 
 /**
@@ -87,5 +88,12 @@ export function createDraft(scan, createdScreens = null) {
 
 /** Returns the user's choices as the JSON that is saved beside the view. */
 export function getAssignments({ units, removedUnitIds, differenceChoices }) {
-    return { units, removedUnitIds, differenceChoices };
+    return {
+        units: units.map((unit) => ({
+            ...unit,
+            roles: Object.fromEntries(listAssignedRoles(unit)),
+        })),
+        removedUnitIds,
+        differenceChoices,
+    };
 }

@@ -57,9 +57,9 @@ function definePlant(sourceLabel, loadName) {
             plantEnable: `${sourceLabel} enable`,
             plantStatus: `${sourceLabel} status`,
             plantLoad: `${sourceLabel} ${loadName}`,
-            plant2Enable: `Second ${sourceName} enable`,
-            plant2Status: `Second ${sourceName} status`,
-            plant2Load: `Second ${sourceName} ${loadName}`,
+            plant2Enable: `2nd ${sourceName} enable`,
+            plant2Status: `2nd ${sourceName} status`,
+            plant2Load: `2nd ${sourceName} ${loadName}`,
         },
     };
 }
@@ -82,6 +82,7 @@ export const EQUIPMENT_KINDS = {
             'returnAirTemp',
             'mixedAirTemp',
             'outsideAirTemp',
+            ...ZONE_ROLE_IDS,
             ...COIL_ROLE_IDS,
             ...SUPPLY_FAN_ROLE_IDS,
             ...RETURN_FAN_ROLE_IDS,
@@ -94,9 +95,8 @@ export const EQUIPMENT_KINDS = {
             'filterPressure',
             'filterStatus',
             'returnHumidity',
-            ...ZONE_ROLE_IDS,
         ],
-        contextTags: 'airHandler unit',
+        contextTags: 'airHandler unit discharge',
         markerTags: ['airHandler'],
         typicalRoleIds: [
             'mixedAirTemp',
@@ -128,7 +128,7 @@ export const EQUIPMENT_KINDS = {
             'supplyAirTemp',
             ...SUPPLY_FAN_ROLE_IDS,
         ],
-        contextTags: 'vavBox unit zone',
+        contextTags: 'vavBox unit zone discharge',
         markerTags: ['vavBox'],
         typicalRoleIds: ['damperPosition', 'airflowSetpoint'],
         requiredRoleIds: [
@@ -153,7 +153,7 @@ export const EQUIPMENT_KINDS = {
             ...SUPPLY_FAN_ROLE_IDS,
             'filterStatus',
         ],
-        contextTags: 'fanCoil unit zone',
+        contextTags: 'fanCoil unit zone discharge',
         markerTags: ['fanCoil'],
         typicalRoleIds: ['reversingValve'],
         requiredRoleIds: [

@@ -2,7 +2,7 @@ import { EQUIPMENT_KINDS } from './equipmentKinds.js';
 import { ROLES } from './roles.js';
 import { WHOLE_NAME_MEANINGS } from './vocabulary.js';
 
-const MAX_READING_COUNT = 32;
+const MAX_INTERPRETATION_COUNT = 32;
 
 /** Tags that any name may carry. They only rank the candidates for one role. */
 const SCORE_BY_RANKING_TAG = { effective: 45, local: -1, network: -25 };
@@ -40,24 +40,30 @@ const rulesByKind = Object.fromEntries(
 
 /**
  * Lists the ways to read `tokens`, each a list of distinct tags. Names seldom repeat themselves, so
- * only the readings with the fewest repeats are kept: the "SP" of "Static SP" is a setpoint.
+ * they are grouped by their number of repeats, fewest first: the "SP" of "Static SP" is a setpoint.
  */
-function listReadings(tokens) {
-    let readings = [[]];
+function groupInterpretations(tokens) {
+    let interpretations = [[]];
     for (const { meanings } of tokens) {
         if (meanings) {
-            readings = readings.flatMap((tags) => meanings.map((added) => [...tags, ...added]));
+            interpretations = interpretations.flatMap((tags) =>
+                meanings.map((added) => [...tags, ...added]),
+            );
         }
-        if (readings.length > MAX_READING_COUNT) {
+        if (interpretations.length > MAX_INTERPRETATION_COUNT) {
             return [];
         }
     }
-    const distinctReadings = readings.map((tags) => [...new Set(tags)]);
-    const repeatCounts = readings.map(
-        (tags, index) => tags.length - distinctReadings[index].length,
-    );
-    const minRepeatCount = Math.min(...repeatCounts);
-    return distinctReadings.filter((_, index) => repeatCounts[index] === minRepeatCount);
+    const words = tokens.filter((token) => !token.isNumber);
+    if (words.length === 1 && Object.hasOwn(WHOLE_NAME_MEANINGS, words[0].text)) {
+        interpretations.push(WHOLE_NAME_MEANINGS[words[0].text].split(' '));
+    }
+    const groups = [];
+    for (const tags of interpretations) {
+        const distinctTags = [...new Set(tags)];
+        (groups[tags.length - distinctTags.length] ??= []).push(distinctTags);
+    }
+    return groups.filter(Boolean);
 }
 
 function fitsRule({ role, terms, allowedTags }, tags, { measure, direction, impliedTags }) {
@@ -107,9 +113,9 @@ function dropAmbiguousMatches(matches, direction) {
     return isUnambiguous(usualMatches) ? usualMatches : [];
 }
 
-function matchKind(kind, readings, pointClass) {
+function matchKind(kind, interpretations, pointClass) {
     const matchByRoleId = new Map();
-    for (const tags of readings) {
+    for (const tags of interpretations) {
         for (const rule of rulesByKind[kind]) {
             if (fitsRule(rule, tags, pointClass)) {
                 const score = scoreMatch(rule, tags, pointClass);
@@ -119,21 +125,28 @@ function matchKind(kind, readings, pointClass) {
             }
         }
     }
-    return dropAmbiguousMatches([...matchByRoleId.values()], pointClass.direction);
+    return [...matchByRoleId.values()];
 }
 
 /**
  * Finds the role that the known words `tokens` describe on each kind of equipment, for a point of
- * `pointClass` (see classifyPoint.js). Returns { [kind]: [{ roleId, score, tags }] }. A list has two
- * entries only for a first and second pump, boiler or chiller, which the unit's numbering separates.
+ * `pointClass` (see classifyPoint.js). Returns { [kind]: [{ roleId, score, tags }] } or null. A list
+ * has two entries only for a first and second pump, boiler or chiller, which their numbers separate.
  */
 export function matchRoles(tokens, pointClass) {
-    const readings = listReadings(tokens);
-    const words = tokens.filter((token) => !token.isNumber);
-    if (words.length === 1 && Object.hasOwn(WHOLE_NAME_MEANINGS, words[0].text)) {
-        readings.push(WHOLE_NAME_MEANINGS[words[0].text].split(' '));
+    for (const interpretations of groupInterpretations(tokens)) {
+        const entries = Object.keys(EQUIPMENT_KINDS).map((kind) => [
+            kind,
+            matchKind(kind, interpretations, pointClass),
+        ]);
+        if (entries.some(([, matches]) => matches.length > 0)) {
+            return Object.fromEntries(
+                entries.map(([kind, matches]) => [
+                    kind,
+                    dropAmbiguousMatches(matches, pointClass.direction),
+                ]),
+            );
+        }
     }
-    return Object.fromEntries(
-        Object.keys(EQUIPMENT_KINDS).map((kind) => [kind, matchKind(kind, readings, pointClass)]),
-    );
+    return null;
 }

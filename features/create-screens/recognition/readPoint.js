@@ -28,9 +28,7 @@ function findMatches(tokens, pointClass, cache) {
     const words = tokens.filter((token) => !token.isNumber).map((token) => token.text);
     const key = `${pointClass.measure} ${pointClass.direction} ${words.join(' ')}`;
     if (!cache.matchesByKey.has(key)) {
-        const matches = matchRoles(tokens, pointClass);
-        const hasMatch = Object.values(matches).some((kindMatches) => kindMatches.length > 0);
-        cache.matchesByKey.set(key, hasMatch ? matches : null);
+        cache.matchesByKey.set(key, matchRoles(tokens, pointClass));
     }
     return cache.matchesByKey.get(key);
 }

@@ -1,3 +1,4 @@
+import { sortByName } from '../sortByName.js';
 import { assignRoles } from './assignRoles.js';
 import { EQUIPMENT_KINDS, ZONE_ROLE_IDS } from './equipmentKinds.js';
 import { groupReadings } from './groupReadings.js';
@@ -57,10 +58,21 @@ function getUnitName({ kind, scope, assignments }, units) {
     if (/^\d+$/.test(scope.label)) {
         return `${label} ${scope.label}`;
     }
+    const isShortLabelUnique = units.every(
+        (unit) => unit.scope === scope || unit.scope.shortLabel !== scope.shortLabel,
+    );
+    const name = (isShortLabelUnique && scope.shortLabel) || scope.label;
     // The end of a long path is the part that differs between units.
-    return scope.label.length > MAX_UNIT_NAME_LENGTH
-        ? `…${scope.label.slice(1 - MAX_UNIT_NAME_LENGTH)}`
-        : scope.label;
+    return name.length > MAX_UNIT_NAME_LENGTH ? `…${name.slice(1 - MAX_UNIT_NAME_LENGTH)}` : name;
+}
+
+/** Central equipment comes before room units, which a controller can have hundreds of. */
+function sortUnits(units) {
+    const isRoomUnit = ({ kind }) => kind === 'vavBox' || kind === 'fanCoil';
+    return [
+        ...sortByName(units.filter((unit) => !isRoomUnit(unit))),
+        ...sortByName(units.filter(isRoomUnit)),
+    ];
 }
 
 /** Returns the unit whose prefix or Structured View is nearest to the point, if only one has it. */
@@ -117,14 +129,16 @@ export function recognizeEquipment({ points, structuredViews = [], deviceName = 
         }
     }
     return {
-        units: units.map((unit) => ({
-            id: unit.id,
-            name: getUnitName(unit, units),
-            kind: unit.kind,
-            roles: Object.fromEntries(
-                [...unit.assignments].map(([roleId, { ref }]) => [roleId, ref]),
-            ),
-        })),
+        units: sortUnits(
+            units.map((unit) => ({
+                id: unit.id,
+                name: getUnitName(unit, units),
+                kind: unit.kind,
+                roles: Object.fromEntries(
+                    [...unit.assignments].map(([roleId, { ref }]) => [roleId, ref]),
+                ),
+            })),
+        ),
         unitIdByRef,
         differenceRefs: entries
             .filter(({ point, name }) => isTemperatureDifference(point, name, cache.partsByWord))

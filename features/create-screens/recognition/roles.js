@@ -12,6 +12,7 @@
  */
 const TEMPERATURE = ['temperature', 'unitless'];
 const PRESSURE = ['pressure', 'unitless'];
+const WATER_PRESSURE = ['highPressure', ...PRESSURE];
 const HUMIDITY = ['humidity', 'percent', 'unitless'];
 const AIRFLOW = ['airflow', 'flow', 'unitless'];
 const MODULATING = ['percent', 'signal', 'unitless'];
@@ -22,7 +23,13 @@ const FILTER_SWITCH = 'status|dirty|switch|differential|@input';
 const SOURCE = 'boiler|chiller';
 
 function defineSensor(label, measures, patterns, optional = '') {
-    return { label, measures, patterns, optional: `sensor ${optional}`, direction: 'input' };
+    return {
+        label,
+        measures,
+        patterns,
+        optional: `sensor current ${optional}`,
+        direction: 'input',
+    };
 }
 
 function defineSetpoint(label, measures, patterns, optional = '') {
@@ -71,7 +78,7 @@ function defineMotorRoles(id, label, subjects, { optional, component, ordinal })
         [`${id}Speed`]: {
             ...defineActuator(
                 `${label} speed`,
-                listPatterns('speed', '@analog output|command|drive|@output'),
+                listPatterns('speed|capacity', '@analog output|command|drive|@output'),
                 `drive ${optional}`,
                 [...MODULATING, 'speed', 'multistate'],
             ),
@@ -129,7 +136,7 @@ export const ROLES = {
         'air duct',
     ),
     supplyAirSetpoint: defineSetpoint(
-        'Supply air setpoint',
+        'Supply setpoint',
         TEMPERATURE,
         ['supply temp setpoint', 'supply cooling temp setpoint', 'leaving air temp setpoint'],
         'air',
@@ -145,7 +152,7 @@ export const ROLES = {
         'air pressure',
     ),
     ductStaticSetpoint: defineSetpoint(
-        'Duct static setpoint',
+        'Static setpoint',
         PRESSURE,
         ['duct|supply static|pressure setpoint', 'static setpoint'],
         'air pressure',
@@ -187,13 +194,13 @@ export const ROLES = {
     ]),
     outsideAirDamper: defineActuator(
         'Outside damper',
-        ['outside damper', `economizer damper|${DRIVEN}`, 'mixed damper'],
+        ['outside damper', `economizer damper|capacity|${DRIVEN}`, 'mixed damper'],
         'air economizer',
     ),
     returnAirDamper: defineActuator('Return damper', ['return damper'], 'air'),
     exhaustDamper: defineActuator('Exhaust damper', ['exhaust damper'], 'air'),
     damperPosition: defineActuator('Damper', ['damper'], 'air supply primary'),
-    ...defineMotorRoles('supplyFan', 'Supply fan', ['supply fan', 'fan'], {
+    ...defineMotorRoles('supplyFan', 'Fan', ['supply fan', 'fan'], {
         optional: 'air',
         component: 'fan',
         ordinal: 0,
@@ -245,7 +252,7 @@ export const ROLES = {
             'heating cooling status|state|effective',
             '@multistate unit|airHandler|vavBox|fanCoil state|status',
             '@multistate mode status|effective|@input',
-            'heating cooling',
+            '@binary heating cooling',
         ],
         optional: 'operating mode system current',
         direction: 'input',
@@ -255,9 +262,9 @@ export const ROLES = {
         'supply|system temp',
         'leaving temp',
     ]),
-    supplyWaterSetpoint: defineSetpoint('Supply water setpoint', TEMPERATURE, [
+    supplyWaterSetpoint: defineSetpoint('Supply setpoint', TEMPERATURE, [
         'supply|leaving temp setpoint',
-        `hot|chilled|system|${SOURCE} temp setpoint`,
+        `hot|chilled|cooling|system|${SOURCE} temp setpoint`,
         'effective temp setpoint',
     ]),
     returnWaterTemp: defineSensor('Return water', TEMPERATURE, ['return temp', 'entering temp']),
@@ -269,10 +276,8 @@ export const ROLES = {
         'condenser return temp',
         'condenser leaving temp',
     ]),
-    differentialPressure: defineSensor('Differential pressure', PRESSURE, [
-        'differential pressure',
-    ]),
-    differentialPressureSetpoint: defineSetpoint('Pressure setpoint', PRESSURE, [
+    differentialPressure: defineSensor('Diff. pressure', WATER_PRESSURE, ['differential pressure']),
+    differentialPressureSetpoint: defineSetpoint('Pressure setpoint', WATER_PRESSURE, [
         'differential pressure setpoint',
     ]),
     waterFlow: defineSensor('Water flow', ['waterFlow', 'flow', 'unitless'], ['flow'], 'supply'),
@@ -284,7 +289,7 @@ export const ROLES = {
         component: 'pump',
         ordinal: 0,
     }),
-    ...defineMotorRoles('pump2', 'Second pump', ['pump'], {
+    ...defineMotorRoles('pump2', '2nd pump', ['pump'], {
         optional: 'supply',
         component: 'pump',
         ordinal: 1,

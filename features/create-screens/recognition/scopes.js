@@ -4,7 +4,7 @@ import { findNamedKind, parseName } from './parseName.js';
  * A scope is what the points of one unit have in common: a prefix, a Structured View, or only the
  * controller. Its fields:
  * - `key`: equal for "AHU-1" and "ahu_01"; empty for the controller itself
- * - `label`: the prefix or the view's name as written
+ * - `label`: the prefix or the view's name as written; a prefix also has a `shortLabel`, without its path
  * - `hintedKind`: the kind that the prefix, the view or the controller's name suggests, or null
  * - `isNamed`: that name is the unit's own, not that of something above it
  * - `isTagged`: the prefix ends in an equipment tag such as "AHU-1", which settles the kind
@@ -25,10 +25,13 @@ export function createPrefixScope(parentScope, text, prefix, { isTagged, isTenta
     if (prefix.length === 0) {
         return parentScope;
     }
-    const namedKind = findNamedKind(isTagged ? prefix.slice(findTagStart(prefix)) : prefix);
+    const ownTokens = isTagged ? prefix.slice(findTagStart(prefix)) : prefix;
+    const namedKind = findNamedKind(ownTokens);
+    const end = prefix.at(-1).end;
     return {
         key: `${isTagged ? '' : parentScope.key}/${getTokensKey(prefix)}`,
-        label: text.slice(prefix[0].start, prefix.at(-1).end),
+        label: text.slice(prefix[0].start, end),
+        shortLabel: text.slice(ownTokens[0].start, end).split('/').at(-1),
         hintedKind: isTagged ? namedKind : (namedKind ?? parentScope.hintedKind),
         isNamed: isTagged,
         isTagged,

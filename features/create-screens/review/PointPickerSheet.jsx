@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import Divider from '../../../components/Divider';
 import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
 import SearchField from '../../../components/SearchField';
@@ -79,6 +80,7 @@ export default function PointPickerSheet({ unit, roleId, onClose }) {
                 data={searchPoints(searchEntries, query)}
                 keyExtractor={({ ref }) => ref}
                 renderItem={renderPoint}
+                ItemSeparatorComponent={Divider}
                 contentContainerStyle={styles.list}
                 ListEmptyComponent={
                     <AppText tone="neutral" isCentered>

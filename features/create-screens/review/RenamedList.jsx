@@ -36,8 +36,8 @@ export default function RenamedList() {
             ListHeaderComponent={
                 <View style={styles.header}>
                     <AppText variant="caption" tone="neutral">
-                        A new name can mean that a point now does another job. It cannot be changed
-                        from your screens until you review it here and save.
+                        A new name can mean that a point now does another job. It stays locked until
+                        you review it here and save.
                     </AppText>
                     {plainRefs.length > 1 && (
                         <Button

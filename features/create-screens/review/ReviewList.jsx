@@ -24,7 +24,7 @@ function describeUnit(unit) {
 
 export default function ReviewList({ selectedSectionId, onOpenSection }) {
     const { createId } = useServices();
-    const { draft, editDraft, startOver } = useReview();
+    const { draft, canStartOver, editDraft, startOver } = useReview();
     const [isAdding, setIsAdding] = useState(false);
     const renamedCount = Object.keys(draft.earlierNames).length;
     const differenceCount = draft.points.filter(({ ref }) => isMarkedDifference(draft, ref)).length;
@@ -69,7 +69,9 @@ export default function ReviewList({ selectedSectionId, onOpenSection }) {
                 isCompact
                 onPress={() => setIsAdding(true)}
             />
-            <Button label="Start over" variant="plain" isCompact onPress={startOver} />
+            {canStartOver && (
+                <Button label="Start over" variant="plain" isCompact onPress={startOver} />
+            )}
         </View>
     );
     return (
@@ -82,6 +84,7 @@ export default function ReviewList({ selectedSectionId, onOpenSection }) {
                 renderItem={({ item: unit }) => (
                     <SectionCard
                         icon={KIND_ICONS[unit.kind]}
+                        iconTone="accent"
                         subtitle={describeUnit(unit)}
                         {...getSectionProps(unit.id)}
                     />

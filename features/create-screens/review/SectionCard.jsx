@@ -3,10 +3,10 @@ import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
 
 /** A card of the review list, which opens one section. */
-export default function SectionCard({ tone, isSelected, ...rowProps }) {
+export default function SectionCard({ tone, iconTone = tone, isSelected, ...rowProps }) {
     return (
         <Card tone={isSelected ? 'accent' : tone} style={styles.card}>
-            <ListRow tone={tone} isSelected={isSelected} {...rowProps} />
+            <ListRow tone={iconTone} isSelected={isSelected} {...rowProps} />
         </Card>
     );
 }

@@ -10,7 +10,7 @@ const TITLES = new Map([
 
 export const KIND_ICONS = {
     airHandler: 'hvac',
-    vavBox: 'air-filter',
+    vavBox: 'valve',
     fanCoil: 'fan',
     boilerPlant: 'water-boiler',
     chillerPlant: 'snowflake',

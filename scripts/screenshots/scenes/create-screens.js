@@ -26,6 +26,14 @@ function addVavBoxes(device, vavCount) {
     }
 }
 
+function removePoints(device) {
+    device.listPoints().forEach(({ ref }) => device.removeObject(ref));
+}
+
+function obscureNames(device) {
+    device.listPoints().forEach((point, index) => Object.assign(point, { name: `X${index}` }));
+}
+
 async function openReview(app, entryName = /^Create screens/) {
     await app.pressControl(entryName);
     await app.waitForText('Other points');
@@ -78,12 +86,18 @@ export const scenes = [
         await app.pressControl(/^Create screens/);
         await app.waitForText(/^Reading descriptions/);
     }),
-    createScene('scan-failed', async (app) => {
+    createScene('scan-reconnecting', async (app) => {
         await app.setSwitches({ isOffline: true });
         await app.pressControl(/^Create screens/);
         await app.advanceTime(16_000);
     }),
+    createScene('no-points', (app) => app.pressControl(/^Create screens/), {
+        prepare: (app) => editRooftopUnit(app, removePoints),
+    }),
     createReviewScene('review'),
+    createReviewScene('review-no-equipment', undefined, {
+        prepare: (app) => editRooftopUnit(app, obscureNames),
+    }),
     createReviewScene('review-many', undefined, withVavBoxes),
     createReviewScene('too-large', (app) => app.pressControl('Save screens'), withVavBoxes),
     createReviewScene('unit', openUnit),
