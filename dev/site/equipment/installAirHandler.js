@@ -1,6 +1,6 @@
 import { AIR_HANDLER_POINTS, AIR_HANDLER_ZONES } from './airHandlerPoints.js';
 import { commandOutput, getWave, moveActuator, moveSensor } from './physics.js';
-import { addPoints } from './pointDefinitions.js';
+import * as Points from './pointDefinitions.js';
 
 const IDLE_ZONE_TEMP = 80;
 
@@ -100,9 +100,9 @@ function updateTemperatures(points, tickCount) {
 
 /** A single-duct air handler with an economizer and four zones, on a warm day. */
 export function installAirHandler(device) {
-    const points = addPoints(device, AIR_HANDLER_POINTS);
+    const points = Points.addPoints(device, AIR_HANDLER_POINTS);
     const zones = AIR_HANDLER_ZONES.map((zone) => ({
-        ...addPoints(device, zone),
+        ...Points.addPoints(device, zone),
         offset: zone.temp.value - zone.setpoint.value,
     }));
 

@@ -1,34 +1,27 @@
 import { commandOutput, getWave, moveActuator, moveSensor } from './physics.js';
-import {
-    addPoints,
-    defineActuator,
-    defineCommand,
-    defineSensor,
-    defineSetpoint,
-    defineState,
-} from './pointDefinitions.js';
+import * as Points from './pointDefinitions.js';
 import { States, Units } from './unitsAndStates.js';
 
 const IDLE_WATER_TEMP = 90;
 
 const POINTS = {
-    supplyTemp: defineSensor(1, 'HWS-T', 158.6, Units.FAHRENHEIT),
-    returnTemp: defineSensor(2, 'HWR-T', 141.2, Units.FAHRENHEIT),
-    outsideTemp: defineSensor(3, 'OA-T', 84.6, Units.FAHRENHEIT),
-    pressure: defineSensor(4, 'HW-DP', 11.8, Units.PSI),
-    flow: defineSensor(5, 'HW-FLOW', 126, 'us-gallons-per-minute'),
-    flueTemp: defineSensor(6, 'BLR1-FLUE-T', 212, Units.FAHRENHEIT),
-    firingRate: defineActuator(1, 'BLR1-MOD', 42),
-    pumpSpeed: defineActuator(2, 'HWP1-SPD', 64),
-    supplySetpoint: defineSetpoint(1, 'HWS-T-SP', 160, Units.FAHRENHEIT, [110, 190]),
-    pressureSetpoint: defineSetpoint(2, 'HW-DP-SP', 12, Units.PSI, [5, 25]),
-    lockoutSetpoint: defineSetpoint(3, 'OA-LOCKOUT-SP', 90, Units.FAHRENHEIT, [40, 100]),
-    boilerStatus: defineState('binary-input:1', 'BLR1-S', 1, States.OFF_ON),
-    pumpStatus: defineState('binary-input:2', 'HWP1-S', 1, States.OFF_ON),
-    boilerAlarm: defineState('binary-input:3', 'BLR1-ALM', 0, States.NORMAL_ALARM),
-    boilerEnable: defineCommand(1, 'BLR1-EN', 1, States.DISABLED_ENABLED),
-    pumpCommand: defineCommand(2, 'HWP1-C', 1, States.STOP_START),
-    systemEnable: defineState('binary-value:1', 'HW-SYS-EN', 1, States.DISABLED_ENABLED),
+    supplyTemp: Points.defineSensor(1, 'HWS-T', 158.6, Units.FAHRENHEIT),
+    returnTemp: Points.defineSensor(2, 'HWR-T', 141.2, Units.FAHRENHEIT),
+    outsideTemp: Points.defineSensor(3, 'OA-T', 84.6, Units.FAHRENHEIT),
+    pressure: Points.defineSensor(4, 'HW-DP', 11.8, Units.PSI),
+    flow: Points.defineSensor(5, 'HW-FLOW', 126, 'us-gallons-per-minute'),
+    flueTemp: Points.defineSensor(6, 'BLR1-FLUE-T', 212, Units.FAHRENHEIT),
+    firingRate: Points.defineActuator(1, 'BLR1-MOD', 42),
+    pumpSpeed: Points.defineActuator(2, 'HWP1-SPD', 64),
+    supplySetpoint: Points.defineSetpoint(1, 'HWS-T-SP', 160, Units.FAHRENHEIT, [110, 190]),
+    pressureSetpoint: Points.defineSetpoint(2, 'HW-DP-SP', 12, Units.PSI, [5, 25]),
+    lockoutSetpoint: Points.defineSetpoint(3, 'OA-LOCKOUT-SP', 90, Units.FAHRENHEIT, [40, 100]),
+    boilerStatus: Points.defineState('binary-input:1', 'BLR1-S', 1, States.OFF_ON),
+    pumpStatus: Points.defineState('binary-input:2', 'HWP1-S', 1, States.OFF_ON),
+    boilerAlarm: Points.defineState('binary-input:3', 'BLR1-ALM', 0, States.NORMAL_ALARM),
+    boilerEnable: Points.defineCommand(1, 'BLR1-EN', 1, States.DISABLED_ENABLED),
+    pumpCommand: Points.defineCommand(2, 'HWP1-C', 1, States.STOP_START),
+    systemEnable: Points.defineState('binary-value:1', 'HW-SYS-EN', 1, States.DISABLED_ENABLED),
 };
 
 function controlPlant(points) {
@@ -62,7 +55,7 @@ function updateSensors(points, tickCount) {
 
 /** One modulating boiler and its pump, which supply reheat water. */
 export function installBoilerPlant(device) {
-    const points = addPoints(device, POINTS);
+    const points = Points.addPoints(device, POINTS);
     device.addTickListener(({ tickCount }) => {
         controlPlant(points);
         updateSensors(points, tickCount);

@@ -1,33 +1,26 @@
 import { commandOutput, getWave, moveActuator, moveSensor } from './physics.js';
-import {
-    addPoints,
-    defineActuator,
-    defineCommand,
-    defineSensor,
-    defineSetpoint,
-    defineState,
-} from './pointDefinitions.js';
+import * as Points from './pointDefinitions.js';
 import { States, Units } from './unitsAndStates.js';
 
 const IDLE_ZONE_TEMP = 82;
 
 const POINTS = {
-    supplyTemp: defineSensor(1, 'SA-T', 57.2, Units.FAHRENHEIT),
-    returnTemp: defineSensor(2, 'RA-T', 74.9, Units.FAHRENHEIT),
-    mixedTemp: defineSensor(3, 'MA-T', 76.8, Units.FAHRENHEIT),
-    outsideTemp: defineSensor(4, 'OA-T', 84.6, Units.FAHRENHEIT),
-    zoneTemp: defineSensor(5, 'ZN-T', 74.2, Units.FAHRENHEIT),
-    ductStatic: defineSensor(6, 'SA-SP', 1.1, Units.INCHES_OF_WATER),
-    coolingOutput: defineActuator(1, 'CLG-O', 58),
-    heatingOutput: defineActuator(2, 'HTG-O', 0),
-    outsideDamper: defineActuator(3, 'OAD-O', 20),
-    fanSpeed: defineActuator(4, 'SF-SPD', 70),
-    zoneSetpoint: defineSetpoint(1, 'ZN-T-SP', 74, Units.FAHRENHEIT, [60, 85]),
-    minimumOutsideAir: defineSetpoint(2, 'OAD-MINPOS', 20, Units.PERCENT, [0, 100]),
-    fanStatus: defineState('binary-input:1', 'SF-S', 1, States.OFF_ON),
-    filterStatus: defineState('binary-input:2', 'FILT-S', 0, ['Clean', 'Dirty']),
-    fanCommand: defineCommand(1, 'SF-C', 1, States.STOP_START),
-    occupancy: defineState('binary-value:1', 'OCC-C', 1, States.OCCUPANCY),
+    supplyTemp: Points.defineSensor(1, 'SA-T', 57.2, Units.FAHRENHEIT),
+    returnTemp: Points.defineSensor(2, 'RA-T', 74.9, Units.FAHRENHEIT),
+    mixedTemp: Points.defineSensor(3, 'MA-T', 76.8, Units.FAHRENHEIT),
+    outsideTemp: Points.defineSensor(4, 'OA-T', 84.6, Units.FAHRENHEIT),
+    zoneTemp: Points.defineSensor(5, 'ZN-T', 74.2, Units.FAHRENHEIT),
+    ductStatic: Points.defineSensor(6, 'SA-SP', 1.1, Units.INCHES_OF_WATER),
+    coolingOutput: Points.defineActuator(1, 'CLG-O', 58),
+    heatingOutput: Points.defineActuator(2, 'HTG-O', 0),
+    outsideDamper: Points.defineActuator(3, 'OAD-O', 20),
+    fanSpeed: Points.defineActuator(4, 'SF-SPD', 70),
+    zoneSetpoint: Points.defineSetpoint(1, 'ZN-T-SP', 74, Units.FAHRENHEIT, [60, 85]),
+    minimumOutsideAir: Points.defineSetpoint(2, 'OAD-MINPOS', 20, Units.PERCENT, [0, 100]),
+    fanStatus: Points.defineState('binary-input:1', 'SF-S', 1, States.OFF_ON),
+    filterStatus: Points.defineState('binary-input:2', 'FILT-S', 0, ['Clean', 'Dirty']),
+    fanCommand: Points.defineCommand(1, 'SF-C', 1, States.STOP_START),
+    occupancy: Points.defineState('binary-value:1', 'OCC-C', 1, States.OCCUPANCY),
 };
 
 function controlUnit(points) {
@@ -60,7 +53,7 @@ function updateSensors(points, tickCount) {
 
 /** A packaged single-zone unit. */
 export function installRooftopUnit(device) {
-    const points = addPoints(device, POINTS);
+    const points = Points.addPoints(device, POINTS);
     device.addTickListener(({ tickCount }) => {
         controlUnit(points);
         updateSensors(points, tickCount);

@@ -1,11 +1,5 @@
 import { getWave, moveActuator, moveSensor } from './physics.js';
-import {
-    addPoints,
-    defineActuator,
-    defineSensor,
-    defineSetpoint,
-    defineState,
-} from './pointDefinitions.js';
+import * as Points from './pointDefinitions.js';
 import { States, Units } from './unitsAndStates.js';
 
 const PRIMARY_AIR_TEMP = 55.4;
@@ -13,21 +7,27 @@ const OPEN_DAMPER_CFM = 1000;
 
 function definePoints(zoneTemp) {
     return {
-        zoneTemp: defineSensor(1, 'ZN-T', zoneTemp, Units.FAHRENHEIT),
-        dischargeTemp: defineSensor(2, 'DA-T', PRIMARY_AIR_TEMP, Units.FAHRENHEIT),
-        airflow: defineSensor(3, 'SA-F', 480, Units.CFM),
-        zoneCo2: defineSensor(4, 'ZN-CO2', 610, 'parts-per-million'),
-        damper: defineActuator(1, 'DPR-O', 48),
-        reheatValve: defineActuator(2, 'HTG-O', 0),
-        zoneSetpoint: defineSetpoint(1, 'ZN-SP', 72, Units.FAHRENHEIT, [60, 85]),
-        minimumAirflow: defineSetpoint(2, 'CLG-MINFLOW', 200, Units.CFM, [0, OPEN_DAMPER_CFM]),
-        maximumAirflow: defineSetpoint(3, 'CLG-MAXFLOW', 800, Units.CFM, [0, OPEN_DAMPER_CFM]),
+        zoneTemp: Points.defineSensor(1, 'ZN-T', zoneTemp, Units.FAHRENHEIT),
+        dischargeTemp: Points.defineSensor(2, 'DA-T', PRIMARY_AIR_TEMP, Units.FAHRENHEIT),
+        airflow: Points.defineSensor(3, 'SA-F', 480, Units.CFM),
+        zoneCo2: Points.defineSensor(4, 'ZN-CO2', 610, 'parts-per-million'),
+        damper: Points.defineActuator(1, 'DPR-O', 48),
+        reheatValve: Points.defineActuator(2, 'HTG-O', 0),
+        zoneSetpoint: Points.defineSetpoint(1, 'ZN-SP', 72, Units.FAHRENHEIT, [60, 85]),
+        minimumAirflow: Points.defineSetpoint(2, 'CLG-MINFLOW', 200, Units.CFM, [
+            0,
+            OPEN_DAMPER_CFM,
+        ]),
+        maximumAirflow: Points.defineSetpoint(3, 'CLG-MAXFLOW', 800, Units.CFM, [
+            0,
+            OPEN_DAMPER_CFM,
+        ]),
         airflowSetpoint: {
-            ...defineSetpoint(4, 'SAFLOW-SP', 480, Units.CFM, [0, OPEN_DAMPER_CFM]),
+            ...Points.defineSetpoint(4, 'SAFLOW-SP', 480, Units.CFM, [0, OPEN_DAMPER_CFM]),
             isCommandable: false,
         },
-        occupancySensor: defineState('binary-input:1', 'OCC-S', 1, States.OCCUPANCY),
-        occupancy: defineState('multi-state-value:1', 'OCC-MODE', 1, [
+        occupancySensor: Points.defineState('binary-input:1', 'OCC-S', 1, States.OCCUPANCY),
+        occupancy: Points.defineState('multi-state-value:1', 'OCC-MODE', 1, [
             'Occupied',
             'Unoccupied',
             'Standby',
@@ -37,7 +37,7 @@ function definePoints(zoneTemp) {
 
 /** A pressure-independent VAV box with reheat, whose zone starts at `zoneTemp` (°F). */
 export function installVavBox(device, zoneTemp) {
-    const points = addPoints(device, definePoints(zoneTemp));
+    const points = Points.addPoints(device, definePoints(zoneTemp));
 
     device.addTickListener(({ tickCount }) => {
         const zoneError = points.zoneTemp.getValue() - points.zoneSetpoint.getValue();
