@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         gap: spacing.sm,
-        paddingHorizontal: spacing.lg,
+        paddingHorizontal: spacing.md,
         borderRadius: radii.pill,
         borderWidth: 1,
         borderColor: colors.border,

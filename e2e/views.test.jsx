@@ -55,7 +55,7 @@ describe('pages', () => {
         expect(screen.getByRole('tab', { name: 'Air handler' })).toBeSelected();
     });
 
-    test('a link opens a page whose id is also a route name', async () => {
+    test('a link opens a page whose id has URL syntax', async () => {
         await openViewHost({ view: MINIMAL_VIEW });
 
         await pressControl('Spare', 'link');
@@ -71,6 +71,25 @@ describe('pages', () => {
         await pressControl('Floor 87');
 
         expect(screen.getByRole('tab', { name: 'Floor 87' })).toBeSelected();
+    });
+});
+
+describe('header', () => {
+    test('the bell shows the number of unacknowledged alarms and opens them', async () => {
+        await openViewHost({ view: MINIMAL_VIEW });
+
+        await pressControl('Alarms, 3 to acknowledge');
+
+        expect(screen.getByRole('heading', { name: 'Alarms' })).toBeOnTheScreen();
+    });
+
+    test('the menu offers no review of screens that the controller supplies', async () => {
+        await openViewHost({ view: MINIMAL_VIEW });
+
+        await pressControl('More');
+
+        expect(screen.getByRole('button', { name: 'Find a point' })).toBeOnTheScreen();
+        expect(screen.queryByRole('button', { name: 'Review screens' })).toBeNull();
     });
 });
 
@@ -149,7 +168,7 @@ describe('elements', () => {
             view: {
                 pages: [
                     MINIMAL_VIEW.pages[0],
-                    { ...MINIMAL_VIEW.pages[0], id: 'index', title: 'Copy' },
+                    { ...MINIMAL_VIEW.pages[0], id: MINIMAL_VIEW.pages[1].id, title: 'Copy' },
                 ],
             },
         });

@@ -26,10 +26,10 @@ export const MINIMAL_VIEW = {
                     text: 'Change',
                     pointRef: 'analog-value:1',
                 }),
-                createElement('g', 'link', [205, 325, 195, 55], { targetPageId: 'index' }),
+                createElement('g', 'link', [205, 325, 195, 55], { targetPageId: '../50%41' }),
             ],
         },
-        { id: 'index', title: 'Spare', elements: [] },
+        { id: '../50%41', title: 'Spare', elements: [] },
     ],
 };
 

@@ -49,6 +49,12 @@ export default function ViewHostHeader({ isLinkedPage, displayItem }) {
             onPress: () => router.push('/create-screens'),
         },
         displayItem,
+        {
+            icon: 'information-outline',
+            title: 'Device Info',
+            onPress: () => router.push('/site/device-info'),
+        },
+        { icon: 'lan', title: 'Network Status', onPress: () => router.push('/site/network') },
         { icon: 'lan-disconnect', title: 'Disconnect', onPress: disconnect },
     ].filter(Boolean);
 

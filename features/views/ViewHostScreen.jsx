@@ -6,6 +6,7 @@ import ConnectionBanner from '../../components/ConnectionBanner';
 import Placeholder from '../../components/Placeholder';
 import Screen from '../../components/Screen';
 import { useSessionStore } from '../../hooks/useStores.js';
+import { getPageSlug } from './getPageSlug.js';
 import PageCanvas from './PageCanvas';
 import PageChips from './PageChips';
 import PageList from './PageList';
@@ -16,15 +17,15 @@ const EMPTY_PAGE = { id: '', width: 1, elements: [] };
 
 /**
  * Shows one page of the session's view. A chip replaces the page; a link pushes another instance
- * of this screen, with `linkedPageId` and the user's choice of `display` ('list' or 'drawing').
+ * of this screen, with `linkedPageSlug` and the user's choice of `display` ('list' or 'drawing').
  */
-export default function ViewHostScreen({ linkedPageId, display }) {
+export default function ViewHostScreen({ linkedPageSlug, display }) {
     const router = useRouter();
     const view = useSessionStore((session) => session.view);
-    const [selectedPageId, setSelectedPageId] = useState(linkedPageId);
+    const [pageSlug, setPageSlug] = useState(linkedPageSlug);
     const [chosenDisplay, setChosenDisplay] = useState(display);
     const page =
-        view?.pages.find(({ id }) => id === selectedPageId) ?? view?.pages[0] ?? EMPTY_PAGE;
+        view?.pages.find(({ id }) => getPageSlug(id) === pageSlug) ?? view?.pages[0] ?? EMPTY_PAGE;
     const { layout, viewportHeight, prefersList, onLayout } = usePageLayout(page);
     const isList = chosenDisplay ? chosenDisplay === 'list' : prefersList;
 
@@ -32,7 +33,7 @@ export default function ViewHostScreen({ linkedPageId, display }) {
         (pageId) =>
             router.push({
                 pathname: '/site/equipment/[pageId]',
-                params: { pageId, display: chosenDisplay ?? '' },
+                params: { pageId: getPageSlug(pageId), display: chosenDisplay ?? '' },
             }),
         [router, chosenDisplay],
     );
@@ -79,13 +80,19 @@ export default function ViewHostScreen({ linkedPageId, display }) {
             isWide
             header={
                 <ViewHostHeader
-                    isLinkedPage={linkedPageId !== undefined}
+                    isLinkedPage={linkedPageSlug !== undefined}
                     displayItem={displayItem}
                 />
             }
         >
             <ConnectionBanner />
-            {view && <PageChips pages={view.pages} pageId={page.id} onSelect={setSelectedPageId} />}
+            {view && (
+                <PageChips
+                    pages={view.pages}
+                    pageId={page.id}
+                    onSelect={(pageId) => setPageSlug(getPageSlug(pageId))}
+                />
+            )}
             <View style={styles.page} onLayout={onLayout}>
                 {renderPage()}
             </View>

@@ -5,7 +5,7 @@ import Touchable from '../../../components/Touchable';
 import { colors, getTintStyle, radii, spacing } from '../../../constants/theme.js';
 import { useOpenPoint } from '../../../hooks/useOpenPoint.js';
 import { useSessionStore } from '../../../hooks/useStores.js';
-import PageText from './PageText';
+import PageText, { countTextLines } from './PageText';
 
 /** Returns the title of the page that an element opens. */
 export function useTargetPageTitle({ targetPageId }) {
@@ -15,7 +15,7 @@ export function useTargetPageTitle({ targetPageId }) {
 }
 
 /** A link, or a button. A button with a point only opens Point Detail with its value filled in. */
-export default function ActionElement({ element, onOpenPage, style, ...touchableProps }) {
+export default function ActionElement({ element, height, onOpenPage, style, ...touchableProps }) {
     const openPoint = useOpenPoint();
     const canWrite = useSessionStore((session) => session.canWrite);
     const targetPageTitle = useTargetPageTitle(element);
@@ -35,6 +35,7 @@ export default function ActionElement({ element, onOpenPage, style, ...touchable
             <PageText
                 variant="captionStrong"
                 tone={opensPoint ? 'accent' : 'primary'}
+                numberOfLines={countTextLines(height, 'captionStrong')}
                 style={styles.label}
             >
                 {label}

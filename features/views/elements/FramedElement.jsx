@@ -37,7 +37,7 @@ function renderElement(frame, onOpenPage) {
     if (element.kind === 'label') {
         return <LabelElement {...props} height={height} />;
     }
-    return <ActionElement {...props} onOpenPage={onOpenPage} />;
+    return <ActionElement {...props} height={height} onOpenPage={onOpenPage} />;
 }
 
 /** An element of any kind at its position on the page. */

@@ -10,6 +10,11 @@ const MAX_FRAME_FONT_SCALE = 1.1;
 /** The text scale of the enclosing frame, or null in a list, where text sizes itself. */
 export const TextScaleContext = createContext(null);
 
+/** Returns how many lines fit in a frame's `height`, or undefined (no limit) without one. */
+export function countTextLines(height, variant) {
+    return height && Math.max(1, Math.floor(height / typography[variant].lineHeight));
+}
+
 /** AppText that stays on one line and scales with its frame when it is in one. */
 export default function PageText({ variant = 'body', style, ...textProps }) {
     const textScale = use(TextScaleContext);

@@ -4,5 +4,5 @@ import ViewHostScreen from '../../../../features/views/ViewHostScreen';
 
 export default function LinkedPageRoute() {
     const { pageId, display } = useLocalSearchParams();
-    return <ViewHostScreen linkedPageId={pageId} display={display} />;
+    return <ViewHostScreen linkedPageSlug={pageId} display={display} />;
 }
