@@ -1,6 +1,7 @@
 import { Fallback } from '../../../constants/bacnetFallbacks.js';
 import { ConfirmedService } from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
+import { throwIfAborted } from '../../../utils/abortSignals.js';
 import { isDeviceFailure, isUnknownObject, isUnsupportedService } from '../codec/deviceErrors.js';
 import {
     decodeReadPropertyAck,
@@ -205,6 +206,7 @@ export function createPropertyReader({ transport, planner, fallbacks }) {
                 (await readBatchWithRetry(batch)).forEach((outcome, index) => {
                     outcomes[start + index] = outcome;
                 });
+                throwIfAborted(options.signal);
                 reportProgress();
             }
         }

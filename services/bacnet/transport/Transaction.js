@@ -31,13 +31,14 @@ export class Transaction {
     /**
      * @param {object} request See `sendRequest` in createTransport.js.
      * @param {{link, peer, invokeIds, roundTrip, inFlightLimit, counters, countInFlight}} context
-     * @param {{onResult, onError, onAnswer, onProgress}} handlers
+     * @param {{onResult, onError, onAnswer, onProgress, onRequeue}} handlers
      */
     constructor(request, context, handlers) {
         this.request = request;
         this.context = context;
         this.handlers = handlers;
         this.restartCount = 0;
+        this.hasLostOverlap = false;
         this.isStopped = false;
     }
 
@@ -101,10 +102,17 @@ export class Transaction {
             this.handlers.onError(this.malformedError);
             return;
         }
+        const { inFlightLimit, counters, countInFlight } = this.context;
         if (this.overlap?.isSentLater) {
-            this.context.inFlightLimit.recordOverlapLoss();
+            this.hasLostOverlap = true;
+            inFlightLimit.recordOverlapLoss();
         }
-        this.context.counters.retransmissionCount++;
+        if (countInFlight() > inFlightLimit.getMaxInFlight()) {
+            // The limit has fallen since this request was sent, so it would only collide again.
+            this.handlers.onRequeue();
+            return;
+        }
+        counters.retransmissionCount++;
         this.transmit();
     }
 

@@ -2,7 +2,7 @@ import { ErrorCode } from '../../../constants/errorCodes.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
 import { concatBytes } from '../codec/concatBytes.js';
 
-export const MAX_REASSEMBLED_LENGTH = 256 * 1024;
+const MAX_REASSEMBLED_LENGTH = 256 * 1024;
 const MAX_REASSEMBLED_SEGMENT_COUNT = 2048;
 const MAX_WINDOW_SIZE = 16;
 const SEQUENCE_MASK = 0xff;

@@ -55,6 +55,19 @@ export function createTransport({ link, peer, invokeIds }) {
         startQueuedCalls();
     }
 
+    function enqueueCall(call) {
+        const { isUserAction, isCommand } = call.request;
+        (isUserAction || isCommand ? userQueue : backgroundQueue).add(call);
+        startQueuedCalls();
+    }
+
+    function requeueCall(call) {
+        call.transaction.stop();
+        call.transaction = null;
+        inFlight.delete(call);
+        enqueueCall(call);
+    }
+
     function rejectAllCalls(error) {
         for (const call of [...inFlight, ...userQueue, ...backgroundQueue]) {
             removeCall(call);
@@ -86,9 +99,15 @@ export function createTransport({ link, peer, invokeIds }) {
         clearTimeout(call.deadlineTimer);
         call.progressCount = progressCount;
         call.deadlineTimer = setTimeout(() => {
-            // Time in the queue counts only while the device is silent.
-            if (call.transaction === null && call.progressCount !== progressCount) {
+            const hasProgress = call.progressCount !== progressCount;
+            if (hasProgress && call.transaction === null) {
+                // Time in the queue counts only while the device is silent.
                 restartDeadline(call);
+            } else if (hasProgress && call.transaction.hasLostOverlap && !call.isSecondAttempt) {
+                // The device was serving other requests, and may have dropped this one for them.
+                call.isSecondAttempt = true;
+                restartDeadline(call);
+                requeueCall(call);
             } else {
                 expireCall(call, timeoutMs);
             }
@@ -110,6 +129,7 @@ export function createTransport({ link, peer, invokeIds }) {
         call.transaction = new Transaction(call.request, context, {
             onResult: (result) => resolveCall(call, result),
             onError: (error) => rejectCall(call, error),
+            onRequeue: () => requeueCall(call),
             onProgress: () => restartDeadline(call),
             onAnswer() {
                 progressCount++;
@@ -200,12 +220,11 @@ export function createTransport({ link, peer, invokeIds }) {
             throw createCancelledError('before the request was sent');
         }
         return new Promise((resolve, reject) => {
-            const call = { request, resolve, reject, transaction: null };
+            const call = { request, resolve, reject, transaction: null, isSecondAttempt: false };
             call.handleAbort = () => rejectCall(call, createCancelledError('the signal aborted'));
             request.signal?.addEventListener('abort', call.handleAbort);
             restartDeadline(call);
-            (request.isUserAction || request.isCommand ? userQueue : backgroundQueue).add(call);
-            startQueuedCalls();
+            enqueueCall(call);
         });
     }
 
