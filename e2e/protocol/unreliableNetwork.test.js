@@ -39,6 +39,22 @@ test('keeps one request in flight to a device that drops concurrent requests', a
     expect(bench.getMaxInFlightCount(startIndex)).toBe(1);
 });
 
+test.each([
+    { processingMs: 400, maxApduLength: 1024 },
+    { processingMs: 50, hasReadPropertyMultiple: false },
+])('lists a device that drops concurrent requests over a slow link, with %j', async (options) => {
+    const bench = createTestBench();
+    const device = createGeneratedDevice({
+        pointCount: 90,
+        options: { ...options, dropsConcurrentRequests: true },
+    });
+    bench.network.setConditions({ latencyMs: 600 });
+
+    await bench.connect(device);
+
+    await expectCompleteList({ ...bench, device });
+});
+
 test.each([1, 2, 3])('keeps concurrent requests under random loss (seed %i)', async (seed) => {
     const bench = await connectToPoints(200, { maxApduLength: 480, segmentation: 'none' }, seed);
     bench.network.setConditions({ lossRate: 0.05 });
