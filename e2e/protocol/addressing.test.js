@@ -1,11 +1,11 @@
 import { BACNET_PORT, UnconfirmedService } from '../../constants/bacnetProtocol.js';
+import { formatHex } from '../../dev/hex.js';
 import { attachDevice } from '../../dev/simulator/attachDevice.js';
 import { DEVICE_HOST } from '../../dev/simulator/connectToDevice.js';
 import { createGeneratedDevice } from '../../dev/simulator/createGeneratedDevice.js';
 import { PHONE_HOST } from '../../dev/simulator/createSimulatedClient.js';
 import {
     createTestBench,
-    formatHex,
     getApdu,
     isFromPhone,
     runUntilSettled,

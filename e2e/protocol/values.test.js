@@ -1,6 +1,7 @@
 import { PropertyId } from '../../constants/bacnetProperties.js';
+import { formatHex } from '../../dev/hex.js';
 import { createDevice } from '../../dev/simulator/createDevice.js';
-import { createTestBench, defineRawValue, formatHex, runUntilSettled } from './testBench.js';
+import { createTestBench, defineRawValue, runUntilSettled } from './testBench.js';
 
 const SETPOINT = {
     ref: 'analog-value:1',
