@@ -13,6 +13,7 @@ const SINGLE_SOURCE_SCORE = -3;
 const IMPLIED_QUANTITY_SCORE = -2;
 const COMMAND_SCORE = 1;
 const FEEDBACK_SCORE = -1;
+const MEASURED_CLASSES = ['temperature', 'humidity', 'pressure', 'airflow', 'concentration'];
 const QUANTITY_TAGS = ['temp', 'humidity', 'pressure', 'flow'];
 
 function compileRules(kind) {
@@ -70,8 +71,11 @@ function fitsRule({ role, terms, allowedTags }, tags, { measure, direction, impl
     // An analog output that is named like a sensor usually sends a setpoint to other equipment.
     const isOutputAsSensor =
         role.direction === 'input' && direction === 'output' && impliedTags.includes('@analog');
+    // "SAT status" in °F is the reading itself; without units it may be the sensor's health.
+    const isAllowed = (tag) =>
+        allowedTags.has(tag) || (tag === 'status' && MEASURED_CLASSES.includes(measure));
     return (
-        tags.every((tag) => allowedTags.has(tag)) &&
+        tags.every(isAllowed) &&
         role.measures.includes(measure) &&
         !isOutputAsSensor &&
         terms.every((term) =>

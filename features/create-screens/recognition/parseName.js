@@ -65,6 +65,17 @@ function endsPathSegment(name, tokens, index) {
     return next !== undefined && PATH_SEPARATOR.test(name.slice(tokens[index].end, next.start));
 }
 
+/** Returns the index of a unit's name at the end, as in "SA-T AHU-2" or "SA-T|Lobby", else -1. */
+function findSuffixStart(name, tokens, equipmentTag) {
+    const barOffset = name.indexOf('|');
+    const barIndex = barOffset < 0 ? -1 : tokens.findIndex(({ start }) => start > barOffset);
+    const isAfterBar = equipmentTag ? equipmentTag.start >= barIndex : tokens.some(isUnknown);
+    if (barIndex > 0 && isAfterBar) {
+        return barIndex;
+    }
+    return equipmentTag?.end === tokens.length ? equipmentTag.start : -1;
+}
+
 /** The prefix covers every unknown word and equipment tag, so the rest is all vocabulary. */
 function findPrefixEnd(name, tokens, equipmentTag) {
     const unknownEnd = tokens.findLastIndex(isUnknown) + 1;
@@ -98,20 +109,21 @@ export function findNamedKind(tokens) {
 
 /**
  * Splits a name into the tokens that identify a unit of equipment and those that describe the point.
- * Returns { text, tokens, prefix, body, hasEquipmentTag, endsWithEquipmentTag }. The prefix of
+ * Returns { text, tokens, prefix, body, endsWithEquipmentTag }. The prefix of
  * "SA-T AHU-2" is its trailing equipment tag.
  */
 export function parseName(text, partsByWord) {
     const tokens = numberLetteredComponents(tokenizeName(text, partsByWord));
     const tag = findEquipmentTag(tokens);
-    const parsedName = { text, tokens, hasEquipmentTag: tag !== null };
-    if (tag?.end === tokens.length && !tokens.slice(0, tag.start).some(isUnknown)) {
-        const [body, prefix] = [tokens.slice(0, tag.start), tokens.slice(tag.start)];
-        return { ...parsedName, prefix, body, endsWithEquipmentTag: true };
+    const suffixStart = findSuffixStart(text, tokens, tag);
+    if (suffixStart >= 0 && !tokens.slice(0, suffixStart).some(isUnknown)) {
+        const [body, prefix] = [tokens.slice(0, suffixStart), tokens.slice(suffixStart)];
+        return { text, tokens, prefix, body, endsWithEquipmentTag: tag?.end === tokens.length };
     }
     const prefixEnd = findPrefixEnd(text, tokens, tag);
     return {
-        ...parsedName,
+        text,
+        tokens,
         prefix: tokens.slice(0, prefixEnd),
         body: tokens.slice(prefixEnd),
         endsWithEquipmentTag: prefixEnd === tag?.end,
@@ -126,6 +138,16 @@ export function findPathPrefix({ text, tokens }) {
         prefix: tokens.slice(0, Math.max(tagEnd, pathEnd)),
         endsWithEquipmentTag: tagEnd > 0 && tagEnd >= pathEnd,
     };
+}
+
+/** Returns how many leading tokens of the body can end a location, as in "Lobby Door.ZN-T". */
+export function countLocationTokens({ text, tokens, prefix, body, endsWithEquipmentTag }) {
+    const isInSegment =
+        prefix[0] === tokens[0] &&
+        prefix.length > 0 &&
+        !endsWithEquipmentTag &&
+        !endsPathSegment(text, tokens, prefix.length - 1);
+    return isInSegment ? body.findIndex((_, index) => endsPathSegment(text, body, index)) + 1 : 0;
 }
 
 /** Returns how many leading tokens of `body` can number a room: "Room 101", "B-12" or "204". */

@@ -1,7 +1,7 @@
 import { classifyPoint } from './classifyPoint.js';
 import { ZONE_ROLE_IDS } from './equipmentKinds.js';
 import { matchRoles } from './matchRoles.js';
-import { countRoomTokens, findPathPrefix, parseName } from './parseName.js';
+import { countLocationTokens, countRoomTokens, findPathPrefix, parseName } from './parseName.js';
 import { createPrefixScope } from './scopes.js';
 import { hasMeaning } from './tokenizeName.js';
 import { EXCLUDING_TAGS } from './vocabulary.js';
@@ -63,7 +63,7 @@ export function createReadingCache() {
  * Reads a point's name and description in each way that can give it a role. A reading is
  * { ref, scope, tokens, matches, baseScore }, or null:
  * - `byName`: the name after its prefix
- * - `byRoom`: a leading number is part of the prefix ("Room 101 damper")
+ * - `byRoom`: a leading number or location is part of the prefix ("Room 101 damper")
  * - `byInstance`: a trailing number is part of the prefix ("zone_temp_2")
  * - `byDescription`: the description or the Structured View's annotation, for a cryptic name
  */
@@ -107,7 +107,7 @@ export function readPoint(point, { parentScope, annotation, cache }) {
     }
 
     const tentative = { isTagged: false, isTentative: true };
-    const roomTokenCount = countRoomTokens(body);
+    const roomTokenCount = countRoomTokens(body) || countLocationTokens(name);
     const roomPrefix = [...prefix, ...body.slice(0, roomTokenCount)];
     const hasInstance = prefix.length === 0 && body.at(-1)?.isNumber;
     const byName = readName(prefix, body, { isTagged: name.endsWithEquipmentTag });

@@ -79,7 +79,7 @@ function sortUnits(units) {
 function findOwner({ name, parentScope }, unitsByScopeKey) {
     let owners = unitsByScopeKey.get(parentScope.key);
     let prefixKey = '';
-    for (const token of name.endsWithEquipmentTag ? name.prefix : name.tokens) {
+    for (const token of [...name.prefix, ...name.body]) {
         prefixKey += prefixKey === '' ? `/${token.text}` : ` ${token.text}`;
         owners =
             unitsByScopeKey.get(parentScope.key + prefixKey) ??

@@ -207,7 +207,7 @@ export const VOCABULARY = {
     setting: `limit lim lmt high hi low lo hl ll maximum max mx minimum min reset rst lock-out lock
         cut-out default design initial unoccupied un-occ unoc stand-by stby night ngt set-back
         set-up economy eco warm-up cool-down override ovrd ovr ovrde manual man hand hoa force test
-        sim simulated config cfg select selection sel type factor coef coeff area size range span
+        sim simulated config cfg select selection sel type ratio factor coef coeff area size range span
         delay dly timer time ramp threshold change-over switch-over emergency purge`,
     alarm: `alarm alarms alm alrm alert fault flt fail failure trip warning warn smoke smk fire freeze
         frz frost safety shut-down`,
@@ -218,7 +218,7 @@ export const VOCABULARY = {
     other: `dew-point dewpt wet-bulb wb enthalpy enth velocity vel vp wheel recovery by-pass byp isolation
         iso humidifier dehumidification dehum domestic dhw tower ct hx exchanger steam gas flue stack
         suction refrigerant saturated oil tank lead lag aux auxiliary co light lights
-        door window radiant radiation perimeter`,
+        door window radiant radiation perimeter motion pir occupancy-sensor occ-sensor occ-s`,
     travel: 'open close closed off on',
 };
 
@@ -232,4 +232,4 @@ export const EXCLUDING_TAGS = ['difference', 'setting', 'alarm', 'tuning', 'stat
 export const INDIVISIBLE_WORDS = 'east stair cost lost loss match latch watch mast prof';
 
 /** Spellings that are too common inside ordinary words to be split out of one. */
-export const STANDALONE_WORDS = 'te ts on in of for the do di bi ai ui ki ll pu';
+export const STANDALONE_WORDS = 'te ts on in of for the do di bi ai ui ki ll pu io ob';
