@@ -11,7 +11,7 @@ import {
 
 const UNOCCUPIED = 0;
 const OCCUPIED = 1;
-const FanMode = { AUTO: 1, ON: 2, OFF: 3 };
+const FanMode = { AUTO: 1, ON: 2 };
 const HOLIDAY_PRIORITY = 12;
 
 function buildYearlyDate(month, day) {
@@ -71,7 +71,7 @@ function installAhuSchedules(device) {
         targetRefs: ['multi-state-value:2'],
         datatype: 'unsigned',
         defaultValue: FanMode.AUTO,
-        weekly: buildWorkWeek({ '00:00': FanMode.OFF, '04:00': FanMode.ON, '06:00': FanMode.AUTO }),
+        weekly: buildWorkWeek({ '04:00': FanMode.ON, '06:00': FanMode.AUTO }),
     });
     addSchedule(device, {
         ref: 'schedule:4',

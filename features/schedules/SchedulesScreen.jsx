@@ -11,11 +11,11 @@ import ListDetail from '../../components/ListDetail';
 import Placeholder from '../../components/Placeholder';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
-import { useControllerQuery } from '../../hooks/useControllerQuery.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
+import RefreshErrorBanner from './components/RefreshErrorBanner';
 import ScheduleList from './components/ScheduleList';
-import { useReloadOnReturn } from './hooks/useReloadOnReturn.js';
 import { useScheduleEditor } from './hooks/useScheduleEditor.js';
+import { useScheduleQuery } from './hooks/useScheduleQuery.js';
 import { useScheduleValues } from './hooks/useScheduleValues.js';
 import ScheduleEditor from './ScheduleEditor';
 
@@ -39,6 +39,7 @@ function Schedules({ query }) {
     return (
         <>
             {!isTablet && <ClockDriftBanner />}
+            <RefreshErrorBanner error={query.error} />
             <ListDetail
                 list={
                     <ScheduleList
@@ -78,7 +79,7 @@ function SchedulesPlaceholder({ query }) {
                     icon="refresh"
                     variant="secondary"
                     isBusy={query.isRefreshing}
-                    onPress={query.reload}
+                    onPress={query.refresh}
                 />
             </Placeholder>
         );
@@ -96,8 +97,8 @@ function SchedulesPlaceholder({ query }) {
 }
 
 export default function SchedulesScreen() {
-    const query = useControllerQuery((client, { signal }) => client.listSchedules({ signal }));
-    useReloadOnReturn(query.reload);
+    const query = useScheduleQuery((client, { signal }) => client.listSchedules({ signal }));
+
     return (
         <Screen
             isWide

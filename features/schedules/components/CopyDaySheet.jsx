@@ -36,7 +36,7 @@ export default function CopyDaySheet({ weekly, sourceDay, onSubmit, onClose }) {
     return (
         <Sheet
             title={`Copy ${DAY_NAMES[sourceDay]}`}
-            subtitle="Replaces the entries of the days you choose."
+            subtitle="Replaces the days you choose."
             icon="content-copy"
             onClose={onClose}
             footer={

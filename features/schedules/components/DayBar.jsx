@@ -16,11 +16,14 @@ function toPercent(durationMs) {
 
 /** Returns the labels that an interval could carry, longest first. */
 function listLabels({ startMs, endMs, value }, { point, format, formatValue }) {
+    if (point.type === 'analog' && typeof value === 'number') {
+        const reading = format.formatExactReading(value).replace(/[.,]0$/, '');
+        return format.unitSymbol.startsWith('°')
+            ? [`${reading}°`, reading]
+            : [formatValue(value), reading];
+    }
     if (point.type !== 'binary' || value === null) {
-        const isNumber = typeof value === 'number' && point.type === 'analog';
-        return isNumber
-            ? [formatValue(value), format.formatExactReading(value).replace(/[.,]0$/, '')]
-            : [formatValue(value)];
+        return [formatValue(value)];
     }
     const isAllDay = endMs - startMs === millisecondsInDay;
     if (isAllDay || value === 0) {
@@ -75,7 +78,13 @@ export default function DayBar({ intervals, display, markerMs, isThin = false, s
                 );
             })}
             {markerMs !== undefined && (
-                <View style={[styles.marker, { left: toPercent(markerMs) }]} />
+                <View
+                    style={[
+                        styles.marker,
+                        isThin && styles.thinMarker,
+                        { left: toPercent(markerMs) },
+                    ]}
+                />
             )}
         </View>
     );
@@ -94,8 +103,9 @@ const styles = StyleSheet.create({
     labelOnColor: { color: colors.textOnStatus },
     marker: {
         position: 'absolute',
-        top: -spacing.xs,
-        bottom: -spacing.xs,
+        // It stops below the labels of a full-height bar.
+        height: THIN_HEIGHT + spacing.xs,
+        bottom: -6,
         width: 4,
         marginLeft: -2,
         borderRadius: 2,
@@ -103,4 +113,5 @@ const styles = StyleSheet.create({
         borderColor: colors.surface,
         backgroundColor: colors.text,
     },
+    thinMarker: { height: THIN_HEIGHT + 2 * spacing.xs, bottom: -spacing.xs },
 });

@@ -1,11 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import Card from '../../../components/Card';
 import ClockDriftBanner from '../../../components/ClockDriftBanner';
-import SectionLabel from '../../../components/SectionLabel';
 import { spacing } from '../../../constants/theme.js';
 import { useScheduleStatus } from '../hooks/useScheduleStatus.js';
+import RefreshErrorBanner from './RefreshErrorBanner';
 import SaveFailureBanner from './SaveFailureBanner';
 import ScheduleStatus from './ScheduleStatus';
 
@@ -17,6 +18,7 @@ export default function EditorSummary({ editor, display, reading, nowWallClockMs
     return (
         <>
             <SaveFailureBanner editor={editor} display={display} nowWallClockMs={nowWallClockMs} />
+            <RefreshErrorBanner error={editor.query.error} />
             <ClockDriftBanner />
             {editor.canWrite && !editor.isEditable && (
                 <Banner
@@ -25,10 +27,21 @@ export default function EditorSummary({ editor, display, reading, nowWallClockMs
                 />
             )}
             <Card style={styles.card}>
-                <SectionLabel
-                    title="Now"
-                    note={targetNames.length > 0 ? `Sets ${targetNames.join(', ')}` : undefined}
-                />
+                <View style={styles.heading}>
+                    <AppText variant="section" tone="muted" role="heading">
+                        Now
+                    </AppText>
+                    {targetNames.length > 0 && (
+                        <AppText
+                            variant="caption"
+                            tone="muted"
+                            numberOfLines={1}
+                            style={styles.targets}
+                        >
+                            Sets {targetNames.join(', ')}
+                        </AppText>
+                    )}
+                </View>
                 <ScheduleStatus status={status} isStale={reading.isStale} />
             </Card>
         </>
@@ -37,4 +50,6 @@ export default function EditorSummary({ editor, display, reading, nowWallClockMs
 
 const styles = StyleSheet.create({
     card: { gap: spacing.xs, paddingVertical: spacing.md },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+    targets: { flex: 1, textAlign: 'right' },
 });

@@ -6,12 +6,13 @@ import Button from '../../../components/Button';
 import Placeholder from '../../../components/Placeholder';
 import VirtualList from '../../../components/VirtualList';
 import { spacing } from '../../../constants/theme.js';
-import { MAX_EXCEPTIONS } from '../../../services/controller/schedules/scheduleModel.js';
+import { MAX_EXCEPTIONS, toIsoDate } from '../../../services/controller/schedules/scheduleModel.js';
 import { setException } from '../editing/editSchedule.js';
+import { sortExceptionIndexes } from '../sortExceptionIndexes.js';
 import ExceptionCard from './ExceptionCard';
 import ExceptionSheet from './ExceptionSheet';
 
-/** The exceptions below `header`. The last in the array, which is the newest, is listed first. */
+/** The list of exceptions, below `header`. */
 export default function ExceptionSection({
     header,
     editor,
@@ -66,10 +67,10 @@ export default function ExceptionSection({
     return (
         <>
             <VirtualList
-                data={[...exceptions.keys()].reverse()}
+                data={sortExceptionIndexes(draft, editor.original, toIsoDate(nowWallClockMs))}
                 keyExtractor={String}
                 isRefreshing={query.isRefreshing}
-                onRefresh={query.reload}
+                onRefresh={query.refresh}
                 ListHeaderComponent={listHeader}
                 ListEmptyComponent={
                     <Placeholder

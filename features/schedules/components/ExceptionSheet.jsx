@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import Button from '../../../components/Button';
-import SectionLabel from '../../../components/SectionLabel';
 import SegmentedControl from '../../../components/SegmentedControl';
 import Sheet from '../../../components/Sheet';
 import SwitchRow from '../../../components/SwitchRow';
@@ -49,11 +48,17 @@ export default function ExceptionSheet({
     const exception = { ...(existing ?? newException), start: dates.start, end: dates.end };
     const periodText = describePeriod(exception, schedule.calendars, nowWallClockMs);
 
+    const valueText =
+        !existing &&
+        !valueInput.error &&
+        `${display.formatValue(valueInput.value)} ${isAllDay ? 'all day' : 'from midnight'}`;
+    const summary = [periodText, valueText].filter(Boolean).join(' · ');
+
     return (
         <Sheet
             title={existing ? 'Change dates' : 'New exception'}
             subtitle={
-                dates.isChoosingEnd ? `From ${periodText}. Now choose the last day.` : periodText
+                dates.isChoosingEnd ? `From ${periodText}. Now choose the last day.` : summary
             }
             icon="calendar-edit"
             onClose={onClose}
@@ -86,9 +91,15 @@ export default function ExceptionSheet({
             />
             {!existing && (
                 <>
-                    <SectionLabel title={isAllDay ? 'Value' : 'Value from midnight'} />
+                    <SwitchRow
+                        title="All day"
+                        subtitle={
+                            isAllDay ? undefined : 'Choose the value from midnight, then add times.'
+                        }
+                        isOn={isAllDay}
+                        onChange={setIsAllDay}
+                    />
                     <ValueInput input={valueInput} display={display} />
-                    <SwitchRow title="All day" isOn={isAllDay} onChange={setIsAllDay} />
                 </>
             )}
         </Sheet>

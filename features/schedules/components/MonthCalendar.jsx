@@ -15,9 +15,6 @@ import {
 import { formatWallClock } from '../../../utils/formatTime.js';
 import { DAY_NAMES } from '../wording/describePeriod.js';
 
-/** Always six rows, so that the controls below stay in place from month to month. */
-const WEEK_INDEXES = [0, 1, 2, 3, 4, 5];
-
 function getMonthStart(wallClockMs, monthOffset = 0) {
     const date = new Date(wallClockMs);
     return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + monthOffset);
@@ -67,6 +64,9 @@ function DateCell({ wallClockMs, start, end, todayIsoDate, onSelect }) {
 export default function MonthCalendar(cellProps) {
     const [monthMs, setMonthMs] = useState(() => getMonthStart(parseIsoDate(cellProps.start)));
 
+    const dayCount = (getMonthStart(monthMs, 1) - monthMs) / millisecondsInDay;
+    const weekCount = Math.ceil((getDayIndex(monthMs) + dayCount) / DAYS_PER_WEEK);
+
     function renderCell(weekIndex, day) {
         const dayOffset = weekIndex * DAYS_PER_WEEK + day - getDayIndex(monthMs);
         const wallClockMs = monthMs + dayOffset * millisecondsInDay;
@@ -108,9 +108,9 @@ export default function MonthCalendar(cellProps) {
                     </AppText>
                 ))}
             </View>
-            {WEEK_INDEXES.map((weekIndex) => (
+            {Array.from({ length: weekCount }, (_, weekIndex) => (
                 <View key={weekIndex} style={styles.week}>
-                    {DAY_NAMES.map((_, day) => renderCell(weekIndex, day))}
+                    {[...DAY_NAMES.keys()].map((day) => renderCell(weekIndex, day))}
                 </View>
             ))}
         </View>

@@ -6,7 +6,7 @@ import FieldError from '../../../components/FieldError';
 import { spacing } from '../../../constants/theme.js';
 import { FailureType } from '../editing/editorState.js';
 
-/** Discard and Save, or Restore and Retry after a partial save. `errorText` says why Save stopped. */
+/** Undo all and Save, or Restore and Retry after a partial save. `errorText` says why Save stopped. */
 export default function SaveBar({ editor, errorText, onSave, onRestore }) {
     const isPartial = editor.failure?.type === FailureType.PARTIAL;
 
@@ -30,8 +30,7 @@ export default function SaveBar({ editor, errorText, onSave, onRestore }) {
                     />
                 ) : (
                     <Button
-                        label="Discard"
-                        accessibilityLabel="Discard changes"
+                        label="Undo all"
                         variant="secondary"
                         isDisabled={editor.isLocked}
                         onPress={discardDraft}

@@ -47,7 +47,7 @@ export default function SaveFailureBanner({ editor, display, nowWallClockMs }) {
                     title="Save not confirmed"
                     message="The controller may hold all, some or none of your changes. They are kept here, and Plenum checks as soon as it answers."
                 >
-                    {renderAction('Check now', query.reload)}
+                    {renderAction('Check now', query.refresh)}
                 </Banner>
             );
         case FailureType.PARTIAL: {
@@ -71,7 +71,7 @@ export default function SaveFailureBanner({ editor, display, nowWallClockMs }) {
                 <Banner
                     tone="alarm"
                     title="Not saved"
-                    message={`${describeCause(failure.error)} The schedule is as it was, and your changes are kept here.`}
+                    message={`${describeCause(failure.error)} Nothing was changed, and your edits are kept here.`}
                 />
             );
         default:

@@ -41,7 +41,7 @@ export default function ScheduleList({ query, getReading, selectedRef, onSelect 
             keyExtractor={({ ref }) => ref}
             renderItem={renderSchedule}
             isRefreshing={query.isRefreshing}
-            onRefresh={query.reload}
+            onRefresh={query.refresh}
         />
     );
 }

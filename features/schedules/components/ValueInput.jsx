@@ -6,26 +6,26 @@ import OptionSelector from '../../../components/OptionSelector';
 /** Picks a state or an analog value. `input` comes from useValueInput. */
 export default function ValueInput({ input, display }) {
     const { options, value, error, text, entry } = input;
-    if (options.length > 0) {
-        return (
-            <OptionSelector
-                label="Value"
-                options={options}
-                value={value}
-                onChange={input.selectValue}
-            />
-        );
-    }
-    const isErrorShownByInput = Boolean(entry.parseText(text).error);
+    const hasOptions = options.length > 0;
+    const isErrorShownByInput = !hasOptions && Boolean(entry.parseText(text).error);
     return (
         <>
-            <AnalogInput
-                label="Value"
-                text={text}
-                entry={entry}
-                unitSymbol={display.format.unitSymbol}
-                onChangeText={input.setText}
-            />
+            {hasOptions ? (
+                <OptionSelector
+                    label="Value"
+                    options={options}
+                    value={value}
+                    onChange={input.selectValue}
+                />
+            ) : (
+                <AnalogInput
+                    label="Value"
+                    text={text}
+                    entry={entry}
+                    unitSymbol={display.format.unitSymbol}
+                    onChangeText={input.setText}
+                />
+            )}
             {Boolean(error) && !isErrorShownByInput && <FieldError message={error} />}
             {display.format.isConverted && !error && (
                 <AppText variant="caption" tone="neutral" isCentered>

@@ -42,7 +42,7 @@ export default function WeekSection({
     }
 
     return (
-        <ScrollArea ref={scrollViewRef} isRefreshing={query.isRefreshing} onRefresh={query.reload}>
+        <ScrollArea ref={scrollViewRef} isRefreshing={query.isRefreshing} onRefresh={query.refresh}>
             {header}
             <View onLayout={({ nativeEvent }) => (gridOffsetRef.current = nativeEvent.layout.y)}>
                 <WeekGrid

@@ -1,7 +1,6 @@
 import { useMemo, useReducer, useRef } from 'react';
 
 import { useControllerClock } from '../../../hooks/useControllerClock.js';
-import { useControllerQuery } from '../../../hooks/useControllerQuery.js';
 import { useIsConnected, useServices, useSessionStore } from '../../../hooks/useStores.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges.js';
@@ -15,7 +14,7 @@ import {
     reduceEditorState,
 } from '../editing/editorState.js';
 import { describeChanges } from '../wording/describeChanges.js';
-import { useReloadOnReturn } from './useReloadOnReturn.js';
+import { useScheduleQuery } from './useScheduleQuery.js';
 
 const INCOMPLETE_SAVE_MESSAGE =
     'The last save did not finish. The controller may keep a part of them.';
@@ -43,7 +42,7 @@ export function useScheduleEditor(ref) {
         [draft, original],
     );
 
-    const query = useControllerQuery(
+    const query = useScheduleQuery(
         async (client, { signal }) => {
             if (ref !== null) {
                 const schedule = await client.readSchedule(ref, { signal });
@@ -54,8 +53,6 @@ export function useScheduleEditor(ref) {
         },
         [ref],
     );
-
-    useReloadOnReturn(query.reload);
 
     async function runSaveCommand(target) {
         const expected = failure?.held ?? original;

@@ -11,6 +11,17 @@ function parseValueText(text, entry, { isInteger }) {
     return isInteger && !Number.isInteger(value) ? { error: 'Enter a whole number.' } : { value };
 }
 
+function checkRange(value, entry, { type, min, max }) {
+    const roundedValue = Math.fround(value);
+    if (
+        roundedValue >= Math.fround(min ?? -Infinity) &&
+        roundedValue <= Math.fround(max ?? Infinity)
+    ) {
+        return { value };
+    }
+    return { error: type === 'analog' ? `Enter a value ${entry.rangeText}.` : 'Choose a value.' };
+}
+
 /**
  * Holds the state of a ValueInput. Until the user changes it, `value` is exactly `initialValue`,
  * so editing only the time of an entry never rounds its value through the display units.
@@ -22,7 +33,7 @@ export function useValueInput(initialValue, { point, format }) {
     const entry = createValueEntry(point, format);
     return {
         ...(typedText === null
-            ? { value: selectedValue }
+            ? checkRange(selectedValue, entry, point)
             : parseValueText(typedText, entry, point)),
         options: point.type === 'analog' ? [] : listStateOptions(point),
         text:

@@ -56,9 +56,8 @@ export function describeNextChange(schedule, isInEffect, nowWallClockMs, formatV
     if (!change) {
         return 'No change in the next year';
     }
-    const when = describeFutureTime(change.wallClockMs, nowWallClockMs);
     if (change.isInEffect !== isInEffect) {
-        return `${isInEffect ? 'Stops' : 'Starts'} ${when}`;
+        return `${isInEffect ? 'Stops' : 'Starts'} on ${formatDate(change.wallClockMs, nowWallClockMs)}`;
     }
-    return `${formatValue(change.value)} ${when}`;
+    return `${formatValue(change.value)} ${describeFutureTime(change.wallClockMs, nowWallClockMs)}`;
 }

@@ -110,6 +110,25 @@ const SCENE_STEPS = {
         await openEditor(app);
         await app.pressControl(/^Edit 6:00.PM/);
     },
+    async 'exceptions-analog'(app) {
+        await openExceptions(app, 'Lobby comfort');
+        await app.pressControl('Add exception');
+        await app.pressControl('All day', 'switch');
+        await app.pressControl('Next: add times');
+        await app.typeText('Value', '70');
+        await app.pressControl('Done');
+    },
+    async 'save-unconfirmed'(app) {
+        await saveEdit(app, () =>
+            changeDevice(app, (device) =>
+                device.addWriteGuard(() =>
+                    globalThis.plenum.fakeController.network.setConditions({ lossRate: 1 }),
+                ),
+            ),
+        );
+        await app.advanceTime(LOSS_DETECTION_MS);
+        await app.waitForText('Save not confirmed');
+    },
     async 'copy-day'(app) {
         await openEditor(app);
         await app.pressControl('Copy to…');
@@ -144,10 +163,7 @@ const SCENE_STEPS = {
             await chooseExceptionDate(app);
             await app.pressControl('Done');
             await changeDevice(app, (device) =>
-                device.addWriteGuard(
-                    () =>
-                        device.writes.length > 1 && device.setOptions({ writeHandling: 'ignore' }),
-                ),
+                device.addWriteGuard(() => device.setOptions({ writeHandling: 'ignore' })),
             );
         });
         await app.waitForText('Saved only in part');
@@ -165,11 +181,9 @@ export const scenes = [
         name: 'entry-celsius',
         options: OPTIONS,
         async run(app) {
-            await app.page.evaluate(() =>
-                globalThis.plenum.stores.preferences
-                    .getState()
-                    .updatePreferences({ tempUnits: 'celsius' }),
-            );
+            await app.pressControl('Settings');
+            await app.pressControl('°C', 'radio');
+            await app.pressControl('Back');
             await openEditor(app, 'Lobby comfort');
             await app.pressControl(/^Edit 8:00.AM/);
         },
