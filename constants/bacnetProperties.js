@@ -38,8 +38,6 @@ export const PropertyId = Object.freeze({
     MIN_PRES_VALUE: 69,
     MODEL_NAME: 70,
     NODE_TYPE: 208,
-    NOTIFICATION_CLASS: 17,
-    NOTIFY_TYPE: 72,
     NUMBER_OF_STATES: 74,
     OBJECT_IDENTIFIER: 75,
     OBJECT_LIST: 76,

@@ -11,6 +11,7 @@ export function createPointCalls(getDevice) {
         /**
          * Resolves with every Point; only its name, value, units and status flags are read.
          * `onProgress` gets `{ points, loadedCount, totalCount }`, where `points` are the new ones.
+         * The list of objects is read once for each connection, and again when `isRefresh` is set.
          */
         listPoints: async (options) => getDevice().pointReader.listPoints(options),
 

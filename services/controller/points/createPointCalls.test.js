@@ -48,6 +48,13 @@ describe('reading', () => {
         ]);
     });
 
+    test('lists an object that was added since the first scan, on a refresh', async () => {
+        await runUntilSettled(client.listPoints());
+        device.addPoint({ ref: 'analog-input:2', name: 'New sensor', value: 1 });
+
+        expect(await runUntilSettled(client.listPoints({ isRefresh: true }))).toHaveLength(4);
+    });
+
     test('gives the number of states as the range when State_Text is absent', async () => {
         device.setProperty(MODE_REF, PropertyId.STATE_TEXT, undefined);
 

@@ -128,8 +128,8 @@ export function createPointReader(connection) {
         return refs.map((ref) => details.get(ref) ?? addDetail(createMissingPoint(ref), {}));
     }
 
-    async function listPointRefs(signal) {
-        return (await connection.listObjects({ signal })).filter(getPointType);
+    async function listPointRefs(options) {
+        return (await connection.listObjects(options)).filter(getPointType);
     }
 
     return {
@@ -164,8 +164,8 @@ export function createPointReader(connection) {
             return { point, error: value.error ?? (isArrayExpected ? priorityArray.error : null) };
         },
 
-        async listPoints({ onProgress, signal } = {}) {
-            const refs = await listPointRefs(signal);
+        async listPoints({ onProgress, isRefresh, signal } = {}) {
+            const refs = await listPointRefs({ isRefresh, signal });
             const points = [];
             const listFields = (_, { type }) => [
                 'name',
@@ -192,7 +192,7 @@ export function createPointReader(connection) {
         async listHeldPoints({ onProgress, signal } = {}) {
             const listFields = (_, { writable }) =>
                 writable ? ['statusFlags', 'priorityArray'] : ['statusFlags'];
-            const records = await readRecords(await listPointRefs(signal), listFields, {
+            const records = await readRecords(await listPointRefs({ signal }), listFields, {
                 onProgress,
                 signal,
             });
