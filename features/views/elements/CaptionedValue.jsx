@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../constants/theme.js';
+import { spacing, typography } from '../../../constants/theme.js';
 import { TEXT_TONES } from '../symbols/symbolColors.js';
 import PageReading from './PageReading';
 import PageText from './PageText';
@@ -47,9 +47,11 @@ export default function CaptionedValue({ element, display, styleName, width }) {
                     {display.label}
                 </PageText>
                 <StatusIcons statuses={display.statuses} />
-                {isInline && <View style={styles.inlineReading}>{reading}</View>}
+                {isInline && <View style={styles.reading}>{reading}</View>}
             </View>
-            {!isInline && reading}
+            {!isInline && (
+                <View style={[styles.reading, isNarrowState && styles.state]}>{reading}</View>
+            )}
             <PointName name={element.pointName && display.ownName} />
         </View>
     );
@@ -59,6 +61,10 @@ const styles = StyleSheet.create({
     value: { flex: 1, justifyContent: 'center' },
     captionLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
     inlineLine: { gap: spacing.xs },
-    inlineReading: { maxWidth: '100%' },
+    reading: { maxWidth: '100%' },
+    // Keeps the smaller text of a state level with the numbers beside it.
+    state: {
+        paddingVertical: (typography.headline.lineHeight - typography.captionStrong.lineHeight) / 2,
+    },
     caption: { flexShrink: 1 },
 });
