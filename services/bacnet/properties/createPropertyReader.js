@@ -167,7 +167,11 @@ export function createPropertyReader({ transport, planner, fallbacks }) {
     }
 
     /** Each batch is sized just before it is sent, with all that the earlier ones have shown. */
-    async function readInBatches(reads, options, { workerCount = 1, isRetried, onProgress } = {}) {
+    async function readInBatches(
+        reads,
+        options,
+        { workerCount = 1, retriesTimeout, onProgress } = {},
+    ) {
         const outcomes = new Array(reads.length).fill(null);
         let nextIndex = 0;
         let reportedCount = 0;
@@ -188,7 +192,7 @@ export function createPropertyReader({ transport, planner, fallbacks }) {
             try {
                 return await readAroundIsolatedObjects(batch, options);
             } catch (error) {
-                const isWorthRetrying = isRetried && !hasFailed && outcomes.some(Boolean);
+                const isWorthRetrying = retriesTimeout && !hasFailed && outcomes.some(Boolean);
                 if (error.code !== ErrorCode.TIMEOUT || !isWorthRetrying) {
                     throw error;
                 }
@@ -235,7 +239,7 @@ export function createPropertyReader({ transport, planner, fallbacks }) {
         async readProperties(reads, { onResults, ...options } = {}) {
             const outcomes = await readInBatches(reads, options, {
                 workerCount: transport.getMaxBackgroundCount(),
-                isRetried: true,
+                retriesTimeout: true,
                 onProgress: onResults && ((newOutcomes) => onResults(newOutcomes.map(toResult))),
             });
             return outcomes.map(toResult);

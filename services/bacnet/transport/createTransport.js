@@ -204,7 +204,8 @@ export function createTransport({ link, peer, invokeIds }) {
      * @param {number} request.serviceChoice
      * @param {Uint8Array} request.payload
      * @param {(reader: TagReader) => unknown} [request.decodeReply] Omitted for a Simple-ACK.
-     *     It returns undefined for a reply that belongs to another request, which is ignored.
+     *     It returns undefined for a reply that belongs to another request, which is dropped
+     *     like a malformed one: a read fails only when two of its transmissions get such replies.
      * @param {boolean} [request.isCommand] Changes the device, so it is sent only once.
      * @param {boolean} [request.isUserAction] Goes first, and may use the reserved slot.
      * @param {boolean} [request.hasUnsegmentedAlternative] Fails soon when segments stall.
