@@ -54,7 +54,7 @@ export default function ReviewList({ selectedSectionId, onOpenSection }) {
             )}
             <SectionCard
                 icon="delta"
-                subtitle={`Deadbands and offsets · ${formatInteger(differenceCount)} marked`}
+                subtitle={`Deadbands and offsets · ${formatInteger(differenceCount)}`}
                 {...getSectionProps(SectionId.DIFFERENCES)}
             />
             {draft.units.length > 0 && <SectionLabel title="Equipment" style={styles.label} />}

@@ -1,5 +1,6 @@
 import { BOILER_ROOM, ROOFTOP_UNIT, VAV_BOX } from '../../../e2e/support/sampleControllers.js';
 
+const ROUTER = { name: 'Router', host: VAV_BOX.host };
 const VAV_COUNT = 90;
 
 /** Runs `editDevice(device, argument)` in the page. It cannot use variables from this file. */
@@ -24,10 +25,6 @@ function addVavBoxes(device, vavCount) {
         const name = `Science Building East Wing/Field Bus 1.VAV-${boxNumber}.${suffix}`;
         device.addPoint({ ref: `analog-value:${1000 + index}`, name, ...fields });
     }
-}
-
-function removePoints(device) {
-    device.listPoints().forEach(({ ref }) => device.removeObject(ref));
 }
 
 function obscureNames(device) {
@@ -92,7 +89,7 @@ export const scenes = [
         await app.advanceTime(16_000);
     }),
     createScene('no-points', (app) => app.pressControl(/^Create screens/), {
-        prepare: (app) => editRooftopUnit(app, removePoints),
+        controller: ROUTER,
     }),
     createReviewScene('review'),
     createReviewScene('review-no-equipment', undefined, {
