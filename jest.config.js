@@ -9,7 +9,7 @@ const nodeProject = {
     transform: {
         '\\.m?js$': ['babel-jest', { plugins: ['@babel/plugin-transform-modules-commonjs'] }],
     },
-    transformIgnorePatterns: ['/node_modules/(?!(d3-|internmap))'],
+    transformIgnorePatterns: ['/node_modules/(?!(@noble|d3-|internmap))'],
 };
 
 /** Screen and adapter tests: React Native's iOS module resolution and mocks. */
@@ -29,7 +29,7 @@ const phoneProject = {
         ],
     },
     transformIgnorePatterns: [
-        '/node_modules/(?!(react-native|@react-native|expo|@expo|@gorhom|standard-navigation|d3-|internmap))',
+        '/node_modules/(?!(react-native|@react-native|expo|@expo|@gorhom|@noble|standard-navigation|d3-|internmap))',
         '/node_modules/react-native-reanimated/plugin/',
         '/node_modules/@react-native/babel-preset/',
     ],
