@@ -1,4 +1,5 @@
 import { Modal } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import SheetContent from './SheetContent';
 import SheetFrame from './SheetFrame';
@@ -13,9 +14,12 @@ export default function Sheet({ isDraggable, ...contentProps }) {
             supportedOrientations={['portrait', 'landscape']}
             onRequestClose={contentProps.onClose}
         >
-            <SheetFrame isDraggable={isDraggable} onClose={contentProps.onClose}>
-                <SheetContent {...contentProps} />
-            </SheetFrame>
+            {/* A tab screen has no bottom inset, but a sheet covers the tab bar. */}
+            <SafeAreaProvider>
+                <SheetFrame isDraggable={isDraggable} onClose={contentProps.onClose}>
+                    <SheetContent {...contentProps} />
+                </SheetFrame>
+            </SafeAreaProvider>
         </Modal>
     );
 }
