@@ -90,6 +90,15 @@ export async function openPreview(
                 host ? [switches, host] : [switches],
             ),
 
+        /** Calls `action(device, argument)` in the page, so `action` can use no outer variable. */
+        async changeDevice({ host }, action, argument) {
+            const device = await page.evaluateHandle(
+                (deviceHost) => globalThis.plenum.fakeController.getDevice(deviceHost),
+                host,
+            );
+            await device.evaluate(action, argument);
+        },
+
         async advanceTime(durationMs) {
             for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += CLOCK_STEP_MS) {
                 await page.clock.runFor(CLOCK_STEP_MS);

@@ -16,7 +16,7 @@ import { isAcknowledgeable } from './alarmListRules.js';
 import AlarmStatus from './AlarmStatus';
 import SourceReading from './SourceReading';
 
-const MIN_HEADING_WIDTH = 200;
+const MIN_HEADING_WIDTH = 320;
 
 function listDetails(alarm, nowWallClockMs) {
     const formatInstant = (wallClockMs) =>
@@ -58,6 +58,7 @@ export default function AlarmDetail({ alarm, isConnected, onOpenPoint, onAcknowl
                         icon="check"
                         isDisabled={!isConnected}
                         onPress={() => onAcknowledge([alarm])}
+                        style={styles.button}
                     />
                 )}
             </Card>
@@ -82,17 +83,18 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
-        justifyContent: 'space-between',
         gap: spacing.lg,
         padding: spacing.xl,
     },
     heading: {
-        flexGrow: 1,
+        flexGrow: 100,
         flexShrink: 1,
         flexBasis: MIN_HEADING_WIDTH,
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.lg,
     },
+    // Keeps its size beside the heading, and fills a line of its own.
+    button: { flexGrow: 1 },
     titles: { flexShrink: 1, gap: spacing.xs },
 });

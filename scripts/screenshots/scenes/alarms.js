@@ -11,15 +11,6 @@ const ACKNOWLEDGE_ZONE = 'Acknowledge Zone above 76 °F';
 const ACKNOWLEDGE_ALL = 'Acknowledge all visible';
 const NOTE_LABEL = 'Note (optional)';
 
-/** Calls `action(device, argument)` in the page, so `action` can use no variable of this module. */
-async function changeDevice(app, action, argument) {
-    const device = await app.page.evaluateHandle(
-        (host) => globalThis.plenum.fakeController.getDevice(host),
-        AHU_PANEL.host,
-    );
-    await device.evaluate(action, argument);
-}
-
 function addLongAlarms(device, eventState) {
     for (let zone = 1; zone <= 496; zone += 1) {
         const ref = `analog-input:${1000 + zone}`;
@@ -48,7 +39,8 @@ function defineScene(name, { controller = AHU_PANEL, prepare, run } = {}) {
     };
 }
 
-const prepareManyAlarms = (app) => changeDevice(app, addLongAlarms, EventState.HIGH_LIMIT);
+const prepareManyAlarms = (app) =>
+    app.changeDevice(AHU_PANEL, addLongAlarms, EventState.HIGH_LIMIT);
 
 async function openSheet(app, buttonName) {
     await app.pressControl(buttonName);
@@ -75,8 +67,8 @@ export const scenes = [
         async run(app) {
             await openSheet(app, ACKNOWLEDGE_ALL);
             await app.setSwitches({ isRefusingWrites: true });
-            await changeDevice(
-                app,
+            await app.changeDevice(
+                AHU_PANEL,
                 (device, eventState) => device.alarms.setEventState('analog-input:5', eventState),
                 EventState.HIGH_LIMIT,
             );
@@ -103,11 +95,15 @@ export const scenes = [
     defineScene('not-supported', { controller: VAV_BOX }),
     defineScene('summary-only', {
         prepare: (app) =>
-            changeDevice(app, (device) => device.alarms.setOptions({ hasEventInformation: false })),
+            app.changeDevice(AHU_PANEL, (device) =>
+                device.alarms.setOptions({ hasEventInformation: false }),
+            ),
     }),
     defineScene('clock-off', {
         prepare: (app) =>
-            changeDevice(app, (device) => device.setOptions({ clockOffsetMs: 3_600_000 })),
+            app.changeDevice(AHU_PANEL, (device) =>
+                device.setOptions({ clockOffsetMs: 3_600_000 }),
+            ),
     }),
     defineScene('view-only', { controller: { ...AHU_PANEL, isViewOnly: true } }),
     defineScene('reconnecting', {
@@ -124,8 +120,8 @@ export const scenes = [
     }),
     defineScene('error', {
         prepare: (app) =>
-            changeDevice(
-                app,
+            app.changeDevice(
+                AHU_PANEL,
                 (device, serviceChoice) => device.addService(serviceChoice, () => Uint8Array.of(0)),
                 ConfirmedService.GET_EVENT_INFORMATION,
             ),
