@@ -9,13 +9,11 @@ import {
     NEW_EXCEPTION_PRIORITY,
     toIsoDate,
 } from '../../../services/controller/schedules/scheduleModel.js';
-import { setException } from '../editing/editSchedule.js';
 import { suggestValue } from '../editing/suggestEntry.js';
 import { useDateSelection } from '../hooks/useDateSelection.js';
 import { useValueInput } from '../hooks/useValueInput.js';
 import { describePeriod } from '../wording/describePeriod.js';
 import MonthCalendar from './MonthCalendar';
-import OutrankedNotice from './OutrankedNotice';
 import ValueInput from './ValueInput';
 
 const SPAN_OPTIONS = [
@@ -63,18 +61,11 @@ export default function ExceptionSheet({
             icon="calendar-edit"
             onClose={onClose}
             footer={
-                <>
-                    <OutrankedNotice
-                        schedule={setException(schedule, index, exception)}
-                        index={index}
-                        nowWallClockMs={nowWallClockMs}
-                    />
-                    <Button
-                        label={isAllDay ? 'Done' : 'Next: add times'}
-                        isDisabled={Boolean(valueInput.error)}
-                        onPress={() => onSubmit(exception, { needsMoreEntries: !isAllDay })}
-                    />
-                </>
+                <Button
+                    label={isAllDay ? 'Done' : 'Next: add times'}
+                    isDisabled={Boolean(valueInput.error)}
+                    onPress={() => onSubmit(exception, { needsMoreEntries: !isAllDay })}
+                />
             }
         >
             <SegmentedControl

@@ -24,6 +24,12 @@ export default function SaveFailureBanner({ editor, display, nowWallClockMs }) {
         />
     );
 
+    async function keepHeldSchedule() {
+        if (await editor.confirmDiscard()) {
+            editor.reload();
+        }
+    }
+
     switch (failure?.type) {
         case FailureType.CONFLICT: {
             const cause = failure.followsSave
@@ -62,7 +68,7 @@ export default function SaveFailureBanner({ editor, display, nowWallClockMs }) {
                     title="Saved only in part"
                     message={[describeCause(failure.error), ...lines].join('\n')}
                 >
-                    {renderAction('Keep it as it is', editor.reload)}
+                    {renderAction('Keep it as it is', keepHeldSchedule)}
                 </Banner>
             );
         }

@@ -94,9 +94,8 @@ export function useScheduleEditor(ref) {
         } else {
             haptics.playError();
         }
-        if (result.writeStatus === 'unknown' && !result.schedule) {
-            query.reload();
-        }
+        // This checks an unanswered save, and cancels any read that began before the save ended.
+        query.reload();
         return result;
     }
 

@@ -1,22 +1,17 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 
-import { useControllerQuery } from '../../../hooks/useControllerQuery.js';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible.js';
+import { useRepeatedQuery } from '../../../hooks/useRepeatedQuery.js';
 
-/**
- * A useControllerQuery that also runs each time its screen becomes visible again, because
- * schedules change in the meantime. `isRefreshing` covers only `refresh()`, the user's own request.
- */
-export function useScheduleQuery(load, dependencies) {
-    const query = useControllerQuery(load, dependencies);
+/** Schedules change rarely, and only their present values are polled at the refresh interval. */
+const REPEAT_INTERVAL_MS = 120_000;
+
+/** A slow useRepeatedQuery that also runs whenever its screen returns, as after an edit. */
+export function useScheduleQuery(load, dependencies = []) {
+    const query = useRepeatedQuery(load, dependencies, REPEAT_INTERVAL_MS);
     const isVisible = useIsScreenVisible();
     const wasVisibleRef = useRef(true);
-    const [isUserRequest, setIsUserRequest] = useState(false);
     const { reload } = query;
-
-    if (isUserRequest && !query.isRefreshing) {
-        setIsUserRequest(false);
-    }
 
     useEffect(() => {
         if (isVisible && !wasVisibleRef.current) {
@@ -25,10 +20,5 @@ export function useScheduleQuery(load, dependencies) {
         wasVisibleRef.current = isVisible;
     }, [isVisible, reload]);
 
-    function refresh() {
-        setIsUserRequest(true);
-        reload();
-    }
-
-    return { ...query, isRefreshing: isUserRequest, refresh };
+    return query;
 }

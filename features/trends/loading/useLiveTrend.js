@@ -2,10 +2,10 @@ import { millisecondsInHour, millisecondsInMinute, millisecondsInSecond } from '
 
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { useControllerClock } from '../../../hooks/useControllerClock.js';
+import { useRepeatedQuery } from '../../../hooks/useRepeatedQuery.js';
 import { usePreferencesStore } from '../../../hooks/useStores.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
 import { createRange } from '../trendRanges.js';
-import { useRepeatedQuery } from './useRepeatedQuery.js';
 
 const MIN_DURATION_MS = 2 * millisecondsInMinute;
 const MAX_DURATION_MS = millisecondsInHour;

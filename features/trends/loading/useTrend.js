@@ -1,9 +1,9 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { useControllerClock } from '../../../hooks/useControllerClock.js';
+import { useRepeatedQuery } from '../../../hooks/useRepeatedQuery.js';
 import { createRange, UPDATE_INTERVAL_MS } from '../trendRanges.js';
 import { readNewestRecords, readOlderRecords } from './readTrendPages.js';
-import { useRepeatedQuery } from './useRepeatedQuery.js';
 
 /** A fast controller sends pages more often than a phone should redraw the chart. */
 const MIN_REDRAW_INTERVAL_MS = 200;

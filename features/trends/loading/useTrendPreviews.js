@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
 import { useControllerClock } from '../../../hooks/useControllerClock.js';
+import { useRepeatedQuery } from '../../../hooks/useRepeatedQuery.js';
 import { createRange, DEFAULT_DURATION_MS, UPDATE_INTERVAL_MS } from '../trendRanges.js';
 import { readPreviews } from './readPreviews.js';
-import { useRepeatedQuery } from './useRepeatedQuery.js';
 
 const NO_PREVIEWS = {};
 

@@ -1,7 +1,7 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 
-import { useControllerQuery } from '../../../hooks/useControllerQuery.js';
-import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible.js';
+import { useControllerQuery } from './useControllerQuery.js';
+import { useIsScreenVisible } from './useIsScreenVisible.js';
 
 /**
  * A useControllerQuery that runs again `intervalMs` after each result while its screen is visible,
