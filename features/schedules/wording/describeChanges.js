@@ -9,6 +9,9 @@ import { formatCount } from '../../../utils/numbers.js';
 import { DAY_NAMES, describePeriod } from './describePeriod.js';
 import { formatEntryTime } from './describeTimes.js';
 
+const REORDERED_TEXT =
+    'It holds the exceptions in another order. At equal priority, the first wins.';
+
 /** Names each changed day and each added, changed or deleted exception. */
 function listChanges(original, edited, nowWallClockMs) {
     const added = listMissingExceptions(edited, original);
@@ -101,10 +104,13 @@ export function describeHeldSchedule(schedules, nowWallClockMs, formatValue) {
             .filter(({ isIn }) => isIn(schedules.held) === isSaved)
             .map(({ name }) => name)
             .join('; ');
-    return [
-        listNames(true) && `Saved: ${listNames(true)}.`,
+    const differences = [
         listNames(false) && `Not saved: ${listNames(false)}.`,
         ...listUnexpectedContent(schedules, nowWallClockMs, formatValue),
+    ].filter(Boolean);
+    return [
+        listNames(true) && `Saved: ${listNames(true)}.`,
+        ...(differences.length > 0 ? differences : [REORDERED_TEXT]),
         'Everything else is as it was.',
     ].filter(Boolean);
 }

@@ -71,3 +71,11 @@ test('names an exception that the controller lost', () => {
     );
     expect(lines).toContain('Exception Mon, Mar 1 is missing.');
 });
+
+test('says so when only the order of the exceptions differs', () => {
+    const lines = describeHeld(
+        { exceptions: [FIRST, SECOND, THIRD] },
+        { exceptions: [THIRD, FIRST, SECOND] },
+    );
+    expect(lines.at(-1)).toMatch(/another order/);
+});
