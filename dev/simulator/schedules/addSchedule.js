@@ -11,18 +11,22 @@ import { buildWeek, UNBOUNDED_PERIOD } from './scheduleBuilders.js';
 const { BIT_STRING, BOOLEAN, ENUMERATED, UNSIGNED } = ApplicationTag;
 const NO_FAULT_DETECTED = 0;
 
-/** dev/README.md describes each option. */
 const DEFAULT_DEFINITION = {
+    /** A key of DATATYPE_TAGS. A write with any other datatype is refused. */
     datatype: 'real',
     defaultValue: null,
+    /** Null, here or for `exceptions`, makes the property absent. */
     weekly: buildWeek(),
     exceptions: [],
+    /** The results of addCalendar. */
     calendars: {},
     effectivePeriod: UNBOUNDED_PERIOD,
     targetRefs: [],
     priorityForWriting: 15,
+    /** For one day or exception. A write beyond either limit is refused as value-out-of-range. */
     maxEntryCount: 40,
     maxExceptionCount: 64,
+    /** Whether index 0 of Exception_Schedule is writable. */
     isResizableByIndex: true,
 };
 

@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
-import Touchable from '../../../components/Touchable';
-import { sizes, spacing } from '../../../constants/theme.js';
+import ListRow from '../../../components/ListRow';
 import { formatEntryTime } from '../wording/describeTimes.js';
 import ValueSwatch from './ValueSwatch';
 
@@ -21,48 +20,31 @@ export default function EntryRow({ entry, display, defaultText, isDisabled, onPr
     const timeText = formatEntryTime(entry.time);
     const valueText = entry.value === null ? 'Default' : display.formatValue(entry.value);
     const note = getNote(entry.value, display, defaultText);
-    const content = (
-        <>
-            <ValueSwatch color={display.getColor(entry.value)} />
-            <AppText variant="headline">{timeText}</AppText>
-            <View style={styles.value}>
-                <AppText style={styles.valueText}>{valueText}</AppText>
-                {Boolean(note) && (
-                    <AppText variant="caption" tone="muted" style={styles.valueText}>
-                        {note}
-                    </AppText>
-                )}
-            </View>
-        </>
-    );
-    if (!onPress) {
-        return (
-            <View accessible style={styles.row}>
-                {content}
-            </View>
-        );
-    }
     return (
-        <Touchable
+        <ListRow
+            title={timeText}
             label={`Edit ${timeText}, ${valueText}`}
             isDisabled={isDisabled}
             onPress={onPress}
-            style={styles.row}
-        >
-            {content}
-            <Icon name="chevron-right" tone="muted" />
-        </Touchable>
+            trailing={
+                <>
+                    <View style={styles.value}>
+                        <AppText style={styles.valueText}>{valueText}</AppText>
+                        {Boolean(note) && (
+                            <AppText variant="caption" tone="muted" style={styles.valueText}>
+                                {note}
+                            </AppText>
+                        )}
+                    </View>
+                    <ValueSwatch color={display.getColor(entry.value)} />
+                    {onPress && <Icon name="chevron-right" tone="muted" />}
+                </>
+            }
+        />
     );
 }
 
 const styles = StyleSheet.create({
-    row: {
-        minHeight: sizes.largeTouchTarget,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.md,
-        paddingVertical: spacing.sm,
-    },
-    value: { flex: 1 },
+    value: { maxWidth: '50%' },
     valueText: { textAlign: 'right' },
 });

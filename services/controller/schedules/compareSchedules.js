@@ -23,7 +23,7 @@ export function getExceptionKey(exception) {
 }
 
 /** Returns true when two lists have the same times and values in the same order. */
-export function areEntriesEqual(first, second) {
+function areEntriesEqual(first, second) {
     return JSON.stringify(listEntryFields(first)) === JSON.stringify(listEntryFields(second));
 }
 
