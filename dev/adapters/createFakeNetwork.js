@@ -1,7 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
 import { ErrorCode } from '../../constants/errorCodes.js';
+import { getBroadcastHost } from '../../utils/getBroadcastHost.js';
 import { PlenumError } from '../../utils/PlenumError.js';
+
+const SUBNET_MASK = '255.255.255.0';
 
 /** The phone's network. `setStatus({ connectionType, ipAddress, isPermissionDenied })` changes it. */
 export function createFakeNetwork() {
@@ -24,6 +27,7 @@ export function createFakeNetwork() {
         setStatus: status.setState,
         subscribe: status.subscribe,
         runWithMulticastLock: (task) => task(),
+        readBroadcastHost: async () => getBroadcastHost(status.getState().ipAddress, SUBNET_MASK),
 
         async readStatus() {
             const { connectionType, ipAddress } = status.getState();

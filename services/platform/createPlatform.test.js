@@ -1,9 +1,13 @@
+import NetInfo from '@react-native-community/netinfo';
 import { AppState, Linking } from 'react-native';
 
 import { createStorage } from '../storage/createStorage.js';
 import { PREFERENCES_DOCUMENT } from '../storage/documents.js';
 import { createDiagnosticsSender } from './createDiagnosticsSender.js';
 
+jest.mock('@react-native-community/netinfo', () =>
+    require('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
 jest.mock('react-native/Libraries/ActionSheetIOS/NativeActionSheetManager', () => ({
     __esModule: true,
@@ -73,6 +77,23 @@ test.each([
     ExpoNetwork.getNetworkStateAsync.mockResolvedValue({ type });
     ExpoNetwork.getIpAddressAsync.mockResolvedValue(ipAddress);
     expect(await platform.network.readStatus()).toEqual(expectedStatus);
+});
+
+test.each([
+    ['WIFI', 'wifi'],
+    ['CELLULAR', 'wifi'],
+    ['ETHERNET', 'ethernet'],
+])('network on %s reads the broadcast address of %s', async (type, interfaceName) => {
+    ExpoNetwork.getNetworkStateAsync.mockResolvedValue({ type });
+    NetInfo.fetch.mockImplementation(async (name) => ({
+        details: name === interfaceName ? { ipAddress: '10.0.4.57', subnet: '255.255.252.0' } : {},
+    }));
+    expect(await platform.network.readBroadcastHost()).toBe('10.0.7.255');
+});
+
+test('network turns off the internet probe of NetInfo', () => {
+    const [[configuration]] = NetInfo.configure.mock.calls;
+    expect(configuration.reachabilityShouldRun()).toBe(false);
 });
 
 test('network reports changes until it is unsubscribed', () => {

@@ -1,3 +1,4 @@
+import NetInfo from '@react-native-community/netinfo';
 import {
     addNetworkStateListener,
     getIpAddressAsync,
@@ -6,6 +7,7 @@ import {
 } from 'expo-network';
 import { Platform } from 'react-native';
 
+import { getBroadcastHost } from '../../utils/getBroadcastHost.js';
 import { closeNativeSocket, openNativeSocket } from './nativeSocket.js';
 
 const CONNECTION_TYPES = {
@@ -18,6 +20,9 @@ const UNKNOWN_IP_ADDRESS = '0.0.0.0';
 /** Every host is already in this group, so joining it sends nothing. */
 const ALL_HOSTS_GROUP = '224.0.0.1';
 
+// NetInfo is here for the subnet mask alone. By default it also probes a server on the internet.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 export const network = {
     /** Resolves with `{ connectionType: 'wifi'|'ethernet'|'other'|'none', ipAddress }`. */
     async readStatus() {
@@ -29,6 +34,15 @@ export const network = {
             connectionType: CONNECTION_TYPES[type] ?? 'other',
             ipAddress: ipAddress === UNKNOWN_IP_ADDRESS ? null : ipAddress,
         };
+    },
+
+    /** Resolves with the broadcast address of the Ethernet or Wi-Fi subnet, or null. */
+    async readBroadcastHost() {
+        const { type } = await getNetworkStateAsync();
+        // Wi-Fi is asked for by name, because without internet it is not Android's default network.
+        const interfaceName = type === NetworkStateType.ETHERNET ? 'ethernet' : 'wifi';
+        const { details } = await NetInfo.fetch(interfaceName);
+        return getBroadcastHost(details?.ipAddress, details?.subnet);
     },
 
     subscribe(listener) {

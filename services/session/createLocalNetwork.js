@@ -69,8 +69,9 @@ export function createLocalNetwork({ platform, networkStore }) {
         const client = platform.createControllerClient();
         discoveries.add(discovery);
         try {
+            const broadcastHost = await network.readBroadcastHost();
             const devices = await runWithPermission(
-                () => client.discover(DISCOVERY_TIMEOUT_MS, { ...options, signal }),
+                () => client.discover(DISCOVERY_TIMEOUT_MS, { ...options, broadcastHost, signal }),
                 signal,
             );
             throwIfAborted(signal);

@@ -22,25 +22,35 @@ import { createNameReader } from './createNameReader.js';
 
 const LIMITED_BROADCAST_HOST = '255.255.255.255';
 const ALL_NETWORKS = { networkNumber: GLOBAL_BROADCAST_NETWORK, macAddress: new Uint8Array(0) };
-/** Every device answers each Who-Is, so it is repeated only once, against loss. */
-const WHO_IS_SEND_COUNT = 2;
 const WHO_IS_INTERVAL_MS = 1000;
 const MAX_DEVICE_COUNT = 5000;
 
-/** Returns where the Who-Is goes, and the frames that carry it. */
+/**
+ * Returns the frames that carry the Who-Is, and the destination of each transmission in turn.
+ * Every device answers each Who-Is, so it is repeated only once, against loss.
+ */
 function planWhoIs({ address, bbmd, broadcastHost }) {
     const encodeGlobal = (bvlcFunction) =>
         encodeFrame(WHO_IS_APDU, { destination: ALL_NETWORKS, bvlcFunction });
     if (address) {
         // The second frame makes a router at the address ask the devices behind it.
         const frames = [encodeFrame(WHO_IS_APDU), encodeGlobal(BvlcFunction.UNICAST_NPDU)];
-        return { destination: { host: address.host, port: address.port ?? BACNET_PORT }, frames };
+        const destination = { host: address.host, port: address.port ?? BACNET_PORT };
+        return { destinations: [destination, destination], frames };
     }
     if (bbmd) {
-        return { destination: bbmd, frames: [encodeGlobal(BvlcFunction.DISTRIBUTE_BROADCAST)] };
+        return {
+            destinations: [bbmd, bbmd],
+            frames: [encodeGlobal(BvlcFunction.DISTRIBUTE_BROADCAST)],
+        };
     }
+    // Many devices listen only on their subnet's broadcast address. One whose mask is wrong
+    // receives only the limited broadcast.
+    const hosts = broadcastHost
+        ? [broadcastHost, broadcastHost, LIMITED_BROADCAST_HOST]
+        : [LIMITED_BROADCAST_HOST, LIMITED_BROADCAST_HOST];
     return {
-        destination: { host: broadcastHost ?? LIMITED_BROADCAST_HOST, port: BACNET_PORT },
+        destinations: hosts.map((host) => ({ host, port: BACNET_PORT })),
         frames: [encodeGlobal(BvlcFunction.BROADCAST_NPDU)],
     };
 }
@@ -103,7 +113,7 @@ async function readDeviceAt(network, address, deviceList, signal) {
  * @param {object} options
  * @param {{host, port}} [options.address] Asks only this host, and the devices behind it.
  * @param {{host, port}} [options.bbmd] Registers with this BBMD, and broadcasts through it.
- * @param {string} [options.broadcastHost] The subnet's broadcast address.
+ * @param {?string} [options.broadcastHost] The subnet's broadcast address.
  * @param {(device: object) => void} [options.onDevice] Called again when an entry changes.
  * @returns {Promise<{deviceInstance, name, vendorId, host, port, routedAddress,
  *     hasDuplicateInstance}[]>} `name` is null when it could not be read in time.
@@ -111,7 +121,7 @@ async function readDeviceAt(network, address, deviceList, signal) {
 export async function discoverDevices(network, timeoutMs, options) {
     const { link } = network;
     const { address, bbmd, onDevice } = options;
-    const { destination, frames } = planWhoIs(options);
+    const { destinations, frames } = planWhoIs(options);
     await link.open();
     if (bbmd) {
         await registerForeignDevice(link, bbmd, { signal: options.signal });
@@ -121,14 +131,15 @@ export async function discoverDevices(network, timeoutMs, options) {
     const { signal } = abortController;
     const deviceList = createDeviceList(onDevice);
     const nameReader = createNameReader(network, {
-        requestPort: destination.port,
+        requestPort: destinations[0].port,
         onName: deviceList.updateDevice,
         signal,
     });
     let sendCount = 0;
 
     async function sendWhoIs() {
-        if (sendCount < WHO_IS_SEND_COUNT) {
+        const destination = destinations[sendCount];
+        if (destination) {
             await Promise.all(frames.map((bytes) => link.sendDatagram(bytes, destination)));
             sendCount++;
         }
@@ -165,7 +176,7 @@ export async function discoverDevices(network, timeoutMs, options) {
     }).finally(() => abortController.abort());
     await Promise.allSettled([
         listening,
-        address && readDeviceAt(network, destination, deviceList, signal),
+        address && readDeviceAt(network, destinations[0], deviceList, signal),
     ]);
     const error = await listening;
     if (error !== null) {
