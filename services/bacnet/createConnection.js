@@ -11,6 +11,7 @@ import { waitForFrame } from './link/waitForFrame.js';
 import { createBatchPlanner } from './properties/createBatchPlanner.js';
 import { createPropertyReader } from './properties/createPropertyReader.js';
 import { readArray } from './properties/readArray.js';
+import { writeInSegments } from './properties/writeInSegments.js';
 import { createPeer } from './transport/createPeer.js';
 import { createTransport } from './transport/createTransport.js';
 import { MAX_SEGMENT_COUNT } from './transport/Transaction.js';
@@ -50,6 +51,7 @@ export function createConnection({ link, invokeIds }, address) {
         readBatch,
         readProperties,
         readArray: (ref, propertyId, options) => readArray(connection, ref, propertyId, options),
+        writeInSegments: (write, options) => writeInSegments(connection, write, options),
         addFallback: (fallback) => fallbacks.add(fallback),
         hasFallback: (fallback) => fallbacks.has(fallback),
         close: transport.close,
@@ -75,7 +77,8 @@ export function createConnection({ link, invokeIds }, address) {
         /** See createTransport.js. A request longer than the device accepts is never sent. */
         async sendRequest(request) {
             const limit = connection.maxApduLength;
-            const length = REQUEST_HEADER_LENGTH + request.payload.length;
+            const length =
+                REQUEST_HEADER_LENGTH + (request.segmentLength ?? request.payload.length);
             if (length > limit) {
                 throw new PlenumError(
                     ErrorCode.LIMIT_EXCEEDED,

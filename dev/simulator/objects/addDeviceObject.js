@@ -4,6 +4,7 @@ import { getObjectTypeName } from '../../../services/bacnet/codec/objectRef.js';
 import { splitWallClockMs } from '../../../utils/wallClock.js';
 import { RETRY_COUNT, SEGMENT_TIMEOUT_MS } from '../transport/createSegmentSender.js';
 import { DevicePropertyId as Id, defineText, defineValue, markOptional } from './properties.js';
+import { MAX_REQUEST_SEGMENT_COUNT } from '../transport/createSegmentReceiver.js';
 
 const { BIT_STRING, DATE, ENUMERATED, TIME, UNSIGNED } = ApplicationTag;
 
@@ -19,6 +20,7 @@ const LATER_SERVICE_BITS = { 26: 35, 29: 39 };
 
 const ADVERTISED_SEGMENTATION = {
     supported: Segmentation.TRANSMIT,
+    both: Segmentation.BOTH,
     advertised: Segmentation.BOTH,
     none: Segmentation.NONE,
 };
@@ -74,7 +76,13 @@ export function addDeviceObject(
             [Id.SEGMENTATION_SUPPORTED]: defineValue(ENUMERATED, () =>
                 getAdvertisedSegmentation(options),
             ),
-            [Id.MAX_SEGMENTS_ACCEPTED]: markOptional(defineValue(UNSIGNED, 1)),
+            [Id.MAX_SEGMENTS_ACCEPTED]: markOptional(
+                defineValue(UNSIGNED, () =>
+                    getAdvertisedSegmentation(options) === Segmentation.BOTH
+                        ? MAX_REQUEST_SEGMENT_COUNT
+                        : 1,
+                ),
+            ),
             [Id.APDU_SEGMENT_TIMEOUT]: markOptional(defineValue(UNSIGNED, SEGMENT_TIMEOUT_MS)),
             [Id.APDU_TIMEOUT]: defineValue(UNSIGNED, APDU_TIMEOUT_MS),
             [Id.NUMBER_OF_APDU_RETRIES]: defineValue(UNSIGNED, RETRY_COUNT),

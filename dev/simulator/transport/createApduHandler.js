@@ -4,6 +4,7 @@ import { decodeApdu } from '../../../services/bacnet/codec/apdu.js';
 import { TagReader } from '../../../services/bacnet/codec/TagReader.js';
 import { Refusal, createAbortReply, createRejectReply } from '../refusals.js';
 import { answerWhoIs } from '../services/answerWhoIs.js';
+import { createSegmentReceiver } from './createSegmentReceiver.js';
 import { SEGMENT_HEADER_LENGTH, createSegmentSender } from './createSegmentSender.js';
 
 const REQUEST_HEADER_LENGTH = 4;
@@ -23,7 +24,8 @@ function getReplyLimits(options, request) {
     const ownLimit = options.ignoresOwnApduLimit ? Infinity : options.maxApduLength;
     const apduLength = Math.min(request.maxApduLength, ownLimit);
     const maxUnsegmentedLength = apduLength - ACK_HEADER_LENGTH;
-    const canSegment = options.segmentation === 'supported' && request.maxSegmentCount > 1;
+    const canSegment =
+        ['supported', 'both'].includes(options.segmentation) && request.maxSegmentCount > 1;
     const segmentCount = Math.min(request.maxSegmentCount, MAX_SEGMENT_COUNT);
     const maxReplyLength = canSegment
         ? segmentCount * (apduLength - SEGMENT_HEADER_LENGTH)
@@ -42,7 +44,8 @@ function executeRequest(
     if (request.segment) {
         return createAbortReply('segmentation-not-supported');
     }
-    if (REQUEST_HEADER_LENGTH + request.payload.length > device.options.maxApduLength) {
+    const apduLength = REQUEST_HEADER_LENGTH + request.payload.length;
+    if (!request.isReassembled && apduLength > device.options.maxApduLength) {
         return createAbortReply('buffer-overflow');
     }
     if (handleService === undefined) {
@@ -83,6 +86,7 @@ function executeRequest(
 export function createApduHandler(device, { onRequestAnswered }) {
     const { options } = device;
     const segmentSender = createSegmentSender(device);
+    const receiveSegment = createSegmentReceiver(device);
     let busyUntil = 0;
 
     function answerRequest(request, peer) {
@@ -132,7 +136,11 @@ export function createApduHandler(device, { onRequestAnswered }) {
                 answerWhoIs(device, apdu, peer);
             }
         } else if (apdu.pduType === PduType.CONFIRMED_REQUEST && !peer.isBroadcast) {
-            acceptRequest(apdu, peer);
+            const isReceivable = apdu.segment !== null && options.segmentation === 'both';
+            const request = isReceivable ? receiveSegment(apdu, peer) : apdu;
+            if (request !== null) {
+                acceptRequest(request, peer);
+            }
         } else if (apdu.pduType === PduType.SEGMENT_ACK || apdu.pduType === PduType.ABORT) {
             segmentSender.handleTransferControl(peer, apdu);
         }

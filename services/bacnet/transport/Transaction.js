@@ -73,15 +73,22 @@ export class Transaction {
         this.start();
     }
 
+    getRequestPart() {
+        return { segment: null, payload: this.request.payload };
+    }
+
+    canRetransmit() {
+        return !this.request.isCommand;
+    }
+
     async transmit() {
         const { peer, roundTrip, counters, countInFlight } = this.context;
-        const { serviceChoice, payload, isCommand } = this.request;
         this.sendCount++;
         this.sentAt = Date.now();
         this.sendOrder = counters.requestCount + counters.retransmissionCount;
         this.isConcurrent = countInFlight() > 1;
         this.overlap = null;
-        if (!isCommand) {
+        if (this.canRetransmit()) {
             this.timer = setTimeout(() => this.retransmit(), roundTrip.getDelayMs(this.sendCount));
         }
         const fatalError = await peer.sendApdu({
@@ -89,8 +96,8 @@ export class Transaction {
             invokeId: this.invokeId,
             maxApduLength: MAX_APDU_LENGTH,
             maxSegmentCount: MAX_SEGMENT_COUNT,
-            serviceChoice,
-            payload,
+            serviceChoice: this.request.serviceChoice,
+            ...this.getRequestPart(),
         });
         if (fatalError !== null && !this.isStopped) {
             this.handlers.onError(fatalError);
@@ -147,7 +154,9 @@ export class Transaction {
 
     /** Handles a reply from the peer that carries this transaction's invoke ID. */
     handleReply(apdu, source) {
-        if ('serviceChoice' in apdu && apdu.serviceChoice !== this.request.serviceChoice) {
+        const isOtherService =
+            'serviceChoice' in apdu && apdu.serviceChoice !== this.request.serviceChoice;
+        if (isOtherService || apdu.pduType === PduType.SEGMENT_ACK) {
             return;
         }
         try {

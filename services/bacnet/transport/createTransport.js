@@ -6,6 +6,7 @@ import { createCancelledError } from '../createCancelledError.js';
 import { canMatchHost } from '../link/addresses.js';
 import { createInFlightLimit } from './createInFlightLimit.js';
 import { createRoundTripEstimator } from './createRoundTripEstimator.js';
+import { SegmentedCommand } from './SegmentedCommand.js';
 import { createAbortApdu, Transaction } from './Transaction.js';
 
 export const REQUEST_TIMEOUT_MS = 8000;
@@ -15,6 +16,7 @@ const MESSAGE_TOO_LONG = 4;
 const REPLY_TYPES = [
     PduType.SIMPLE_ACK,
     PduType.COMPLEX_ACK,
+    PduType.SEGMENT_ACK,
     PduType.ERROR,
     PduType.REJECT,
     PduType.ABORT,
@@ -126,7 +128,8 @@ export function createTransport({ link, peer, invokeIds }) {
         if (call.progressCount !== progressCount) {
             restartDeadline(call);
         }
-        call.transaction = new Transaction(call.request, context, {
+        const TransactionClass = call.request.segmentLength ? SegmentedCommand : Transaction;
+        call.transaction = new TransactionClass(call.request, context, {
             onResult: (result) => resolveCall(call, result),
             onError: (error) => rejectCall(call, error),
             onRequeue: () => requeueCall(call),
@@ -207,6 +210,7 @@ export function createTransport({ link, peer, invokeIds }) {
      *     It returns undefined for a reply that belongs to another request, which is dropped
      *     like a malformed one: a read fails only when two of its transmissions get such replies.
      * @param {boolean} [request.isCommand] Changes the device, so it is sent only once.
+     * @param {number} [request.segmentLength] Sends a command in segments of this many bytes.
      * @param {boolean} [request.isUserAction] Goes first, and may use the reserved slot.
      * @param {boolean} [request.hasUnsegmentedAlternative] Fails soon when segments stall.
      * @param {number} [request.timeoutMs]

@@ -32,53 +32,70 @@ function createElementWrites(propertyId, elements, indexes) {
     }));
 }
 
+/** Returns the plan of one property, with writes by index only when it exceeds one APDU. */
+function createPlan(propertyId, elements, listIndexedWrites, maxApduLength) {
+    const wholeWrite = { propertyId, valueBytes: concatBytes(elements) };
+    const indexedWrites = fitsInApdu(wholeWrite, maxApduLength) ? null : listIndexedWrites();
+    return { wholeWrite, indexedWrites };
+}
+
+function createResizeWrite(length) {
+    const valueBytes = new TagWriter().writeUnsigned(length).toBytes();
+    return { propertyId: PropertyId.EXCEPTION_SCHEDULE, arrayIndex: 0, valueBytes };
+}
+
+function listExceptionWrites(target, current, elements) {
+    const indexes = orderExceptionWrites(current.exceptions, target.exceptions);
+    const elementWrites = createElementWrites(PropertyId.EXCEPTION_SCHEDULE, elements, indexes);
+    const currentLength = current.exceptions.length;
+    if (elements.length === currentLength) {
+        return elementWrites;
+    }
+    const resizeWrite = createResizeWrite(elements.length);
+    // Writing the current length changes nothing, and shows a refusal to resize before any
+    // element has moved.
+    return elements.length > currentLength
+        ? [resizeWrite, ...elementWrites]
+        : [createResizeWrite(currentLength), ...elementWrites, resizeWrite];
+}
+
 function planWeeklyWrites(target, current, maxApduLength) {
     const changedDays = listChangedDays(target, current);
     if (changedDays.length === 0) {
-        return [];
+        return null;
     }
     const propertyId = PropertyId.WEEKLY_SCHEDULE;
     const entryLists = target.weekly.map(({ entries }) => entries);
     const elements = encodeElements(entryLists, encodeDay, target.datatype);
-    const wholeWrite = { propertyId, valueBytes: concatBytes(elements) };
-    return fitsInApdu(wholeWrite, maxApduLength)
-        ? [wholeWrite]
-        : createElementWrites(propertyId, elements, changedDays);
+    const listIndexedWrites = () => createElementWrites(propertyId, elements, changedDays);
+    return createPlan(propertyId, elements, listIndexedWrites, maxApduLength);
 }
 
 function planExceptionWrites(target, current, maxApduLength) {
     if (areExceptionsEqual(target, current)) {
-        return [];
+        return null;
     }
-    const propertyId = PropertyId.EXCEPTION_SCHEDULE;
     const elements = encodeElements(target.exceptions, encodeException, target.datatype);
-    const wholeWrite = { propertyId, valueBytes: concatBytes(elements) };
-    if (fitsInApdu(wholeWrite, maxApduLength)) {
-        return [wholeWrite];
-    }
-    const lengthBytes = new TagWriter().writeUnsigned(elements.length).toBytes();
-    const resizeWrite = { propertyId, arrayIndex: 0, valueBytes: lengthBytes };
-    const indexes = orderExceptionWrites(current.exceptions, target.exceptions);
-    return [
-        ...(elements.length > current.exceptions.length ? [resizeWrite] : []),
-        ...createElementWrites(propertyId, elements, indexes),
-        ...(elements.length < current.exceptions.length ? [resizeWrite] : []),
-    ];
+    const listIndexedWrites = () => listExceptionWrites(target, current, elements);
+    return createPlan(PropertyId.EXCEPTION_SCHEDULE, elements, listIndexedWrites, maxApduLength);
 }
 
 /**
- * Lists the writes that turn `current` into `target`. A changed property is written whole, which
- * is atomic, unless it exceeds one APDU. Exceptions go first: a full array is the most common
- * refusal, and then nothing has changed yet.
- * @returns {{propertyId: number, arrayIndex?: number, valueBytes: Uint8Array}[]}
+ * Plans the writes that turn `current` into `target`, one plan for each changed property. It is
+ * written whole, which is atomic, unless it exceeds one APDU: then it has `indexedWrites`.
+ * Exceptions go first: a full array is the most common refusal, and then nothing has changed yet.
+ * @returns {{wholeWrite: Write, indexedWrites: ?Write[]}[]} A Write is
+ *     `{propertyId, arrayIndex?, valueBytes}`.
  * @throws LIMIT_EXCEEDED when one day or exception alone exceeds `maxApduLength` (bytes).
  */
 export function planScheduleWrites(target, current, maxApduLength) {
-    const writes = [
-        ...planExceptionWrites(target, current, maxApduLength),
-        ...planWeeklyWrites(target, current, maxApduLength),
-    ];
-    const oversizedWrite = writes.find((write) => !fitsInApdu(write, maxApduLength));
+    const plans = [
+        planExceptionWrites(target, current, maxApduLength),
+        planWeeklyWrites(target, current, maxApduLength),
+    ].filter((plan) => plan !== null);
+    const oversizedWrite = plans
+        .flatMap(({ indexedWrites }) => indexedWrites ?? [])
+        .find((write) => !fitsInApdu(write, maxApduLength));
     if (oversizedWrite) {
         const { propertyId, arrayIndex } = oversizedWrite;
         throw new PlenumError(
@@ -87,5 +104,5 @@ export function planScheduleWrites(target, current, maxApduLength) {
             { details: { subject: 'bytes in one day or exception', limit: maxApduLength } },
         );
     }
-    return writes;
+    return plans;
 }

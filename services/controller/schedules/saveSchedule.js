@@ -32,14 +32,31 @@ async function prepareSave(connection, schedule, { original, expected }, options
         throw new PlenumError(ErrorCode.SCHEDULE_CHANGED, message);
     }
     throwIfAborted(options.signal);
-    return { current, writes: planScheduleWrites(schedule, current, connection.maxApduLength) };
+    return { current, plans: planScheduleWrites(schedule, current, connection.maxApduLength) };
 }
 
-/** Sends the writes in order, and stops at the first failure. Returns its error, if any. */
-async function sendWrites(connection, ref, writes, { signal }) {
+/** Writes one property. A device that refuses the first write by index gets it in segments. */
+async function sendPlan(connection, ref, { wholeWrite, indexedWrites }, options) {
+    const [firstWrite, ...laterWrites] = indexedWrites ?? [wholeWrite];
     try {
-        for (const write of writes) {
-            await connection.writeProperty({ ref, ...write }, { signal });
+        await connection.writeProperty({ ref, ...firstWrite }, options);
+    } catch (error) {
+        const isIndexRefused = indexedWrites !== null && isDeviceFailure(error);
+        if (isIndexRefused && (await connection.writeInSegments({ ref, ...wholeWrite }, options))) {
+            return;
+        }
+        throw error;
+    }
+    for (const write of laterWrites) {
+        await connection.writeProperty({ ref, ...write }, options);
+    }
+}
+
+/** Sends the plans in order, and stops at the first failure. Returns its error, if any. */
+async function sendPlans(connection, ref, plans, { signal }) {
+    try {
+        for (const plan of plans) {
+            await sendPlan(connection, ref, plan, { signal });
         }
         return undefined;
     } catch (error) {
@@ -66,13 +83,13 @@ function getFailureStatus(hasChanged, writeError) {
 /** Validates, reads again, writes and verifies. See writeSchedule in createScheduleCalls.js. */
 export async function saveSchedule(connection, schedule, { original, expected, signal }) {
     const options = { isUserAction: true, signal };
-    let plan;
+    let prepared;
     try {
-        plan = await prepareSave(connection, schedule, { original, expected }, options);
+        prepared = await prepareSave(connection, schedule, { original, expected }, options);
     } catch (error) {
         return { writeStatus: 'notSent', schedule: null, error };
     }
-    const writeError = await sendWrites(connection, original.ref, plan.writes, options);
+    const writeError = await sendPlans(connection, original.ref, prepared.plans, options);
     let held;
     try {
         held = await readBack(connection, schedule, writeError, options);
@@ -82,6 +99,6 @@ export async function saveSchedule(connection, schedule, { original, expected, s
     if (haveEqualEntries(held, schedule)) {
         return { writeStatus: 'applied', schedule: held };
     }
-    const writeStatus = getFailureStatus(!haveEqualEntries(held, plan.current), writeError);
+    const writeStatus = getFailureStatus(!haveEqualEntries(held, prepared.current), writeError);
     return { writeStatus, schedule: held, error: writeError };
 }
