@@ -94,7 +94,7 @@ export class Transaction {
         const fatalError = await peer.sendApdu({
             pduType: PduType.CONFIRMED_REQUEST,
             invokeId: this.invokeId,
-            maxApduLength: MAX_APDU_LENGTH,
+            maxApduLength: this.request.acceptedApduLength ?? MAX_APDU_LENGTH,
             maxSegmentCount: MAX_SEGMENT_COUNT,
             serviceChoice: this.request.serviceChoice,
             ...this.getRequestPart(),

@@ -213,6 +213,7 @@ export function createTransport({ link, peer, invokeIds }) {
      * @param {number} [request.segmentLength] Sends a command in segments of this many bytes.
      * @param {boolean} [request.isUserAction] Goes first, and may use the reserved slot.
      * @param {boolean} [request.hasUnsegmentedAlternative] Fails soon when segments stall.
+     * @param {number} [request.acceptedApduLength] A standard length that the reply must fit.
      * @param {number} [request.timeoutMs]
      * @param {() => void} [request.onSend] Called when the request leaves the queue for the socket.
      * @param {AbortSignal} [request.signal]
