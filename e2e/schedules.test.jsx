@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { PropertyId } from '../constants/bacnetProperties.js';
 import { createErrorReply } from '../dev/simulator/refusals.js';
+import { addSchedule } from '../dev/simulator/schedules/addSchedule.js';
 import {
     buildEntries,
     buildHourlyValues,
@@ -61,6 +62,16 @@ describe('the list', () => {
         expect(
             getControl(/^Free cooling season, .*Outside its effective period/),
         ).toBeOnTheScreen();
+    });
+
+    test('finds a schedule that was added since it was read', async () => {
+        const { fakeController } = await renderConnectedApp();
+        const device = fakeController.getDevice(AHU_PANEL.host);
+        [1, 2, 3, 4].forEach((instance) => device.removeObject(`schedule:${instance}`));
+        await openRoute('/site/schedules');
+        addSchedule(device, { ref: 'schedule:9', name: 'Night setback' });
+        await pressControl('Check again');
+        expect(getControl(/^Night setback/)).toBeOnTheScreen();
     });
 
     test('on a tablet, asks before another schedule replaces a draft', async () => {

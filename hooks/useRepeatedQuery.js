@@ -6,7 +6,8 @@ import { useIsScreenVisible } from './useIsScreenVisible.js';
 /**
  * A useControllerQuery that runs again `intervalMs` after each result while its screen is visible,
  * and at once when the screen returns after longer. `load` also receives `data`, the last result,
- * to build on. `isRefreshing` covers only `refresh()`, so the repeats show no spinner.
+ * to build on, and `isUserRefresh`. That and `isRefreshing` cover only `refresh()`, so the repeats
+ * show no spinner.
  */
 export function useRepeatedQuery(load, dependencies, intervalMs) {
     const isScreenVisible = useIsScreenVisible();
@@ -14,7 +15,7 @@ export function useRepeatedQuery(load, dependencies, intervalMs) {
     const dataRef = useRef(undefined);
     const settledAtRef = useRef(0);
     const query = useControllerQuery(
-        (client, options) => load(client, { ...options, data: dataRef.current }),
+        (client, options) => load(client, { ...options, data: dataRef.current, isUserRefresh }),
         dependencies,
     );
     const { data, reload } = query;

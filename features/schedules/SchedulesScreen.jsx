@@ -97,7 +97,9 @@ function SchedulesPlaceholder({ query }) {
 }
 
 export default function SchedulesScreen() {
-    const query = useScheduleQuery((client, { signal }) => client.listSchedules({ signal }));
+    const query = useScheduleQuery((client, { isUserRefresh, signal }) =>
+        client.listSchedules({ isRefresh: isUserRefresh, signal }),
+    );
 
     return (
         <Screen

@@ -47,9 +47,12 @@ export function createScheduleCalls(getConnection, { readPoints }) {
     }
 
     return {
-        /** @returns {Promise<(Schedule|{ref, name, error})[]>} An unreadable one has `error`. */
-        async listSchedules({ signal } = {}) {
-            const refs = await getConnection().listObjects({ signal });
+        /**
+         * `isRefresh` reads the controller's object list again, to find added schedules.
+         * @returns {Promise<(Schedule|{ref, name, error})[]>} An unreadable one has `error`.
+         */
+        async listSchedules({ isRefresh, signal } = {}) {
+            const refs = await getConnection().listObjects({ isRefresh, signal });
             const scheduleRefs = refs.filter((ref) => getObjectTypeName(ref) === 'schedule');
             return readSchedules(scheduleRefs, { signal });
         },
