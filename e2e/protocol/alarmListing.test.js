@@ -181,6 +181,17 @@ describe('the list', () => {
         expect(alarms.map((alarm) => alarm.sourceRef)).toEqual(refs.toSpliced(2, 1));
     });
 
+    test.each([1476, 480])(
+        'is complete when a full page of %i bytes overflows',
+        async (maxApduLength) => {
+            device.setOptions({ maxApduLength, segmentation: 'none' });
+            device.alarms.setOptions({ overflowsFullPage: true });
+            addZoneAlarms(device, 60);
+
+            expect(await connectAndList()).toHaveLength(60);
+        },
+    );
+
     test('fails when the device promises more events and sends none', async () => {
         device.addService(GET_EVENT_INFORMATION, () => Uint8Array.of(0x0e, 0x0f, 0x19, 0x01));
 

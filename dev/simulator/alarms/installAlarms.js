@@ -16,6 +16,8 @@ const DEFAULT_ALARM_OPTIONS = Object.freeze({
     hasAlarmSummary: true,
     /** The page after an alarm that has just cleared is empty. */
     losesPagePosition: false,
+    /** Answers unknown-object when the list exceeds a page of the device's own APDU length. */
+    overflowsFullPage: false,
     refusesRepeatedAcknowledgement: false,
     /** OFFNORMAL does not match a transition to HIGH_LIMIT or LOW_LIMIT. */
     requiresExactEventState: false,
@@ -121,7 +123,7 @@ export function installAlarms(device, definitions) {
         }
     });
     device.addService(ConfirmedService.GET_EVENT_INFORMATION, (request) =>
-        getEventInformation({ events, options }, request),
+        getEventInformation({ device, events, options }, request),
     );
     device.addService(ConfirmedService.GET_ALARM_SUMMARY, () =>
         getAlarmSummary({ events, options }),

@@ -6,6 +6,7 @@ const NOTIFY_TYPE_ALARM = 0;
 
 /** The closing tag of the list and the moreEvents flag. */
 const PAGE_TRAILER_LENGTH = 3;
+const ACK_HEADER_LENGTH = 3;
 
 function isListed(event) {
     return event.eventState !== EventState.NORMAL || event.getAckedTransitions().includes(false);
@@ -36,7 +37,7 @@ function listEventsAfter(events, lastReceivedRef, options) {
 }
 
 /** Answers GetEventInformation with as many events as one APDU holds. */
-export function getEventInformation({ events, options }, { reader, maxUnsegmentedLength }) {
+export function getEventInformation({ device, events, options }, { reader, maxUnsegmentedLength }) {
     if (!options.hasEventInformation) {
         throw createRejectReply('unrecognized-service');
     }
@@ -53,6 +54,10 @@ export function getEventInformation({ events, options }, { reader, maxUnsegmente
             break;
         }
         writer.writeRawBytes(summary);
+    }
+    const isFullPage = maxUnsegmentedLength + ACK_HEADER_LENGTH === device.options.maxApduLength;
+    if (options.overflowsFullPage && hasMoreEvents && isFullPage) {
+        throw createErrorReply('object', 'unknown-object');
     }
     return writer.writeClosingTag(0).writeBoolean(hasMoreEvents, 1).toBytes();
 }

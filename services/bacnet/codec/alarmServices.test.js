@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { EventState } from '../../../constants/bacnetEvents.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
+import { formatHex, parseHex } from '../../../dev/hex.js';
 import {
     decodeGetAlarmSummaryAck,
     decodeGetEventInformationAck,
@@ -22,8 +23,6 @@ const ACKNOWLEDGE_HIGH_LIMIT =
 const ACKNOWLEDGE_NORMAL =
     '09011c0080000129003e2ea47f010b01b4050830022f3f4d0f00436865636b65642064616d7065725e2ea47f010b01b40c0000002f5f';
 
-const parseHex = (hex) => Uint8Array.from(Buffer.from(hex, 'hex'));
-const formatHex = (bytes) => Buffer.from(bytes).toString('hex');
 const createReader = (hex) => new TagReader(parseHex(hex));
 
 const REQUEST = {

@@ -14,6 +14,7 @@ import { isUnknownObject } from '../../bacnet/codec/deviceErrors.js';
 
 const MAX_ALARM_COUNT = 2000;
 const MAX_LISTING_ATTEMPTS = 3;
+const REDUCED_APDU_LENGTHS = [1024, 480, 206, 128];
 const EVENT_TIMESTAMPS_LENGTH_BYTES = 36;
 
 function assertAlarmCount(alarmCount) {
@@ -26,29 +27,18 @@ function assertAlarmCount(alarmCount) {
     }
 }
 
-async function readPage(connection, lastReceivedRef, options) {
-    try {
-        return await connection.sendRequest({
-            serviceChoice: ConfirmedService.GET_EVENT_INFORMATION,
-            payload: encodeGetEventInformation(lastReceivedRef),
-            decodeReply: decodeGetEventInformationAck,
-            ...options,
-        });
-    } catch (error) {
-        if (lastReceivedRef !== null && isUnknownObject(error)) {
-            return { summaries: [], hasMoreEvents: false };
-        }
-        throw error;
-    }
-}
-
 /** `unansweredRef` is set when the list ended with an empty page after that ref. */
 async function readPages(connection, options) {
     const summariesByRef = new Map();
     let lastReceivedRef = null;
     let page;
     do {
-        page = await readPage(connection, lastReceivedRef, options);
+        page = await connection.sendRequest({
+            serviceChoice: ConfirmedService.GET_EVENT_INFORMATION,
+            payload: encodeGetEventInformation(lastReceivedRef),
+            decodeReply: decodeGetEventInformationAck,
+            ...options,
+        });
         const previousCount = summariesByRef.size;
         page.summaries.forEach((summary) => summariesByRef.set(summary.ref, summary));
         assertAlarmCount(summariesByRef.size);
@@ -68,19 +58,38 @@ async function readPages(connection, options) {
  * Reads every page of GetEventInformation.
  *
  * When the last alarm of a page clears before the next request, a device may lose its position and
- * answer with an empty page or unknown-object, which would hide the remaining alarms. So such an
- * end counts only when a second listing ends at the same alarm.
+ * answer with an empty page, which would hide the remaining alarms. So such an end counts only when
+ * a second listing ends at the same alarm.
+ *
+ * unknown-object means that the alarm's object was deleted or, from bacnet-stack 1.9, that a full
+ * page overflowed the device's buffer. A new listing with shorter pages recovers from both.
  */
 export async function readEventInformation(connection, options) {
+    let acceptedApduLength;
     let previousUnansweredRef = null;
+    let lastError;
     for (let attempt = 0; attempt < MAX_LISTING_ATTEMPTS; attempt += 1) {
-        const { summaries, unansweredRef } = await readPages(connection, options);
-        if (unansweredRef === null || unansweredRef === previousUnansweredRef) {
-            return summaries;
+        try {
+            const { summaries, unansweredRef } = await readPages(connection, {
+                ...options,
+                acceptedApduLength,
+            });
+            if (unansweredRef === null || unansweredRef === previousUnansweredRef) {
+                return summaries;
+            }
+            previousUnansweredRef = unansweredRef;
+            lastError = createMalformedError(`The event list was cut short after ${unansweredRef}`);
+        } catch (error) {
+            if (!isUnknownObject(error)) {
+                throw error;
+            }
+            acceptedApduLength = REDUCED_APDU_LENGTHS.find(
+                (length) => length < connection.maxApduLength,
+            );
+            lastError = error;
         }
-        previousUnansweredRef = unansweredRef;
     }
-    throw createMalformedError(`The event list was cut short ${MAX_LISTING_ATTEMPTS} times`);
+    throw lastError;
 }
 
 /** Reads the active alarms with GetAlarmSummary, which gives no timestamps or priorities. */
