@@ -23,14 +23,15 @@ const phoneProject = {
         '\\.m?[jt]sx?$': [
             'babel-jest',
             {
-                presets: ['expo/internal/babel-preset'],
-                caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+                // Reanimated is mocked, so no function runs as a worklet.
+                presets: [['expo/internal/babel-preset', { reanimated: false }]],
+                caller: { name: 'metro', bundler: 'metro', platform: 'ios', engine: 'hermes' },
             },
         ],
     },
     transformIgnorePatterns: [
         '/node_modules/(?!(react-native|@react-native|expo|@expo|@gorhom|@noble|standard-navigation|d3-|internmap))',
-        '/node_modules/react-native-reanimated/plugin/',
+        '/node_modules/expo-router/build/',
         '/node_modules/@react-native/babel-preset/',
     ],
 };
