@@ -169,6 +169,8 @@ describe('Connect', () => {
     test('another controller at the address connects only once it is accepted', async () => {
         const identity = { deviceInstance: 7, vendorId: 555, name: 'AHU-7' };
         await renderConnectedApp({ controller: { ...AHU_PANEL, identity } });
+        // The app first looks for device 7 behind this address, in case it is a router.
+        await advanceTime(2000);
         expect(screen.getByText(/Device instance: was 7, now 1020/)).toBeOnTheScreen();
 
         await pressControl('Use this controller');

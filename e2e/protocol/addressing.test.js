@@ -62,6 +62,14 @@ describe('a device behind a router', () => {
         expect(identity.deviceInstance).toBe(12);
     });
 
+    test('is found by its instance alone', async () => {
+        bench.attachRouter([createSmallDevice({}, 12), createSmallDevice({}, 13)]);
+
+        await runUntilSettled(bench.client.reach(DEVICE_HOST, BACNET_PORT, { deviceInstance: 13 }));
+
+        expect(bench.client.getNetworkStatus().routedAddress.macAddress).toEqual(Uint8Array.of(13));
+    });
+
     test('gets one request at a time', async () => {
         const device = createGeneratedDevice({
             pointCount: 60,

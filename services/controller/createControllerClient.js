@@ -7,6 +7,7 @@ import { createInvokeIdPool } from '../bacnet/transport/createInvokeIdPool.js';
 import { createAlarmCalls } from './alarms/createAlarmCalls.js';
 import { createDeviceCalls } from './device/createDeviceCalls.js';
 import { createRemoteDevice } from './device/createRemoteDevice.js';
+import { findRoutedAddress } from './device/findRoutedAddress.js';
 import { discoverDevices } from './discovery/discoverDevices.js';
 import { createLoginCalls } from './login/createLoginCalls.js';
 import { createPointCalls } from './points/createPointCalls.js';
@@ -43,6 +44,12 @@ export function createControllerClient({ openSocket, getRandomBytes }) {
         device = null;
     }
 
+    function openDevice(address) {
+        closeDevice();
+        device = createRemoteDevice(network, address);
+        return device;
+    }
+
     /** Frees the standard port for the next client. */
     function closeLinkIfIdle() {
         if (device === null && discoveryCount === 0) {
@@ -66,6 +73,7 @@ export function createControllerClient({ openSocket, getRandomBytes }) {
         /**
          * Connects to the device at the address, in one attempt of 8 s, and drops any earlier one.
          * Throws UNREACHABLE, or IDENTITY_MISMATCH when it is not the given `deviceInstance`.
+         * Without `routedAddress`, that instance is also looked for behind the host.
          *
          * @param {{deviceInstance?: ?number, routedAddress?: ?{networkNumber, macAddress},
          *     bbmd?: ?{host, port}, signal?: AbortSignal}} [options]
@@ -78,10 +86,18 @@ export function createControllerClient({ openSocket, getRandomBytes }) {
                 options.deviceInstance === WILDCARD_INSTANCE
                     ? null
                     : (options.deviceInstance ?? null);
-            closeDevice();
-            const newDevice = createRemoteDevice(network, { host, port, routedAddress, bbmd });
-            device = newDevice;
+            let newDevice = openDevice({ host, port, routedAddress, bbmd });
             try {
+                const attempt = newDevice.identify({ deviceInstance, signal });
+                if (deviceInstance === null || routedAddress !== null) {
+                    return await attempt;
+                }
+                const target = { host, port, deviceInstance };
+                const foundAddress = await findRoutedAddress(link, target, attempt, { signal });
+                if (foundAddress === null || device !== newDevice) {
+                    return await attempt;
+                }
+                newDevice = openDevice({ host, port, routedAddress: foundAddress, bbmd });
                 return await newDevice.identify({ deviceInstance, signal });
             } catch (error) {
                 if (device === newDevice) {

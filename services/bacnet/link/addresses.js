@@ -5,6 +5,11 @@ import { PlenumError } from '../../../utils/PlenumError.js';
 const IPV4_PATTERN = /^\d{1,3}(\.\d{1,3}){3}$/;
 const MAX_PORT = 65535;
 
+export const ALL_NETWORKS = {
+    networkNumber: GLOBAL_BROADCAST_NETWORK,
+    macAddress: new Uint8Array(0),
+};
+
 function isIntegerBetween(value, min, max) {
     return Number.isInteger(value) && value >= min && value <= max;
 }

@@ -1,16 +1,11 @@
-import {
-    BACNET_PORT,
-    BvlcFunction,
-    BvlcResult,
-    GLOBAL_BROADCAST_NETWORK,
-} from '../../../constants/bacnetProtocol.js';
+import { BACNET_PORT, BvlcFunction, BvlcResult } from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { createLinkedAbortController } from '../../../utils/abortSignals.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
 import { encodeFrame } from '../../bacnet/codec/frame.js';
 import { decodeIAm, WHO_IS_APDU } from '../../bacnet/codec/whoIs.js';
 import { createConnection } from '../../bacnet/createConnection.js';
-import { canMatchHost, getRoutedAddressKey } from '../../bacnet/link/addresses.js';
+import { ALL_NETWORKS, canMatchHost, getRoutedAddressKey } from '../../bacnet/link/addresses.js';
 import {
     createBbmdRefusedError,
     getBbmdResult,
@@ -21,7 +16,6 @@ import { readWildcardIdentity } from '../device/identifyDevice.js';
 import { createNameReader } from './createNameReader.js';
 
 const LIMITED_BROADCAST_HOST = '255.255.255.255';
-const ALL_NETWORKS = { networkNumber: GLOBAL_BROADCAST_NETWORK, macAddress: new Uint8Array(0) };
 const WHO_IS_INTERVAL_MS = 1000;
 const MAX_DEVICE_COUNT = 5000;
 
