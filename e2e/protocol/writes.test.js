@@ -174,6 +174,14 @@ describe('when the answer to a write is lost', () => {
         expect(device.writes).toHaveLength(1);
     });
 
+    test('does not wait for the timeout before it reads back', async () => {
+        bench.dropDatagrams(isWriteAck);
+
+        await writePoint(72);
+
+        expect(bench.client.getNetworkStatus().timeoutCount).toBe(0);
+    });
+
     test('confirms a release in the same way', async () => {
         setpoint.writeSlot(8, 70);
         bench.dropDatagrams(isWriteAck);

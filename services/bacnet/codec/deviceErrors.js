@@ -93,6 +93,7 @@ export function isTransientFailure(error) {
         'busy',
         'device-busy',
         'configuration-in-progress',
+        'out-of-resources',
         'preempted-by-higher-priority-task',
         'application-exceeded-reply-time',
         'tsm-timeout',

@@ -1,7 +1,7 @@
 import { Fallback } from '../../../constants/bacnetFallbacks.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
-import { hasDeviceReason, isUnknownObject } from '../codec/deviceErrors.js';
+import { hasDeviceReason, isTransientFailure, isUnknownObject } from '../codec/deviceErrors.js';
 
 const DEFAULT_LIMIT = { subject: 'entries in one list', limit: 20_000 };
 /** The Complex-ACK header, the object and property identifiers, and the tags around the value. */
@@ -19,11 +19,12 @@ function assertWithinLimit(ref, propertyId, elementCount, { subject, limit }) {
 
 /**
  * Reads every element of a BACnetARRAY: whole when it can, and otherwise by index. Index 0 is
- * always read, because some devices cut a whole-array reply short without saying so.
+ * read too, because some devices cut a whole-array reply short without saying so.
  *
  * @param {object} options
  * @param {(reader: TagReader) => unknown} [options.decodeElement] Consumes one element.
  * @param {number} [options.elementLength] Expected size of one encoded element in bytes.
+ * @param {number} [options.knownLength] That many elements are read by index at once.
  * @param {{subject: string, limit: number}} [options.elementLimit] Details of LIMIT_EXCEEDED.
  * @param {(progress: {loadedCount: number, totalCount: number}) => void} [options.onProgress]
  * @returns {Promise<unknown[]>} Rejects with the device's error when the property is absent.
@@ -32,6 +33,7 @@ export async function readArray(connection, ref, propertyId, options = {}) {
     const {
         decodeElement = (reader) => reader.readAnyValue(),
         elementLength,
+        knownLength,
         elementLimit = DEFAULT_LIMIT,
         onProgress,
         signal,
@@ -89,6 +91,10 @@ export async function readArray(connection, ref, propertyId, options = {}) {
         return [...firstElements, ...results.map((result) => result.value)];
     }
 
+    if (knownLength !== undefined) {
+        return readByIndex([], knownLength);
+    }
+
     // With segmentation the whole array is likely to arrive, so it does not wait for the length.
     const isBatchingUsed = !connection.hasFallback(Fallback.SINGLE_READS);
     const isWholeReadFirst =
@@ -99,7 +105,11 @@ export async function readArray(connection, ref, propertyId, options = {}) {
         readLength(),
         isWholeReadFirst ? readWhole(isBatchingUsed) : null,
     ]);
-    if (isUnknownObject(length.error) || hasDeviceReason(length.error, 'unknown-property')) {
+    if (
+        isUnknownObject(length.error) ||
+        hasDeviceReason(length.error, 'unknown-property') ||
+        isTransientFailure(length.error)
+    ) {
         throw length.error;
     }
     if (length.error) {

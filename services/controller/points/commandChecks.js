@@ -24,23 +24,16 @@ export function assertWritableValue(point, value) {
     if (!isValidValue(point, value)) {
         throw new PlenumError(ErrorCode.INVALID_VALUE, `${value} is not a ${type} value of ${ref}`);
     }
-    // The limits are float32, so a typed 0.1 must be rounded in the same way to equal one.
+    // Compared as the float32 that is sent, so that a typed 0.1 equals a limit of 0.1.
     const storedValue = Math.fround(value);
     if (
         type === 'analog' &&
-        (storedValue < (min ?? -Infinity) || storedValue > (max ?? Infinity))
+        (storedValue < Math.fround(min ?? -Infinity) || storedValue > Math.fround(max ?? Infinity))
     ) {
         throw new PlenumError(
             ErrorCode.OUT_OF_RANGE,
             `${value} is outside the range ${min} to ${max} of ${ref}`,
             { details: { min, max } },
         );
-    }
-}
-
-/** Throws POINT_NOT_FOUND when the device has no such object. */
-export function assertPointExists({ ref, errorCode }) {
-    if (errorCode === ErrorCode.POINT_NOT_FOUND) {
-        throw new PlenumError(errorCode, `The device has no point ${ref}`);
     }
 }

@@ -1,5 +1,3 @@
-import { assertPointExists } from './commandChecks.js';
-
 /**
  * The client's calls for analog, binary and multi-state objects. pointModel.js describes Point
  * and PointDetail. Each call except `subscribe` takes a trailing `{ signal }`.
@@ -11,7 +9,7 @@ export function createPointCalls(getDevice) {
         /**
          * Resolves with every Point; only its name, value, units and status flags are read.
          * `onProgress` gets `{ points, loadedCount, totalCount }`, where `points` are the new ones.
-         * The list of objects is read once for each connection, and again when `isRefresh` is set.
+         * The list of objects is read again when its length has changed, or `isRefresh` is set.
          */
         listPoints: async (options) => getDevice().pointReader.listPoints(options),
 
@@ -22,13 +20,14 @@ export function createPointCalls(getDevice) {
         readPointDetails: async (refs, options) =>
             getDevice().pointReader.readPointDetails(refs, options),
 
-        /** Resolves with one PointDetail, ahead of background reads. Throws POINT_NOT_FOUND. */
-        async readPoint(ref, { signal } = {}) {
-            const options = { signal, isUserAction: true };
-            const [point] = await getDevice().pointReader.readPointDetails([ref], options);
-            assertPointExists(point);
-            return point;
-        },
+        /**
+         * Resolves with one PointDetail, ahead of background reads. Throws POINT_NOT_FOUND, and
+         * the device's error when it is too busy to give the whole point.
+         */
+        readPoint: async (ref, options) => getDevice().pointReader.readPoint(ref, options),
+
+        /** Makes readPoints read names, units and limits again, as after a new program. */
+        clearPointCache: () => getDevice().pointReader.clearCache(),
 
         /** Resolves with the PointDetail of each point that is commanded or out of service. */
         listHeldPoints: async (options) => getDevice().pointReader.listHeldPoints(options),

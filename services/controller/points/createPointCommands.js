@@ -1,6 +1,6 @@
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
-import { assertCommandable, assertPointExists, assertWritableValue } from './commandChecks.js';
+import { assertCommandable, assertWritableValue } from './commandChecks.js';
 import { sendCommand } from './sendCommand.js';
 
 /** Checks and sends the commands of one connection, one at a time for each point. */
@@ -10,22 +10,11 @@ export function createPointCommands(connection, pointReader) {
     /** Returns `{ point, detail }` from the last read, and reads the point first if need be. */
     async function getEarlierState(ref, { isDetailRequired, signal }) {
         const cached = pointReader.getCachedPoint(ref);
-        if (cached === null || (isDetailRequired && cached.detail === null)) {
-            const options = { signal, isUserAction: true };
-            const [point] = await pointReader.readPointDetails([ref], options);
-            assertPointExists(point);
+        if (cached !== null && !(isDetailRequired && cached.detail === null)) {
+            return { ...cached };
         }
-        const { point, detail } = pointReader.getCachedPoint(ref) ?? {};
-        if (!point) {
-            throw new PlenumError(
-                ErrorCode.DEVICE_ERROR,
-                `The limits of ${ref} could not be read`,
-                {
-                    details: { errorClass: 'device', reason: 'device-busy' },
-                },
-            );
-        }
-        return { point, detail };
+        const detail = await pointReader.readPoint(ref, { signal });
+        return { point: detail, detail };
     }
 
     async function runCommand(ref, priority, { isRelease, value, signal }) {

@@ -1,4 +1,5 @@
 import { ErrorCode } from '../../../constants/errorCodes.js';
+import { PlenumError } from '../../../utils/PlenumError.js';
 import { isTransientFailure } from '../../bacnet/codec/deviceErrors.js';
 import {
     addDetail,
@@ -17,13 +18,15 @@ const CONFIGURATION_FIELDS = {
     multistate: ['name', 'stateCount', 'stateTexts'],
 };
 const COMMAND_FIELDS = ['priorityArray', 'relinquishDefault'];
+const UNKNOWN_CONFIGURATION = { isComplete: false, detail: null, lacksCommandPriority: false };
 
 function createMissingPoint(ref) {
     return { ...createPoint(ref, {}), errorCode: ErrorCode.POINT_NOT_FOUND };
 }
 
-function hasTransientFailure({ fields }) {
-    return Object.values(fields).some(({ error }) => isTransientFailure(error));
+/** Returns the error of a field that may exist but was not read. No command needs a description. */
+function findTransientFailure({ fields: { description, ...fields } }) {
+    return Object.values(fields).find(({ error }) => isTransientFailure(error))?.error;
 }
 
 function isHeld(statusFlags, priorityArray) {
@@ -52,15 +55,15 @@ export function createPointReader(connection) {
 
     function storeRecord(record) {
         const { ref, fields } = record;
-        const entry = cache.get(ref) ?? { detail: null, lacksCommandPriority: false };
+        const entry = cache.get(ref) ?? { ...UNKNOWN_CONFIGURATION };
         if (fields.name) {
             entry.point = createPoint(ref, fields);
-            entry.isComplete = !hasTransientFailure(record);
+            entry.isComplete = !findTransientFailure(record);
         }
         entry.point = applyReading(entry.point, record);
         if (entry.point.errorCode === ErrorCode.POINT_NOT_FOUND) {
             // Whatever is created under this ref later is another point.
-            Object.assign(entry, { isComplete: false, detail: null, lacksCommandPriority: false });
+            Object.assign(entry, UNKNOWN_CONFIGURATION);
         } else if (fields.commandPriority?.error) {
             entry.lacksCommandPriority = !isTransientFailure(fields.commandPriority.error);
         }
@@ -114,7 +117,7 @@ export function createPointReader(connection) {
     function storeDetail(record, fields) {
         const entry = storeRecord(record);
         const detail = addDetail(entry.point, fields);
-        if (detail.errorCode === null && !hasTransientFailure(record)) {
+        if (detail.errorCode === null && !findTransientFailure(record)) {
             entry.detail = detail;
         }
         return detail;
@@ -128,6 +131,20 @@ export function createPointReader(connection) {
         return refs.map((ref) => details.get(ref) ?? addDetail(createMissingPoint(ref), {}));
     }
 
+    async function readPoint(ref, { signal } = {}) {
+        const [record] = await readRecords([ref], listDetailFields, { signal, isUserAction: true });
+        const detail = record && storeDetail(record, record.fields);
+        if (!detail || detail.errorCode === ErrorCode.POINT_NOT_FOUND) {
+            throw new PlenumError(ErrorCode.POINT_NOT_FOUND, `The device has no point ${ref}`);
+        }
+        // Limits or a priority array that were not read must not look absent.
+        const failure = findTransientFailure(record);
+        if (failure) {
+            throw failure;
+        }
+        return detail;
+    }
+
     async function listPointRefs(options) {
         return (await connection.listObjects(options)).filter(getPointType);
     }
@@ -135,6 +152,11 @@ export function createPointReader(connection) {
     return {
         readPoints,
         readPointDetails,
+        readPoint,
+
+        clearCache() {
+            cache.forEach((entry) => Object.assign(entry, UNKNOWN_CONFIGURATION));
+        },
 
         /** Returns `{ point, detail }` as last read, or null while the configuration is unknown. */
         getCachedPoint: (ref) => (cache.get(ref)?.isComplete ? cache.get(ref) : null),
@@ -197,11 +219,13 @@ export function createPointReader(connection) {
                 signal,
             });
             const heldRefs = records
-                .filter(({ fields }) =>
-                    isHeld(
-                        toStatusFlags(fields.statusFlags.value ?? []),
-                        toPriorityArray(fields.priorityArray),
-                    ),
+                .filter(
+                    (record) =>
+                        findTransientFailure(record) ||
+                        isHeld(
+                            toStatusFlags(record.fields.statusFlags.value ?? []),
+                            toPriorityArray(record.fields.priorityArray),
+                        ),
                 )
                 .map(({ ref }) => ref);
             const details = await readPointDetails(heldRefs, { signal });

@@ -2,11 +2,14 @@ import { PRIORITY_COUNT } from '../../../constants/bacnetObjects.js';
 import { PropertyId } from '../../../constants/bacnetProperties.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { createMalformedError } from '../../bacnet/codec/createMalformedError.js';
+import { hasDeviceReason } from '../../bacnet/codec/deviceErrors.js';
 import { isRefusal } from '../../bacnet/properties/createPropertyReader.js';
 import { readText } from '../device/readText.js';
 
 /** Sixteen NULLs, with room for three of them to be Reals. */
 const PRIORITY_ARRAY_LENGTH = 28;
+/** Property errors of devices that give an array only by index. */
+const WHOLE_ARRAY_REASONS = ['invalid-array-index', 'read-access-denied', 'value-too-long'];
 
 /** Reads a Boolean or any numeric datatype as a number, and NULL as null. */
 function readNumber(reader) {
@@ -57,12 +60,15 @@ const FIELDS = {
     relinquishDefault: { propertyId: PropertyId.RELINQUISH_DEFAULT, decode: readNumber },
 };
 
-/** Returns whether an array was too long for one reply, or came back shorter than it is. */
+/** Returns whether an array was refused as a whole, or came back shorter than it is. */
 function isArrayIncomplete({ value, error }, expectedLength) {
     if (!error) {
         return value.length < expectedLength;
     }
-    return !['object', 'property'].includes(error.details.errorClass);
+    return (
+        hasDeviceReason(error, ...WHOLE_ARRAY_REASONS) ||
+        !['object', 'property'].includes(error.details.errorClass)
+    );
 }
 
 async function completeArray(connection, record, fieldName, expectedLength, options) {
@@ -127,7 +133,10 @@ export async function readPointFields(connection, requests, { onRecords, ...opti
     )) {
         const stateCount = record.fields.stateCount?.value ?? 0;
         await completeArray(connection, record, 'stateTexts', stateCount, options);
-        await completeArray(connection, record, 'priorityArray', PRIORITY_COUNT, options);
+        await completeArray(connection, record, 'priorityArray', PRIORITY_COUNT, {
+            ...options,
+            knownLength: PRIORITY_COUNT,
+        });
     }
     return records;
 }

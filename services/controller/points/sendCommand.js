@@ -1,13 +1,16 @@
 import { PropertyId } from '../../../constants/bacnetProperties.js';
 import { ApplicationTag } from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
-import { isDeviceFailure } from '../../bacnet/codec/deviceErrors.js';
+import { createLinkedAbortController } from '../../../utils/abortSignals.js';
+import { isDeviceFailure, isTransientFailure } from '../../bacnet/codec/deviceErrors.js';
 import { TagWriter } from '../../bacnet/codec/TagWriter.js';
 
 const MAX_SEND_COUNT = 3;
 /** How long an acknowledged command may take to show in the read-back. */
 const SETTLE_TIMEOUT_MS = 2000;
 const SETTLE_INTERVAL_MS = 500;
+/** How often the point is read while its write has no answer. */
+const UNANSWERED_INTERVAL_MS = 1000;
 
 const VALUE_TAGS = {
     analog: ApplicationTag.REAL,
@@ -63,51 +66,76 @@ export async function sendCommand({ connection, pointReader }, command, { signal
     const initialTimeoutCount = connection.getStatus().timeoutCount;
     let sendCount = 0;
 
-    /** Resolves with null for an acknowledgement, and with the error for anything else. */
-    async function sendWrite() {
+    /** Resolves with `{ error }`, which is null for an acknowledgement. */
+    async function sendWrite(attemptSignal) {
         try {
-            await connection.writeProperty(write, { signal, onSend: () => sendCount++ });
-            return null;
+            const onSend = () => sendCount++;
+            await connection.writeProperty(write, { signal: attemptSignal, onSend });
+            return { error: null };
         } catch (error) {
             if (sendCount === 0) {
                 throw error;
             }
-            return error;
+            return { error };
         }
     }
 
-    async function readBack() {
-        const options = { signal, isUserAction: true };
+    /** Resolves with `{ writeStatus, point }`; the status is null unless it shows the command. */
+    async function readBack(readSignal = signal) {
+        const options = { signal: readSignal, isUserAction: true };
         const { point, error } = await pointReader.readCommandState(ref, options);
         if (error) {
             throw error;
         }
-        return point;
+        return { writeStatus: getConfirmedStatus(command, point), point };
     }
 
-    async function confirmAcknowledged() {
+    async function readBackUntilSettled() {
         for (let waitedMs = 0; ; waitedMs += SETTLE_INTERVAL_MS) {
-            const point = await readBack();
-            const writeStatus = getConfirmedStatus(command, point);
-            if (writeStatus !== null || waitedMs >= SETTLE_TIMEOUT_MS) {
-                return { writeStatus: writeStatus ?? 'mismatch', point };
+            const result = await readBack();
+            if (result.writeStatus !== null || waitedMs >= SETTLE_TIMEOUT_MS) {
+                return result;
             }
             await connection.waitForDelay(SETTLE_INTERVAL_MS, { signal });
         }
     }
 
+    async function readBackUntilConfirmed(attemptSignal) {
+        for (;;) {
+            await connection.waitForDelay(UNANSWERED_INTERVAL_MS, { signal: attemptSignal });
+            const result = await readBack(attemptSignal);
+            if (result.writeStatus !== null) {
+                return result;
+            }
+        }
+    }
+
+    /** Resolves as `sendWrite` does, or with a confirming read-back if that arrives first. */
+    async function sendAndWatch() {
+        if (connection.getStatus().maxInFlight === 1) {
+            return sendWrite(signal);
+        }
+        const attempt = createLinkedAbortController(signal);
+        const answer = sendWrite(attempt.signal);
+        const confirmation = readBackUntilConfirmed(attempt.signal).catch(() => answer);
+        try {
+            return await Promise.race([answer, confirmation]);
+        } finally {
+            attempt.abort();
+        }
+    }
+
     async function confirmRefused(error) {
+        // An Abort or a gateway's timeout does not say whether the write was executed, and the
+        // refusal of a second send says nothing about the first.
+        const isInconclusive =
+            error.code === ErrorCode.DEVICE_ABORTED || isTransientFailure(error) || sendCount > 1;
+        if (isInconclusive) {
+            const result = await readBackUntilSettled();
+            return result.writeStatus ? result : { ...result, writeStatus: 'refused', error };
+        }
         const [read] = await Promise.allSettled([readBack()]);
-        const point = read.value ?? null;
-        if (error.code !== ErrorCode.DEVICE_ABORTED) {
-            return { writeStatus: 'refused', point, error };
-        }
-        // An Abort ends the transaction, but does not say whether the write was executed.
-        if (point === null) {
-            return { writeStatus: 'unknown', point, error };
-        }
-        const writeStatus = getConfirmedStatus(command, point);
-        return writeStatus ? { writeStatus, point } : { writeStatus: 'refused', point, error };
+        return { writeStatus: 'refused', point: read.value?.point ?? null, error };
     }
 
     /** A timeout of any other request means that the connection was lost in the meantime. */
@@ -121,9 +149,14 @@ export async function sendCommand({ connection, pointReader }, command, { signal
     }
 
     async function sendUntilAnswered() {
-        const error = await sendWrite();
+        const outcome = await sendAndWatch();
+        const { error } = outcome;
+        if (outcome.writeStatus) {
+            return outcome;
+        }
         if (error === null) {
-            return confirmAcknowledged();
+            const { writeStatus, point } = await readBackUntilSettled();
+            return { writeStatus: writeStatus ?? 'mismatch', point };
         }
         if (isDeviceFailure(error)) {
             return confirmRefused(error);
@@ -131,8 +164,7 @@ export async function sendCommand({ connection, pointReader }, command, { signal
         if (error.code !== ErrorCode.TIMEOUT) {
             throw error;
         }
-        const point = await readBack();
-        const writeStatus = getConfirmedStatus(command, point);
+        const { writeStatus, point } = await readBack();
         if (writeStatus !== null) {
             return { writeStatus, point };
         }

@@ -4,6 +4,7 @@ import { createMalformedError } from '../../bacnet/codec/createMalformedError.js
 import {
     hasDeviceReason,
     isDeviceFailure,
+    isTransientFailure,
     isUnknownObject,
 } from '../../bacnet/codec/deviceErrors.js';
 import { readPropertyReference } from '../../bacnet/codec/propertyReference.js';
@@ -78,6 +79,10 @@ async function assembleProperties(connection, ref, results, options) {
     );
     if (days && days.length !== DAYS_PER_WEEK) {
         throw createMalformedError(`Weekly_Schedule of ${ref} has ${days.length} elements`);
+    }
+    // Without the count, a list that the device cut short would be saved as the whole list.
+    if (isTransientFailure(results.exceptionCount.error)) {
+        throw results.exceptionCount.error;
     }
     const exceptions = await completeArray(
         results.exceptions,
