@@ -155,6 +155,8 @@ export function createConnection(dependencies, { controller, skipNetworkCheck })
         const restoreLogin = () => login.restoreLogin(signal);
         await waitForReconnection({ client, identity: device.identity, restoreLogin, signal });
         throwIfAborted(signal);
+        // The usual reason for an outage is a new program, in which a ref can be another point.
+        client.clearPointCache();
         dispatch({ type: 'connectionRestored' });
         await waitForLoss(signal);
     }

@@ -1,5 +1,10 @@
 export const STALE_AFTER_MS = 15_000;
 
+/** A negative age means that the phone's clock was set back after the reading. */
+export function isStaleAge(ageMs) {
+    return Math.abs(ageMs) >= STALE_AFTER_MS;
+}
+
 function isSameReading(first, second) {
     const serializeReading = (point) => JSON.stringify({ ...point, readAt: null });
     return serializeReading(first) === serializeReading(second);
@@ -23,12 +28,12 @@ export function createPointCache(pointsStore) {
         const changedPoints = {};
         let nextExpiry = Infinity;
 
-        for (const [ref, { point, expiresAt }] of readingsByRef) {
-            const isStale = expiresAt <= Date.now();
+        for (const [ref, { point, readAt }] of readingsByRef) {
+            const isStale = isStaleAge(Date.now() - readAt);
             if (isStale) {
                 readingsByRef.delete(ref);
             } else {
-                nextExpiry = Math.min(nextExpiry, expiresAt);
+                nextExpiry = Math.min(nextExpiry, readAt + STALE_AFTER_MS);
             }
             const nextPoint = { ...point, isStale };
             if (!isSameReading(pointsByRef[ref], nextPoint)) {
@@ -51,8 +56,8 @@ export function createPointCache(pointsStore) {
         for (const point of points) {
             const isOutdated = readingsByRef.get(point.ref)?.revision > sinceRevision;
             if (!isOutdated) {
-                const expiresAt = (point.readAt ?? Date.now()) + STALE_AFTER_MS;
-                readingsByRef.set(point.ref, { point: omitDetail(point), expiresAt, revision });
+                const readAt = point.readAt ?? Date.now();
+                readingsByRef.set(point.ref, { point: omitDetail(point), readAt, revision });
             }
         }
         publishPoints();
@@ -66,7 +71,7 @@ export function createPointCache(pointsStore) {
 
         markAllStale() {
             readingsByRef.forEach((reading) => {
-                reading.expiresAt = 0;
+                reading.readAt = -Infinity;
             });
             publishPoints();
         },

@@ -36,16 +36,22 @@ async function probeIdentity(client, signal) {
  * Rejects with UNREACHABLE after 60 s, and with IDENTITY_MISMATCH when another device answers.
  */
 export async function waitForReconnection({ client, identity, restoreLogin, signal }) {
-    const deadline = Date.now() + RECONNECT_TIMEOUT_MS;
-    while (Date.now() < deadline) {
-        const actual = await probeIdentity(client, signal);
-        if (actual) {
-            assertSameIdentity(identity, actual);
-            if (await restoreLogin()) {
-                return;
+    // A timer, not a deadline from Date.now(), because the phone's clock can be set meanwhile.
+    let hasExpired = false;
+    const timer = setTimeout(() => (hasExpired = true), RECONNECT_TIMEOUT_MS);
+    try {
+        while (!hasExpired) {
+            const actual = await probeIdentity(client, signal);
+            if (actual) {
+                assertSameIdentity(identity, actual);
+                if (await restoreLogin()) {
+                    return;
+                }
+                await waitForDelay(PROBE_INTERVAL_MS, signal);
             }
-            await waitForDelay(PROBE_INTERVAL_MS, signal);
         }
+    } finally {
+        clearTimeout(timer);
     }
     throw new PlenumError(ErrorCode.UNREACHABLE, `No answer for ${RECONNECT_TIMEOUT_MS} ms`);
 }

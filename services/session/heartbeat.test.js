@@ -10,6 +10,8 @@ import { AUDIT_LOG_DOCUMENT, OWN_OVERRIDES_DOCUMENT } from '../storage/documents
 setUpSessionTests();
 
 const LOSS_DETECTION_MS = 13_000;
+const ROUTER_SEARCH_MS = 2000;
+const HOUR_MS = 3_600_000;
 
 async function startReconnectingApp() {
     const app = await startConnectedApp();
@@ -33,6 +35,24 @@ describe('connection loss', () => {
         app.fakeController.setSwitches({ isOffline: false });
         await app.advanceTime(5000);
         expect(app.getSession().state).toBe('ready');
+    });
+
+    test('reconnecting lasts 60 s when the phone’s clock is set back', async () => {
+        const app = await startReconnectingApp();
+        jest.setSystemTime(Date.now() - HOUR_MS);
+        await app.advanceTime(60_000);
+        expect(app.getSession().state).toBe('failed');
+    });
+
+    test('a point that was reprogrammed during the loss shows its new name', async () => {
+        const app = await startConnectedApp();
+        app.session.watchPoints(['analog-value:1']);
+        await app.advanceTime();
+        app.appState.setState('background');
+        app.getDevice().getObject('analog-value:1').name = 'Freeze limit';
+        app.appState.setState('active');
+        await app.advanceTime();
+        expect(app.getPoint('analog-value:1').name).toBe('Freeze limit');
     });
 
     test('a failed session leaves no socket or timer', async () => {
@@ -105,6 +125,7 @@ describe('identity', () => {
         const controller = { ...app.getController(), host: SITE_HOSTS.boiler };
         await app.stores.controllers.getState().saveController(controller, controller.id);
         await app.connect();
+        await app.advanceTime(ROUTER_SEARCH_MS);
         return app;
     }
 
@@ -143,6 +164,7 @@ describe('identity', () => {
 
     test('accepting a device corrects a wrongly typed instance', async () => {
         const app = await startConnectedApp(SITE_HOSTS.ahu, { fields: { deviceInstance: 7 } });
+        await app.advanceTime(ROUTER_SEARCH_MS);
         await app.session.acceptIdentity();
         await app.advanceTime();
         expect(app.getSession().state).toBe('ready');

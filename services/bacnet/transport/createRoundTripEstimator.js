@@ -17,7 +17,8 @@ export function createRoundTripEstimator({ isRouted }) {
     return {
         /** Records the round trip of a request that was sent only once. */
         addSample(roundTripMs) {
-            const sampleMs = Math.max(0, roundTripMs);
+            // The phone's clock may have been set while the request was in flight.
+            const sampleMs = Math.min(Math.max(0, roundTripMs), 2 * MAX_DELAY_MS);
             if (smoothedMs === null) {
                 smoothedMs = sampleMs;
                 variationMs = sampleMs / 2;

@@ -97,9 +97,10 @@ function isPending(status) {
 
 /** A device may update Acked_Transitions some time after its Simple-ACK. */
 async function waitUntilAcknowledged(connection, listedAlarm, options) {
-    const deadline = Date.now() + READ_BACK_TIMEOUT_MS;
+    let waitedMs = 0;
     let status = await readStatus(connection, listedAlarm, options);
-    while (isPending(status) && Date.now() < deadline) {
+    while (isPending(status) && waitedMs < READ_BACK_TIMEOUT_MS) {
+        waitedMs += READ_BACK_INTERVAL_MS;
         await connection.waitForDelay(READ_BACK_INTERVAL_MS, options);
         status = await readStatus(connection, listedAlarm, options);
     }
