@@ -1,3 +1,4 @@
+import { PropertyId } from '../../constants/bacnetProperties.js';
 import { ConfirmedService, PduType } from '../../constants/bacnetProtocol.js';
 import { createGeneratedDevice } from '../../dev/simulator/createGeneratedDevice.js';
 import { createTestBench, getApdu, runUntilSettled, summarizePoints } from './testBench.js';
@@ -125,6 +126,27 @@ test('refreshes in one request after it isolated an unknown object', async () =>
 
     // One for the points that exist, and at most one to see whether the other has appeared.
     expect(device.requests.length).toBeLessThanOrEqual(2);
+});
+
+test('does not search for a missing optional property again in each object', async () => {
+    const device = await connectToPoints(100, {
+        failsBatchOnError: true,
+        absentPropertyIds: [PropertyId.CURRENT_COMMAND_PRIORITY],
+    });
+    device.requests.length = 0;
+
+    await runUntilSettled(bench.client.readPoints(getRefs(device)));
+
+    expect(device.requests.length).toBeLessThan(300);
+});
+
+test('lists a point that was created after the last list', async () => {
+    const device = await connectToPoints(10);
+    await expectCompleteList(device);
+
+    device.addPoint({ ref: 'analog-value:900', name: 'New point', value: 1 });
+
+    await expectCompleteList(device);
 });
 
 test.each([0, 1, 25])(

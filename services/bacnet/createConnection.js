@@ -36,13 +36,27 @@ export function createConnection({ link, invokeIds }, address) {
     const fallbacks = new Set();
     const planner = createBatchPlanner(INITIAL_APDU_LENGTH);
     const { readBatch, readProperties } = createPropertyReader({ transport, planner, fallbacks });
-    let objectRefs = null;
+    let objectList = null;
+
+    async function isObjectListCurrent(signal) {
+        if (objectList === null) {
+            return false;
+        }
+        const read = {
+            ref: connection.deviceRef,
+            propertyId: PropertyId.OBJECT_LIST,
+            arrayIndex: 0,
+        };
+        const [length] = await readProperties([read], { signal });
+        return length.value === objectList.length;
+    }
 
     const connection = {
         link,
         peer,
         deviceRef: null,
         isCovSupported: true,
+        hasViewFile: false,
         /** The longest request APDU, the longest reply APDU, and that with segments, in bytes. */
         maxApduLength: INITIAL_APDU_LENGTH,
         maxUnsegmentedReplyLength: INITIAL_APDU_LENGTH,
@@ -111,10 +125,13 @@ export function createConnection({ link, invokeIds }, address) {
             });
         },
 
-        /** Returns the refs in Object_List, each once. They are cached unless `isRefresh`. */
+        /**
+         * Returns the refs in Object_List, each once. The last list is used again while the device
+         * states the same length, unless `isRefresh`.
+         */
         async listObjects({ signal, onProgress, isRefresh = false } = {}) {
-            if (objectRefs === null || isRefresh) {
-                const refs = await connection.readArray(
+            if (isRefresh || !(await isObjectListCurrent(signal))) {
+                objectList = await connection.readArray(
                     connection.deviceRef,
                     PropertyId.OBJECT_LIST,
                     {
@@ -125,12 +142,11 @@ export function createConnection({ link, invokeIds }, address) {
                         signal,
                     },
                 );
-                // The wildcard instance marks an unused entry.
-                objectRefs = [...new Set(refs)].filter(
-                    (ref) => getObjectInstance(ref) !== WILDCARD_INSTANCE,
-                );
             }
-            return [...objectRefs];
+            // The wildcard instance marks an unused entry.
+            return [...new Set(objectList)].filter(
+                (ref) => getObjectInstance(ref) !== WILDCARD_INSTANCE,
+            );
         },
 
         /** Resolves after `delayMs`. Rejects with CANCELLED when the socket closes first. */

@@ -29,7 +29,8 @@ export function createLink(openSocket) {
 
     function handleDatagram(bytes, sender) {
         try {
-            const frame = decodeFrame(bytes, sender);
+            // Segments and schedule entries outlive this call, and a socket may reuse its buffer.
+            const frame = decodeFrame(new Uint8Array(bytes), sender);
             if (frame !== null) {
                 notifyListeners('onFrame', frame);
             }

@@ -2,7 +2,13 @@ import { Fallback } from '../../../constants/bacnetFallbacks.js';
 import { ConfirmedService } from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { throwIfAborted } from '../../../utils/abortSignals.js';
-import { isDeviceFailure, isUnknownObject, isUnsupportedService } from '../codec/deviceErrors.js';
+import {
+    hasDeviceReason,
+    isDeviceFailure,
+    isUnknownObject,
+    isUnsupportedService,
+} from '../codec/deviceErrors.js';
+import { getObjectTypeName } from '../codec/objectRef.js';
 import {
     decodeReadPropertyAck,
     decodeReadPropertyMultipleAck,
@@ -24,6 +30,11 @@ function createRefusedOutcome(error) {
     return { error, byteLength: EMBEDDED_ERROR_LENGTH, isRefusedAlone: true };
 }
 
+const isUnknownProperty = (error) => hasDeviceReason(error, 'unknown-property');
+
+/** Objects of one type usually lack the same optional properties. */
+const getPropertyKey = ({ ref, propertyId }) => `${getObjectTypeName(ref)}/${propertyId}`;
+
 /** Returns the object boundary nearest to the middle, or the middle for a single object. */
 function findSplitIndex(reads) {
     const middle = reads.length >> 1;
@@ -44,8 +55,8 @@ function findSplitIndex(reads) {
  * needed in `fallbacks`. The `options` of every call are passed on to `transport.sendRequest`.
  */
 export function createPropertyReader({ transport, planner, fallbacks }) {
-    /** Missing objects that fail any batch that they are in, so they are read apart. */
-    const isolatedRefs = new Set();
+    /** Refs and property keys that are missing and fail a whole batch, so they are read apart. */
+    const isolatedKeys = new Set();
 
     async function readSingle(read, options) {
         try {
@@ -135,22 +146,32 @@ export function createPropertyReader({ transport, planner, fallbacks }) {
             return await readBatch(reads, options);
         } catch (error) {
             const outcomes = await readAfterFailure(reads, error, options);
-            reads.forEach(({ ref }, index) => {
+            reads.forEach((read, index) => {
                 if (isUnknownObject(outcomes[index].error)) {
-                    isolatedRefs.add(ref);
+                    isolatedKeys.add(read.ref);
+                } else if (isUnknownProperty(error) && isUnknownProperty(outcomes[index].error)) {
+                    isolatedKeys.add(getPropertyKey(read));
                 }
             });
             return outcomes;
         }
     }
 
-    async function readAroundIsolatedObjects(reads, options) {
-        if (!reads.some(({ ref }) => isolatedRefs.has(ref))) {
+    /** Returns a key that is equal for reads that may share a request. */
+    function getGroupKey(read, index) {
+        if (isolatedKeys.has(read.ref)) {
+            return read.ref;
+        }
+        return isolatedKeys.has(getPropertyKey(read)) ? index : '';
+    }
+
+    async function readAroundIsolatedKeys(reads, options) {
+        if (isolatedKeys.size === 0) {
             return readWithFallback(reads, options);
         }
         const indexGroups = new Map();
-        reads.forEach(({ ref }, index) => {
-            const key = isolatedRefs.has(ref) ? ref : '';
+        reads.forEach((read, index) => {
+            const key = getGroupKey(read, index);
             indexGroups.set(key, [...(indexGroups.get(key) ?? []), index]);
         });
         const outcomes = new Array(reads.length);
@@ -159,8 +180,12 @@ export function createPropertyReader({ transport, planner, fallbacks }) {
             (await readWithFallback(groupReads, options)).forEach((outcome, groupIndex) => {
                 outcomes[indexes[groupIndex]] = outcome;
             });
-            if (!isUnknownObject(outcomes[indexes[0]].error)) {
-                isolatedRefs.delete(key);
+            const { error } = outcomes[indexes[0]];
+            if (!isUnknownObject(error)) {
+                isolatedKeys.delete(key);
+            }
+            if (!error) {
+                isolatedKeys.delete(getPropertyKey(groupReads[0]));
             }
         }
         return outcomes;
@@ -190,13 +215,13 @@ export function createPropertyReader({ transport, planner, fallbacks }) {
         /** Once part of a long read has arrived, one unlucky request does not discard it. */
         async function readBatchWithRetry(batch) {
             try {
-                return await readAroundIsolatedObjects(batch, options);
+                return await readAroundIsolatedKeys(batch, options);
             } catch (error) {
                 const isWorthRetrying = retriesTimeout && !hasFailed && outcomes.some(Boolean);
                 if (error.code !== ErrorCode.TIMEOUT || !isWorthRetrying) {
                     throw error;
                 }
-                return readAroundIsolatedObjects(batch, options);
+                return readAroundIsolatedKeys(batch, options);
             }
         }
 

@@ -185,10 +185,11 @@ export async function identifyDevice(connection, { deviceInstance, signal }) {
             : await connection.readProperties(EXTENSION_READS, { signal });
     assertNoTransientFailure(extensionResults);
     const [loginName, viewFileName, viewFileSize] = extensionResults;
+    connection.hasViewFile = viewFileName.value === VIEW_FILE_NAME && viewFileSize.value !== 0;
     return {
         identity,
         isLoginRequired: loginName.value === LOGIN_OBJECT_NAME,
-        hasViewFile: viewFileName.value === VIEW_FILE_NAME && viewFileSize.value !== 0,
+        hasViewFile: connection.hasViewFile,
     };
 }
 

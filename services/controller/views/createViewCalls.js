@@ -95,7 +95,9 @@ async function readRemainingBytes(connection, firstBytes, { fileLength, onProgre
 }
 
 async function readViewFile(connection, { cachedChecksum, onProgress, signal }) {
-    const firstBytes = await readFirstBytes(connection, { cachedChecksum, signal });
+    const firstBytes = connection.hasViewFile
+        ? await readFirstBytes(connection, { cachedChecksum, signal })
+        : [];
     if (firstBytes.length === 0) {
         return { status: 'absent' };
     }

@@ -151,3 +151,11 @@ test('reports a file that the device refuses to read as invalid', async () => {
 
     await expect(client.loadViewFile()).rejects.toMatchObject(INVALID_FILE_ERROR);
 });
+
+test('counts a file with another name as no view file', async () => {
+    const device = createDevice();
+    addFile(device, { ref: VIEW_FILE_REF, name: 'firmware.bin', getBytes: () => FILE });
+    connection = await connectToDevice(device);
+
+    await expect(connection.client.loadViewFile()).resolves.toEqual({ status: 'absent' });
+});
