@@ -1,14 +1,11 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../constants/theme.js';
+import { sizes, spacing } from '../constants/theme.js';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight.js';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import IconDisc from './IconDisc';
-import { IsInSheetContext } from './TextEntry';
-
-const HANDLE_HEIGHT = 24;
 
 /**
  * The inside of a sheet, which always fits above the keyboard. `children` scroll between the
@@ -26,50 +23,50 @@ export default function SheetContent({
     const insets = useSafeAreaInsets();
     const { height } = useWindowDimensions();
     const keyboardHeight = useKeyboardHeight();
-    const maxHeight = height - insets.top - keyboardHeight - HANDLE_HEIGHT - spacing.sm;
-    const paddingBottom = (keyboardHeight > 0 ? 0 : insets.bottom) + spacing.md;
+    const maxHeight = height - insets.top - sizes.sheetHandleHeight - spacing.sm;
+    // Padding lifts the sheet. BottomSheetTextInput would too, but it keeps the screen height from
+    // when the sheet opened, so after a rotation it leaves the field under the keyboard.
+    const paddingBottom = Math.max(keyboardHeight, insets.bottom) + spacing.md;
 
     return (
-        <IsInSheetContext value={true}>
-            <View
-                role="dialog"
-                aria-modal
-                aria-label={title}
-                onAccessibilityEscape={onClose}
-                style={[{ maxHeight, paddingBottom }, !isScrollable && { height: maxHeight }]}
-            >
-                <View style={styles.header}>
-                    {icon && <IconDisc icon={icon} isHighlighted />}
-                    <View style={styles.titles}>
-                        <AppText
-                            variant="title"
-                            role="heading"
-                            numberOfLines={2}
-                            maxFontSizeMultiplier={1.3}
-                        >
-                            {title}
-                        </AppText>
-                        {Boolean(subtitle) && (
-                            <AppText variant="caption" tone="neutral" numberOfLines={2}>
-                                {subtitle}
-                            </AppText>
-                        )}
-                    </View>
-                    <IconButton icon="close" label="Close" onPress={onClose} />
-                </View>
-                {isScrollable ? (
-                    <ScrollView
-                        keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={styles.content}
+        <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[{ maxHeight, paddingBottom }, !isScrollable && { height: maxHeight }]}
+        >
+            <View style={styles.header}>
+                {icon && <IconDisc icon={icon} isHighlighted />}
+                <View style={styles.titles}>
+                    <AppText
+                        variant="title"
+                        role="heading"
+                        numberOfLines={2}
+                        maxFontSizeMultiplier={1.3}
                     >
-                        {children}
-                    </ScrollView>
-                ) : (
-                    <View style={[styles.content, styles.fill]}>{children}</View>
-                )}
-                {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+                        {title}
+                    </AppText>
+                    {Boolean(subtitle) && (
+                        <AppText variant="caption" tone="neutral" numberOfLines={2}>
+                            {subtitle}
+                        </AppText>
+                    )}
+                </View>
+                <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
-        </IsInSheetContext>
+            {isScrollable ? (
+                <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.content}
+                >
+                    {children}
+                </ScrollView>
+            ) : (
+                <View style={[styles.content, styles.fill]}>{children}</View>
+            )}
+            {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        </View>
     );
 }
 

@@ -1,11 +1,25 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, motion, radii, sizes } from '../constants/theme.js';
 
 const ANIMATION = { duration: motion.durationMs };
+
+// A screen reader announces the library's own background and handle as sliders that do nothing.
+function SheetBackground({ style }) {
+    return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+    return (
+        <View style={styles.handle}>
+            <View style={styles.handleBar} />
+        </View>
+    );
+}
 
 /**
  * A bottom sheet as tall as its SheetContent, over a scrim. Only the handle drags it. Without
@@ -14,6 +28,10 @@ const ANIMATION = { duration: motion.durationMs };
 export default function SheetFrame({ isDraggable = true, onClose, children }) {
     const insets = useSafeAreaInsets();
     const { width } = useWindowDimensions();
+    // A field of the screen below keeps its keyboard open, which would cover the sheet's buttons.
+    useEffect(() => {
+        Keyboard.dismiss();
+    }, []);
     return (
         <GestureHandlerRootView style={styles.scrim}>
             <Pressable
@@ -29,14 +47,13 @@ export default function SheetFrame({ isDraggable = true, onClose, children }) {
                 animationConfigs={ANIMATION}
                 enableContentPanningGesture={false}
                 enablePanDownToClose={isDraggable}
-                keyboardBlurBehavior="restore"
                 topInset={insets.top}
                 onClose={onClose}
                 containerStyle={{
                     marginHorizontal: Math.max(0, (width - sizes.readableWidth) / 2),
                 }}
-                backgroundStyle={styles.background}
-                handleIndicatorStyle={styles.handle}
+                backgroundComponent={SheetBackground}
+                handleComponent={SheetHandle}
             >
                 <BottomSheetView>{children}</BottomSheetView>
             </BottomSheet>
@@ -47,7 +64,6 @@ export default function SheetFrame({ isDraggable = true, onClose, children }) {
 const styles = StyleSheet.create({
     scrim: { flex: 1, backgroundColor: colors.scrim },
     background: {
-        borderRadius: 0,
         borderTopLeftRadius: radii.sheet,
         borderTopRightRadius: radii.sheet,
         borderWidth: 1,
@@ -55,5 +71,11 @@ const styles = StyleSheet.create({
         borderColor: colors.strongBorder,
         backgroundColor: colors.surface,
     },
-    handle: { width: 36, backgroundColor: colors.strongBorder },
+    handle: { height: sizes.sheetHandleHeight, alignItems: 'center', justifyContent: 'center' },
+    handleBar: {
+        width: 36,
+        height: 4,
+        borderRadius: radii.pill,
+        backgroundColor: colors.strongBorder,
+    },
 });

@@ -1,17 +1,12 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { createContext, useContext } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { colors, typography } from '../constants/theme.js';
 import { getMaxFontScale } from './AppText';
 
-export const IsInSheetContext = createContext(false);
-
-/** A bare text input. Inside a sheet it is the sheet's own, which lifts the sheet over the keyboard. */
+/** A bare text input. `variant` is a key of `typography`. */
 export default function TextEntry({ label, variant = 'input', style, ...inputProps }) {
-    const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
     return (
-        <Input
+        <TextInput
             aria-label={label}
             autoCapitalize="none"
             autoCorrect={false}

@@ -93,6 +93,7 @@ export const sizes = {
     tabBarHeight: 62,
     tabBarDisc: 74,
     sidebarWidth: 80,
+    sheetHandleHeight: 24,
     glowHeight: 230,
     tabletShortSide: 600,
     readableWidth: 640,

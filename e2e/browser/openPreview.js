@@ -7,9 +7,6 @@ const ACTION_TIMEOUT_MS = 30_000;
 const TRANSITION_MS = 600;
 const CLOCK_STEP_MS = 1000;
 
-// @gorhom/bottom-sheet logs this for each of its text inputs, in a browser only.
-const LIBRARY_WARNING = 'could not find scrollable ref!';
-
 // A browser scrolls a clipped view to reveal a control that is still sliding in; a phone does not.
 const NO_SCROLL_STYLE = '[style*="overflow: hidden"] { overflow: clip !important }';
 
@@ -49,7 +46,7 @@ export async function openPreview(
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     page.on('pageerror', (error) => consoleProblems.push(error.stack));
     page.on('console', (message) => {
-        if (['error', 'warning'].includes(message.type()) && message.text() !== LIBRARY_WARNING) {
+        if (['error', 'warning'].includes(message.type())) {
             consoleProblems.push(message.text());
         }
     });
