@@ -1,16 +1,17 @@
 import { useRef, useState } from 'react';
 
 import Button from '../../components/Button';
-import Sheet from '../../components/Sheet';
+import SheetContent from '../../components/SheetContent';
+import SheetFrame from '../../components/SheetFrame';
 import TextField from '../../components/TextField';
+import TopLayer from '../../components/TopLayer';
 import { useDisconnect } from '../../hooks/useDisconnect.js';
 import { useController, useServices, useSessionStore } from '../../hooks/useStores.js';
 import { describeError } from '../../utils/describeError.js';
 
-function LoginForm({ loginPrompt }) {
+function LoginForm({ loginPrompt, onClose }) {
     const { session } = useServices();
     const controller = useController();
-    const disconnect = useDisconnect();
     const passwordInputRef = useRef(null);
     const [username, setUsername] = useState(loginPrompt.username ?? '');
     const [password, setPassword] = useState('');
@@ -23,12 +24,11 @@ function LoginForm({ loginPrompt }) {
     }
 
     return (
-        <Sheet
+        <SheetContent
             icon="lock-outline"
             title="Sign in"
             subtitle={`${controller.name} requires a login`}
-            isDraggable={false}
-            onClose={disconnect}
+            onClose={onClose}
             footer={<Button label="Sign in" isDisabled={!canSubmit} onPress={submitLogin} />}
         >
             <TextField
@@ -55,12 +55,22 @@ function LoginForm({ loginPrompt }) {
                 returnKeyType="go"
                 onSubmitEditing={submitLogin}
             />
-        </Sheet>
+        </SheetContent>
     );
 }
 
-/** Asks for the login over whichever screen is open, whenever the session needs one. */
+/** Asks for the login over whichever screen or sheet is open, whenever the session needs one. */
 export default function LoginSheet() {
     const loginPrompt = useSessionStore((session) => session.loginPrompt);
-    return loginPrompt && <LoginForm loginPrompt={loginPrompt} />;
+    const disconnect = useDisconnect();
+    if (!loginPrompt) {
+        return null;
+    }
+    return (
+        <TopLayer onRequestClose={disconnect}>
+            <SheetFrame isDraggable={false} onClose={disconnect}>
+                <LoginForm loginPrompt={loginPrompt} onClose={disconnect} />
+            </SheetFrame>
+        </TopLayer>
+    );
 }
