@@ -28,6 +28,7 @@ export default function AppText({
                 { color: tones[tone] },
                 isCentered && styles.centered,
                 style,
+                textProps.adjustsFontSizeToFit && styles.fitted,
             ]}
             {...textProps}
         />
@@ -36,5 +37,8 @@ export default function AppText({
 
 const styles = StyleSheet.create({
     text: { fontVariant: ['tabular-nums'] },
+    // iOS shrinks the font but not a fixed line height, so text in a frame that is a fraction of a
+    // point too low never fits, and ends at 4 pt.
+    fitted: { lineHeight: null, includeFontPadding: false },
     centered: { textAlign: 'center' },
 });
