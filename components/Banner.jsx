@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getTintStyle, radii, spacing } from '../constants/theme.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import AppText from './AppText';
 import Icon from './Icon';
 
@@ -19,6 +20,7 @@ export default function Banner({
     children,
     style,
 }) {
+    useAnnouncement([title, message].filter(Boolean).join('. '));
     return (
         <View style={[styles.banner, getTintStyle(tone), style]}>
             <Icon name={icon} tone={tone} size={20} />

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, shadows, sizes, spacing } from '../constants/theme.js';
@@ -16,7 +16,6 @@ export default function ToastProvider({ children }) {
         if (!toast) {
             return undefined;
         }
-        AccessibilityInfo.announceForAccessibility(toast.message);
         const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
         return () => clearTimeout(timer);
     }, [toast]);

@@ -22,7 +22,7 @@ async function openAhuRoute(href, options) {
 }
 
 function getChart() {
-    return screen.getByRole('slider', { name: /^Chart of/ });
+    return screen.getByRole('adjustable', { name: /^Chart of/ });
 }
 
 function dragOnChart(x) {

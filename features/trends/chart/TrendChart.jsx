@@ -109,7 +109,8 @@ export default function TrendChart({ chartData, log, format, color }) {
         <GestureDetector gesture={gesture} touchAction="pan-y">
             <View
                 accessible
-                role="slider"
+                // iOS maps no trait to role="slider", so VoiceOver could not step the cursor.
+                accessibilityRole="adjustable"
                 aria-label={`Chart of ${log.title}`}
                 aria-valuetext={[description.value, description.status, description.time]
                     .filter(Boolean)
