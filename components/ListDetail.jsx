@@ -3,21 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme.js';
 import { useIsTablet } from '../hooks/useIsTablet.js';
 
-/** `list` alone on a phone, where a row opens a route; `list` beside `detail` on a tablet. */
-export default function ListDetail({ list, detail }) {
-    if (!useIsTablet()) {
-        return list;
-    }
+/**
+ * `list` beside `detail` on a tablet; `list` alone on a phone, where a row opens a route. When a
+ * tablet's window narrows, a `detail` that `hasDraft` stays mounted, and takes the list's position.
+ */
+export default function ListDetail({ list, detail, hasDraft = false }) {
+    const isTablet = useIsTablet();
     return (
         <View style={styles.panes}>
-            <View style={styles.list}>{list}</View>
-            <View style={styles.detail}>{detail}</View>
+            {(isTablet || !hasDraft) && (
+                <View style={isTablet ? styles.sideList : styles.mainPane}>{list}</View>
+            )}
+            {(isTablet || hasDraft) && <View style={styles.mainPane}>{detail}</View>}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     panes: { flex: 1, flexDirection: 'row', gap: spacing.lg },
-    list: { width: '34%', minWidth: 220, maxWidth: 360, gap: spacing.md },
-    detail: { flex: 1, gap: spacing.md },
+    sideList: { width: '34%', minWidth: 220, maxWidth: 360, gap: spacing.md },
+    mainPane: { flex: 1, gap: spacing.md },
 });

@@ -23,8 +23,12 @@ function Schedules({ query }) {
     const router = useRouter();
     const isTablet = useIsTablet();
     const schedules = query.data;
-    const [selectedRef, setSelectedRef] = useState(schedules[0].ref);
-    const editor = useScheduleEditor(isTablet ? selectedRef : null);
+    const [selectedRef, setSelectedRef] = useState(null);
+    // The selection outlasts the tablet layout, so that a draft survives a narrowed window.
+    if (isTablet && selectedRef === null) {
+        setSelectedRef(schedules[0].ref);
+    }
+    const editor = useScheduleEditor(selectedRef);
     const getReading = useScheduleValues(schedules);
 
     async function selectSchedule(ref) {
@@ -41,6 +45,7 @@ function Schedules({ query }) {
             {!isTablet && <ClockDriftBanner />}
             <RefreshErrorBanner error={query.error} />
             <ListDetail
+                hasDraft={editor.hasChanges}
                 list={
                     <ScheduleList
                         query={query}
