@@ -31,7 +31,33 @@ const FEATURES = [
 const TOOLING = ['dev', 'e2e', 'benchmarks', 'scripts'];
 const TEST_FILES = ['**/*.test.{js,jsx}'];
 const TOOLING_FILES = [...TOOLING.map((directory) => `${directory}/**`), '*.config.js'];
-const MISSING_IN_HERMES = 'Hermes does not implement this API.';
+
+/** Built-ins that Node and Chromium have, but neither Hermes nor React Native nor Expo provides. */
+const MISSING_ON_PHONES = 'This API does not exist on a phone.';
+const MISSING_METHODS = [
+    'formatRange',
+    'fromAsync',
+    'fromBase64',
+    'fromHex',
+    'groupBy',
+    'throwIfAborted',
+    'toBase64',
+    'toHex',
+    'toSorted',
+];
+const MISSING_INTL_CLASSES = [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+];
+const MISSING_GLOBALS = ['Buffer', 'crypto', 'document', 'Iterator', 'localStorage', 'Temporal'];
+// Iterator helpers, as in map.values().filter(...). Object.values(object) has an argument.
+const ITERATOR_HELPER_SELECTOR =
+    'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]';
 
 const layerZones = LAYERS.map((directories, layerIndex) => ({
     target: directories,
@@ -81,10 +107,22 @@ export default [
                 },
             ],
             'no-console': 'error',
+            'no-restricted-globals': [
+                'error',
+                ...MISSING_GLOBALS.map((name) => ({ name, message: MISSING_ON_PHONES })),
+            ],
             'no-restricted-properties': [
                 'error',
-                { property: 'toSorted', message: MISSING_IN_HERMES },
-                { property: 'groupBy', message: MISSING_IN_HERMES },
+                ...MISSING_METHODS.map((property) => ({ property, message: MISSING_ON_PHONES })),
+                ...MISSING_INTL_CLASSES.map((property) => ({
+                    object: 'Intl',
+                    property,
+                    message: MISSING_ON_PHONES,
+                })),
+            ],
+            'no-restricted-syntax': [
+                'error',
+                { selector: ITERATOR_HELPER_SELECTOR, message: MISSING_ON_PHONES },
             ],
         },
     },

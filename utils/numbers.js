@@ -1,4 +1,6 @@
-const DECIMAL_SEPARATOR = new Intl.NumberFormat().format(1.5).includes(',') ? ',' : '.';
+// On Hermes, each toLocaleString call would create a native formatter.
+const NUMBER_FORMAT = new Intl.NumberFormat();
+const DECIMAL_SEPARATOR = NUMBER_FORMAT.format(1.5).includes(',') ? ',' : '.';
 const MAX_FLOAT32_DIGIT_COUNT = 9;
 const MAX_DECIMAL_COUNT = 12;
 
@@ -11,7 +13,7 @@ export function formatDecimal(value, decimalCount) {
 
 /** Formats a whole number with the locale's grouping. */
 export function formatInteger(value) {
-    return value.toLocaleString();
+    return NUMBER_FORMAT.format(value);
 }
 
 /** Returns "1 point" or "2 points". */
