@@ -87,6 +87,9 @@ export function answerReadRange({ device, logsByRef, options }, { reader, maxUns
     const propertyId = reader.readEnumerated(ReadRangeTag.PROPERTY);
     const range = readRange(reader);
     assertEndOfRequest(reader);
+    if (options.readsOnlyByPosition && range.kind !== RangeKind.BY_POSITION) {
+        throw createRejectReply('invalid-tag');
+    }
     const buffer = findLogBuffer(device, logsByRef, ref, propertyId);
 
     const indexes = listMatchingIndexes(buffer, range);

@@ -52,6 +52,7 @@ function createProperties(log, definition) {
  * @param {boolean} [options.returnsWholeRange] Never shortens a reply: it is segmented or aborted.
  * @param {boolean} [options.keepsOldestOfLongRange] Shortens a backward read at the wrong end.
  * @param {boolean} [options.omitsStatusFlags] Leaves the status flags out of samples.
+ * @param {boolean} [options.readsOnlyByPosition] Rejects a range by time or sequence number.
  * @returns {Map<string, {getBuffer: Function}>} The logs by ref.
  */
 export function installTrendLogs(device, definitions, options = {}) {

@@ -41,6 +41,12 @@ function getCountAfterAbort(connection, count) {
  */
 async function requestSpan(source, { lastSequenceNumber, count }) {
     try {
+        if (source.isByPosition) {
+            // Forwards, because nothing else says where a shortened reply starts.
+            const reference = lastSequenceNumber - count + 1;
+            const range = { kind: RangeKind.BY_POSITION, reference, count };
+            return { ...(await requestRange(source, range)), firstSequenceNumber: reference };
+        }
         return await requestRange(source, {
             kind: RangeKind.BY_SEQUENCE_NUMBER,
             reference: lastSequenceNumber,
@@ -59,7 +65,7 @@ function findMissingSpans(span, { firstSequenceNumber, records, hasFirstItem }) 
     const newerCount =
         getSequenceDistance(firstSequenceNumber, span.lastSequenceNumber) + 1 - records.length;
     const olderCount = span.count - records.length - newerCount;
-    if (newerCount < 0 || olderCount < 0) {
+    if (firstSequenceNumber === null || newerCount < 0 || olderCount < 0) {
         throw createMalformedError(
             `ReadRange of ${span.count} records up to ${span.lastSequenceNumber} returned ` +
                 `${records.length} from ${firstSequenceNumber}`,
@@ -102,7 +108,8 @@ async function readPart(source, span) {
  * Reads the `count` records up to `lastSequenceNumber`, queueing all the requests at once.
  *
  * @param {{connection: object, ref: string, signal?: AbortSignal, recordsPerRequest: number}} source
- *     `recordsPerRequest` is lowered when a reply shows that the device returns fewer.
+ *     `recordsPerRequest` is lowered when a reply shows that the device returns fewer. With
+ *     `source.isByPosition`, positions in the log stand in for sequence numbers.
  * @param {{lastSequenceNumber: number, count: number}} span
  * @returns {Promise<Array<?object>>} Results of toTrendRecord, newest first. There are fewer than `count`
  *     when the device no longer holds the oldest.

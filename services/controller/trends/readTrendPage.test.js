@@ -247,3 +247,18 @@ test('every record arrives once over a network that loses a tenth of the datagra
 
     expect(await values).toEqual(listIntegers(0, 999));
 });
+
+test.each([30, 700, WEEK_MINUTES])(
+    'reads the last %i minutes by position from a log without sequence numbers',
+    async (minuteCount) => {
+        site = await connectToTrendLog({
+            recordCount: 1000,
+            deviceOptions: FIELD_DEVICE,
+            rangeOptions: { readsOnlyByPosition: true },
+        });
+
+        expect(await readValues(getLastMinutes(minuteCount))).toEqual(
+            listIntegers(Math.max(0, 999 - minuteCount), 999),
+        );
+    },
+);
