@@ -115,6 +115,39 @@ describe('write statuses', () => {
         expect(screen.getByText('It accepted the change, but holds 73.0 °F.')).toBeOnTheScreen();
     });
 
+    test('a write that is stored while the value stays says what the point reads', async () => {
+        const { device } = await openPoint();
+        const property = device.getObject(SETPOINT_REF).properties.get(PropertyId.PRESENT_VALUE);
+        property.encode = (writer) => writer.writeReal(73);
+
+        await writeSetpoint();
+        await advanceTime(2000);
+
+        expect(screen.getByText(/at priority 8, but still reads 73.0 °F/)).toBeOnTheScreen();
+    });
+
+    test('a confirmation ends when another writer replaces the value', async () => {
+        const { point } = await openPoint();
+        await writeSetpoint();
+        expect(screen.getByText('Confirmed')).toBeOnTheScreen();
+
+        point.writeSlot(8, 60);
+        await advanceTime(5000);
+
+        expect(screen.queryByText('Confirmed')).toBeNull();
+    });
+
+    test('readings replace a read-back after the phone’s clock is set back', async () => {
+        const { point } = await openPoint();
+        await writeSetpoint();
+
+        jest.setSystemTime(Date.now() - 3_600_000);
+        point.writeSlot(5, 60);
+        await advanceTime(5000);
+
+        expect(screen.getByText(/^Now 60.0 °F/)).toBeOnTheScreen();
+    });
+
     test('a write without an answer is reported as unknown', async () => {
         const { device } = await openPoint();
         device.addWriteGuard(() => device.setOptions({ isOffline: true }));

@@ -12,7 +12,8 @@ const EMPTY_RESULT = { data: undefined, error: null, settledRequest: null };
 /**
  * Runs `load(client, { signal, setData })` when `dependencies` change, which also clears the data,
  * and again on `reload()` and after a reconnection, which keep it. `setData` shows partial data.
- * @returns {{data, error, isLoading: boolean, isRefreshing: boolean, reload: () => void}}
+ * @returns {{data, error, isLoading: boolean, isRefreshing: boolean, reload, replaceData}}
+ *     `replaceData(data)` shows newer data and reloads, so that no earlier load can undo it.
  *     `isLoading` lasts until the first load ends; `isRefreshing` covers a `reload()`.
  */
 export function useControllerQuery(load, dependencies = []) {
@@ -71,5 +72,9 @@ export function useControllerQuery(load, dependencies = []) {
         isLoading,
         isRefreshing: isPending && !isLoading,
         reload,
+        replaceData(nextData) {
+            setResult((previous) => ({ ...previous, data: nextData }));
+            reload();
+        },
     };
 }

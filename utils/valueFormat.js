@@ -48,7 +48,7 @@ export function getStateText({ type, states }, value) {
 
 /** Returns the `{ value, label }` options of a binary or multi-state point: none above 256. */
 export function listStateOptions(point) {
-    const reportedCount = point.states?.length ?? point.max ?? 0;
+    const reportedCount = point.max ?? point.states?.length ?? 0;
     const stateCount = reportedCount <= MAX_OPTION_COUNT ? reportedCount : 0;
     const values =
         point.type === 'binary'
@@ -96,7 +96,7 @@ export function createValueFormat(point, { tempUnits = 'controller', isDifferenc
     }
 
     function formatReading(value) {
-        if (value === null || value === undefined) {
+        if (!Number.isFinite(value)) {
             return NO_READING_TEXT;
         }
         if (!isAnalog) {

@@ -1,4 +1,4 @@
-import { createValueFormat } from './valueFormat.js';
+import { createValueFormat, listStateOptions } from './valueFormat.js';
 
 const FAHRENHEIT_POINT = { type: 'analog', units: 'degrees-fahrenheit' };
 const IN_CELSIUS = { tempUnits: 'celsius' };
@@ -47,4 +47,10 @@ test.each([
     [64.38291, '64.4 °F'],
 ])('the setting %d shows as %j', (value, expected) => {
     expect(createValueFormat(FAHRENHEIT_POINT).formatSetting(Math.fround(value))).toBe(expected);
+});
+
+test('offers every state of a point that has fewer texts than states', () => {
+    const options = listStateOptions({ type: 'multistate', max: 3, states: ['Heat', 'Cool'] });
+
+    expect(options.map(({ label }) => label)).toEqual(['Heat', 'Cool', 'State 3']);
 });

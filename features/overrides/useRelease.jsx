@@ -65,6 +65,13 @@ export function useRelease({ ownOverrides, onFinished }) {
 
     function releaseSlot(ref, priority) {
         return runRelease([ref], async ([point]) => {
+            if (!point.priorityArray) {
+                showToast({
+                    message: 'The controller did not give this point’s priorities. Try again.',
+                    tone: 'alarm',
+                });
+                return;
+            }
             if (getSlotValue(point, priority) === null) {
                 showToast({ message: 'That override has already ended.', tone: 'information' });
                 return;

@@ -27,9 +27,9 @@ export default function PointDetailScreen() {
     return (
         <SheetFrame onClose={closeSheet}>
             {point ? (
-                // A draft typed in one unit must not be sent in another.
+                // A draft must not be sent in another unit, or to a reprogrammed point.
                 <PointPanel
-                    key={`${ref} ${point.units}`}
+                    key={JSON.stringify([ref, point.name, point.units, point.states])}
                     point={point}
                     initialValue={parseInitialValue(value)}
                     onPointRead={showPoint}

@@ -11,7 +11,7 @@ import { usePointSettings } from '../../hooks/usePointSettings.js';
 import { useIsConnected, useSessionStore } from '../../hooks/useStores.js';
 import { useValueFormat } from '../../hooks/useValueFormat.js';
 import { isPointRenamed } from '../../services/session/commandRules.js';
-import { STALE_AFTER_MS } from '../../services/session/createPointCache.js';
+import { isStaleAge } from '../../services/session/createPointCache.js';
 import { describeError } from '../../utils/describeError.js';
 import { formatDuration } from '../../utils/formatTime.js';
 import { getPointIcon } from '../../utils/pointStatus.js';
@@ -45,7 +45,7 @@ export default function PointPanel({ point, initialValue, onPointRead, onClose }
     });
     const commands = usePointCommands({ point, format, onPointRead });
     const ageMs = useCurrentTime(AGE_REFRESH_MS) - point.readAt;
-    const isStale = !isConnected || ageMs > STALE_AFTER_MS;
+    const isStale = !isConnected || isStaleAge(ageMs);
     const isRenamed = isPointRenamed(point, settings);
     const readOnlyReason = describeReadOnlyReason({ point, canWrite });
     const isEditable = readOnlyReason === null && !isRenamed;
@@ -62,7 +62,11 @@ export default function PointPanel({ point, initialValue, onPointRead, onClose }
         <SheetContent
             icon={getPointIcon(point)}
             title={point.name}
-            subtitle={`${point.value === null ? reading : `Now ${reading}`} · read ${formatDuration(ageMs)} ago`}
+            subtitle={
+                point.value === null
+                    ? reading
+                    : `Now ${reading} · read ${formatDuration(ageMs)} ago`
+            }
             onClose={onClose}
             footer={
                 isEditable && (

@@ -1,4 +1,8 @@
-import { getSlotValue, getValueAfterRelease } from '../../services/session/commandRules.js';
+import {
+    getSlotValue,
+    getValueAfterRelease,
+    isSameValue,
+} from '../../services/session/commandRules.js';
 import { describeError } from '../../utils/describeError.js';
 import { getPriorityName } from '../../utils/priorities.js';
 
@@ -39,12 +43,19 @@ function describeApplied({ kind, priority, point }, format) {
     return { title: 'Confirmed', message: `The controller holds ${heldValue}${level}.` };
 }
 
+function describeMismatch({ priority, value, point }, format) {
+    const slotValue = getSlotValue(point, priority);
+    return isSameValue(slotValue, value)
+        ? `It stored your value at priority ${priority}, but still reads ${format.formatSetting(point.value)}.`
+        : `It accepted the change, but holds ${format.formatExactValue(slotValue ?? point.value)}.`;
+}
+
 /**
- * @param {{kind: 'write'|'release', priority: number, writeStatus: string, point: ?object, error: ?Error}} outcome
+ * @param {{kind: 'write'|'release', priority: number, value: ?number, writeStatus: string, point: ?object, error: ?Error}} outcome
  * @returns {{tone: string, title: string, message: string}} The props of a Banner.
  */
 export function describeOutcome(outcome, format) {
-    const { writeStatus, priority, point, error } = outcome;
+    const { writeStatus, point, error } = outcome;
     switch (writeStatus) {
         case 'applied':
             return { tone: 'normal', ...describeApplied(outcome, format) };
@@ -58,7 +69,7 @@ export function describeOutcome(outcome, format) {
             return {
                 tone: 'warning',
                 title: 'The controller holds another value',
-                message: `It accepted the change, but holds ${format.formatExactValue(getSlotValue(point, priority) ?? point.value)}.`,
+                message: describeMismatch(outcome, format),
             };
         case 'refused':
             return {

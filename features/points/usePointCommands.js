@@ -7,9 +7,16 @@ import { useToast } from '../../hooks/useToast.js';
 import {
     getSlotValue,
     isOwnSlot,
+    isSameValue,
     listReleasablePriorities,
 } from '../../services/session/commandRules.js';
 import { describeOutcome, describeRelease } from './commandMessages.js';
+
+/** Returns whether `point` no longer holds what a confirmed command left in it. */
+function isSuperseded({ writeStatus, priority, value }, point) {
+    const heldValue = point.priorityArray ? getSlotValue(point, priority) : point.value;
+    return ['applied', 'preempted'].includes(writeStatus) && !isSameValue(heldValue, value);
+}
 
 /**
  * Write and Release for the PointDetail on screen, with their confirmations. Unmounting cancels a
@@ -24,6 +31,7 @@ export function usePointCommands({ point, format, onPointRead }) {
     const [pendingKind, setPendingKind] = useState(null);
     const [outcome, setOutcome] = useState(null);
     const lifetimeRef = useRef(null);
+    const isRunningRef = useRef(false);
     const releasePriority = listReleasablePriorities(point, writePriority, ownOverrides)[0] ?? null;
 
     useEffect(() => {
@@ -44,16 +52,22 @@ export function usePointCommands({ point, format, onPointRead }) {
         });
     }
 
-    async function runCommand(kind, priority, sendCommand) {
+    async function runCommand(command, sendCommand) {
+        // A second tap can arrive before the render that disables the buttons.
+        if (isRunningRef.current) {
+            return;
+        }
+        isRunningRef.current = true;
         const { signal } = lifetimeRef.current;
-        setPendingKind(kind);
+        setPendingKind(command.kind);
         setOutcome(null);
         const result = await sendCommand(signal).catch((error) => ({
             writeStatus: 'notSent',
             point: error.details?.point,
             error,
         }));
-        const nextOutcome = { ...result, kind, priority };
+        isRunningRef.current = false;
+        const nextOutcome = { ...result, ...command };
         if (result.writeStatus === 'applied') {
             haptics.playSuccess();
         } else {
@@ -72,7 +86,7 @@ export function usePointCommands({ point, format, onPointRead }) {
     async function writeValue(value) {
         const consequence = `It becomes ${format.formatExactValue(value)}.`;
         if (await confirmSlotChange(writePriority, { verb: 'Replace', consequence })) {
-            await runCommand('write', writePriority, (signal) =>
+            await runCommand({ kind: 'write', priority: writePriority, value }, (signal) =>
                 session.writePoint({ point, value, signal }),
             );
         }
@@ -82,7 +96,7 @@ export function usePointCommands({ point, format, onPointRead }) {
         const priority = releasePriority;
         const consequence = describeRelease(point, priority, format);
         if (await confirmSlotChange(priority, { verb: 'Release', consequence })) {
-            await runCommand('release', priority, (signal) =>
+            await runCommand({ kind: 'release', priority, value: null }, (signal) =>
                 session.releasePoint({ point, priority, signal }),
             );
         }
@@ -92,7 +106,7 @@ export function usePointCommands({ point, format, onPointRead }) {
         writePriority,
         releasePriority,
         pendingKind,
-        outcome,
+        outcome: outcome && !isSuperseded(outcome, point) ? outcome : null,
         clearOutcome: () => setOutcome(null),
         writeValue,
         releaseOverride,

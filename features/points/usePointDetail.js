@@ -1,16 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { useControllerQuery } from '../../hooks/useControllerQuery.js';
 import { usePreferencesStore } from '../../hooks/useStores.js';
 
 /**
  * Reads a PointDetail at the refresh interval. `showPoint(point)` displays a command's read-back,
- * and restarts the read, so that a reply requested before the command cannot replace it.
+ * if it has one, and reads the point again.
  */
 export function usePointDetail(ref) {
     const refreshSec = usePreferencesStore((preferences) => preferences.refreshSec);
-    const [readBack, setReadBack] = useState(null);
-    const { data, error, isLoading, isRefreshing, reload } = useControllerQuery(
+    const { data, error, isLoading, isRefreshing, reload, replaceData } = useControllerQuery(
         (client, { signal }) => client.readPoint(ref, { signal }),
         [ref],
     );
@@ -24,11 +23,6 @@ export function usePointDetail(ref) {
         return () => clearTimeout(timer);
     }, [isReading, data, refreshSec, reload]);
 
-    function showPoint(point) {
-        setReadBack(point);
-        reload();
-    }
-
-    const point = readBack && readBack.readAt >= data?.readAt ? readBack : data;
-    return { point, error, reload, showPoint };
+    const showPoint = (point) => (point ? replaceData(point) : reload());
+    return { point: data, error, reload, showPoint };
 }

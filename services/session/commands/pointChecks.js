@@ -29,8 +29,12 @@ function assertReadable(point) {
 
 function assertSameName(point, shownPoint, view) {
     const isRenamed = isPointRenamed(point, getViewSettings(view, point.ref));
-    if (isRenamed || point.name !== shownPoint.name || point.units !== shownPoint.units) {
-        throw new PlenumError(ErrorCode.POINT_RENAMED, `${point.ref} has another name or units`);
+    const serializeMeaning = ({ name, units, states }) => JSON.stringify([name, units, states]);
+    if (isRenamed || serializeMeaning(point) !== serializeMeaning(shownPoint)) {
+        throw new PlenumError(
+            ErrorCode.POINT_RENAMED,
+            `${point.ref} has another name, units or states`,
+        );
     }
 }
 

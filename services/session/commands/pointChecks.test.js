@@ -68,6 +68,14 @@ describe('a write is refused before sending', () => {
         await expectNothingSent(app, app.write(70), 'pointRenamed');
     });
 
+    test('for a point whose states were reordered after the user opened it', async () => {
+        const app = await startConnectedApp();
+        const point = await app.readPoint('multi-state-value:1');
+        const shownPoint = { ...point, states: [...point.states].reverse() };
+        const write = app.session.writePoint({ point: shownPoint, value: 1 });
+        await expectNothingSent(app, write, 'pointRenamed');
+    });
+
     test('outside the view’s range', async () => {
         const app = await startWithCreatedScreens({ min: 68, max: 76 });
         await expectNothingSent(app, app.write(77), 'outOfRange');
