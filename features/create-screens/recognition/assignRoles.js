@@ -1,4 +1,5 @@
 import { ROLES } from './roles.js';
+import { getTokensKey } from './scopes.js';
 
 const NUMBERED_SCORE = -3;
 const NUMBERED_COMPONENT_SCORE = 0.5;
@@ -75,15 +76,41 @@ function dropNumberedSiblings(candidates) {
         .map((candidate) => addNumberScore(candidate, NUMBERED_SCORE));
 }
 
-function findSoleBest(candidates) {
+/**
+ * Tied synonyms ("OaTemp", "OAT") are one value, so the first is taken. Any other tie is between
+ * different sensors or equipment, and returns null.
+ */
+function findBest(candidates) {
     const bestScore = candidates.reduce((best, { score }) => Math.max(best, score), -Infinity);
     const bestCandidates = candidates.filter(({ score }) => score === bestScore);
-    return bestCandidates.length === 1 ? bestCandidates[0] : null;
+    const wordings = new Set(bestCandidates.map(({ tokens }) => getTokensKey(tokens)));
+    const meanings = new Set(
+        bestCandidates.map(({ tags }) =>
+            tags
+                .filter((tag) => tag !== 'air')
+                .sort()
+                .join(),
+        ),
+    );
+    const areSynonyms =
+        meanings.size === 1 &&
+        wordings.size === bestCandidates.length &&
+        bestCandidates.every(({ tokens }) => listNumbers(tokens).length === 0);
+    return bestCandidates.length === 1 || areSynonyms ? bestCandidates[0] : null;
+}
+
+function meetsPrerequisite([roleId, { tags }], assignments) {
+    const { prerequisite } = ROLES[roleId];
+    return (
+        !prerequisite ||
+        prerequisite.roleIds.some((id) => assignments.has(id)) ||
+        prerequisite.tags.some((tag) => tags.includes(tag))
+    );
 }
 
 /**
- * Gives each role of `kind` to the one best point among `readings` (see readPoint.js). A tie leaves
- * the role empty. Returns Map<roleId, { ref, tags }>.
+ * Gives each role of `kind` to the one best point among `readings` (see readPoint.js).
+ * Returns Map<roleId, { ref, tokens, tags }>.
  */
 export function assignRoles(kind, readings) {
     const candidatesByRoleId = new Map();
@@ -99,7 +126,7 @@ export function assignRoles(kind, readings) {
     const assignments = new Map();
     for (const [roleId, candidates] of candidatesByRoleId) {
         const { series } = ROLES[roleId];
-        const best = findSoleBest(
+        const best = findBest(
             series
                 ? keepComponent(candidates, series, componentIds.get(series.id))
                 : dropNumberedSiblings(candidates),
@@ -108,5 +135,5 @@ export function assignRoles(kind, readings) {
             assignments.set(roleId, best);
         }
     }
-    return assignments;
+    return new Map([...assignments].filter((entry) => meetsPrerequisite(entry, assignments)));
 }

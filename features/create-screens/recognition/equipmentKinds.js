@@ -12,6 +12,8 @@ export const ZONE_ROLE_IDS = [
 const SUPPLY_FAN_ROLE_IDS = ['supplyFanCommand', 'supplyFanStatus', 'supplyFanSpeed'];
 const RETURN_FAN_ROLE_IDS = ['returnFanCommand', 'returnFanStatus', 'returnFanSpeed'];
 const COIL_ROLE_IDS = ['coolingValve', 'heatingValve', 'compressorCommand'];
+/** A chiller's circuit has a discharge temperature and a fan too, but none of these. */
+const AIR_SIDE_ROLE_IDS = ['zoneTemp', 'returnAirTemp', ...COIL_ROLE_IDS];
 const WATER_TEMP_ROLE_IDS = ['supplyWaterTemp', 'supplyWaterSetpoint', 'returnWaterTemp'];
 const SOURCE_ROLE_IDS = ['plantEnable', 'plantStatus', 'plantLoad'];
 const PUMP_ROLE_IDS = ['pumpCommand', 'pumpStatus', 'pumpSpeed'];
@@ -107,13 +109,16 @@ export const EQUIPMENT_KINDS = {
         ],
         requiredRoleIds: [
             ['supplyAirTemp', 'mixedAirTemp', 'returnAirTemp', 'zoneTemp'],
+            // An exhaust or return box has none of these.
             [
                 ...SUPPLY_FAN_ROLE_IDS,
-                ...COIL_ROLE_IDS,
+                'coolingValve',
+                'compressorCommand',
                 'outsideAirDamper',
                 'mixedAirTemp',
-                'ductStatic',
+                'supplyAirSetpoint',
             ],
+            [...AIR_SIDE_ROLE_IDS, 'outsideAirDamper', 'mixedAirTemp', 'ductStatic'],
         ],
         extraPatterns: { supplyAirflow: ['air flow'] },
     },
@@ -134,6 +139,7 @@ export const EQUIPMENT_KINDS = {
         requiredRoleIds: [
             ['damperPosition', 'airflow', 'airflowSetpoint'],
             ['zoneTemp', 'airflow'],
+            ['zoneTemp', 'damperPosition', 'airflowSetpoint'],
         ],
         extraPatterns: {
             ...ROOM_UNIT_PATTERNS,
@@ -159,6 +165,7 @@ export const EQUIPMENT_KINDS = {
         requiredRoleIds: [
             ['zoneTemp', 'supplyAirTemp', 'returnAirTemp'],
             [...SUPPLY_FAN_ROLE_IDS, ...COIL_ROLE_IDS, ...ZONE_SETPOINT_ROLE_IDS],
+            AIR_SIDE_ROLE_IDS,
         ],
         extraPatterns: ROOM_UNIT_PATTERNS,
     },
@@ -174,7 +181,7 @@ export const EQUIPMENT_KINDS = {
         roleIds: [...PLANT_ROLE_IDS, 'condenserSupplyTemp', 'condenserReturnTemp'],
         contextTags: `${PLANT_TAGS} chiller chilled cooling`,
         foreignTags: ['boiler', 'hot', 'firing'],
-        markerTags: ['chiller', 'chilled'],
+        markerTags: ['chiller', 'chilled', 'condenser'],
     },
 };
 

@@ -11,13 +11,21 @@ const HINT_SCORE = 3.25;
 const AIR_KINDS = ['fanCoil', 'vavBox', 'airHandler'];
 const PLANT_KINDS = ['boilerPlant', 'chillerPlant'];
 
+/** A single letter is no evidence: "B" is a boiler, but also a chiller's second circuit. */
+function spellsTag({ tokens, tags }, tag) {
+    return (
+        tags.includes(tag) &&
+        tokens.some(({ text, meanings }) => text.length > 1 && meanings?.flat().includes(tag))
+    );
+}
+
 /** Returns { kind, assignments, score } if `readings` make a unit of `kind`, else null. */
 function evaluateKind(kind, readings, { hintedKind, isNamed }) {
     const { isPlant, markerTags, typicalRoleIds, requiredRoleIds } = EQUIPMENT_KINDS[kind];
     const assignments = assignRoles(kind, readings);
     const hasRole = (roleId) => assignments.has(roleId);
-    const hasMarker = [...assignments.values()].some(({ tags }) =>
-        markerTags.some((tag) => tags.includes(tag)),
+    const hasMarker = [...assignments.values()].some((assignment) =>
+        markerTags.some((tag) => spellsTag(assignment, tag)),
     );
     const isHinted = kind === hintedKind;
     const isUnit =

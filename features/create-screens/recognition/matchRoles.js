@@ -5,8 +5,9 @@ import { WHOLE_NAME_MEANINGS } from './vocabulary.js';
 const MAX_INTERPRETATION_COUNT = 32;
 
 /** Tags that any name may carry. They only rank the candidates for one role. */
-const SCORE_BY_RANKING_TAG = { effective: 45, local: -1, network: -25 };
-const SCORE_BY_LOOP_TAG = { system: 2, secondary: 1 };
+const SCORE_BY_RANKING_TAG = { effective: 45, local: -1, dial: -25, network: -25 };
+/** A room unit's "supply air" may be the air that it receives; "discharge air" never is. */
+const SCORE_BY_LOCATION_TAG = { system: 2, secondary: 1, discharge: 1 };
 const PATTERN_STEP_SCORE = -10;
 const USUAL_DIRECTION_SCORE = 4;
 const SINGLE_SOURCE_SCORE = -3;
@@ -72,8 +73,11 @@ function fitsRule({ role, terms, allowedTags }, tags, { measure, direction, impl
     const isOutputAsSensor =
         role.direction === 'input' && direction === 'output' && impliedTags.includes('@analog');
     // "SAT status" in °F is the reading itself; without units it may be the sensor's health.
+    // An analog "Reheat start" is a threshold, not a command.
     const isAllowed = (tag) =>
-        allowedTags.has(tag) || (tag === 'status' && MEASURED_CLASSES.includes(measure));
+        allowedTags.has(tag) ||
+        (tag === 'status' && MEASURED_CLASSES.includes(measure)) ||
+        (tag === 'twoState' && !impliedTags.includes('@analog'));
     return (
         tags.every(isAllowed) &&
         role.measures.includes(measure) &&
@@ -89,7 +93,7 @@ function scoreMatch({ role, rank, terms }, tags, { direction, impliedTags }) {
     let score = rank * PATTERN_STEP_SCORE;
     for (const tag of tags) {
         const isRequired = terms.some((term) => term.includes(tag));
-        score += SCORE_BY_RANKING_TAG[tag] ?? SCORE_BY_LOOP_TAG[tag] ?? 0;
+        score += SCORE_BY_RANKING_TAG[tag] ?? SCORE_BY_LOCATION_TAG[tag] ?? 0;
         score += !isRequired && (tag === 'boiler' || tag === 'chiller') ? SINGLE_SOURCE_SCORE : 0;
     }
     if (role.direction === direction) {

@@ -49,11 +49,18 @@ function skipIdentifier(tokens, startIndex) {
     return index;
 }
 
+/** True for the "Room 204" of "VAV Room 204". "AHU Zone 2" is one of that unit's zones instead. */
+function isRoomNumber(tokens, index) {
+    const isRoomUnit = ['vavBox', 'fanCoil'].some((tag) => hasMeaning(tokens[index - 1], tag));
+    return isRoomUnit && hasMeaning(tokens[index], 'zone') && tokens[index + 1]?.isNumber;
+}
+
 /** Finds the last equipment tag, such as "AHU-2": { start, end } as token indexes, or null. */
 function findEquipmentTag(tokens) {
     for (let start = tokens.length - 2; start >= 0; start -= 1) {
-        const end = isDesignator(tokens[start]) ? skipIdentifier(tokens, start + 1) : 0;
-        if (end > start + 1) {
+        const identifierStart = start + (isRoomNumber(tokens, start + 1) ? 2 : 1);
+        const end = isDesignator(tokens[start]) ? skipIdentifier(tokens, identifierStart) : 0;
+        if (end > identifierStart) {
             return { start, end };
         }
     }
@@ -148,6 +155,19 @@ export function countLocationTokens({ text, tokens, prefix, body, endsWithEquipm
         !endsWithEquipmentTag &&
         !endsPathSegment(text, tokens, prefix.length - 1);
     return isInSegment ? body.findIndex((_, index) => endsPathSegment(text, body, index)) + 1 : 0;
+}
+
+/** Returns how many leading tokens of the body can extend an equipment tag: "VAV-1-B", "VAV-1 Open Space.". */
+export function countTagSuffixTokens({ text, tokens, prefix, body, endsWithEquipmentTag }) {
+    if (
+        !endsWithEquipmentTag ||
+        prefix[0] !== tokens[0] ||
+        endsPathSegment(text, tokens, prefix.length - 1)
+    ) {
+        return 0;
+    }
+    const segmentLength = body.findIndex((_, index) => endsPathSegment(text, body, index)) + 1;
+    return segmentLength || (isLetter(body[0]) ? 1 : 0);
 }
 
 /** Returns how many leading tokens of `body` can number a room: "Room 101", "B-12" or "204". */

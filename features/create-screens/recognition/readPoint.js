@@ -1,21 +1,33 @@
 import { classifyPoint } from './classifyPoint.js';
 import { ZONE_ROLE_IDS } from './equipmentKinds.js';
 import { matchRoles } from './matchRoles.js';
-import { countLocationTokens, countRoomTokens, findPathPrefix, parseName } from './parseName.js';
+import {
+    countLocationTokens,
+    countRoomTokens,
+    countTagSuffixTokens,
+    findPathPrefix,
+    parseName,
+} from './parseName.js';
 import { createPrefixScope } from './scopes.js';
-import { hasMeaning } from './tokenizeName.js';
+import { hasMeaning, tokenizeName } from './tokenizeName.js';
 import { EXCLUDING_TAGS } from './vocabulary.js';
 
 /** A point that only its description explains yields to any point whose name does. */
 const DESCRIPTION_SCORE = -100;
+/** "Range 0-100" and "default 72" describe the value; they do not make the point a setting. */
+const VALUE_NOTE_PATTERN = /\b(range|default)[ :=+-]*\d.*/i;
 
 function isExcluded(tokens) {
     return tokens.some((token) => token.meanings?.every(([tag]) => EXCLUDING_TAGS.includes(tag)));
 }
 
+function mentionsExhaust(tokens) {
+    return tokens.some((token) => token.meanings?.every((tags) => tags.includes('exhaust')));
+}
+
 /** Returns the parsed text, unless an unknown word qualifies it ("Kitchen supply temp"). */
 function parseDescription(text, cache) {
-    const parsed = text ? parseName(text, cache.partsByWord) : null;
+    const parsed = text ? parseName(text.replace(VALUE_NOTE_PATTERN, ''), cache.partsByWord) : null;
     const isClear = parsed?.body.length > 0;
     return isClear && (parsed.prefix.length === 0 || parsed.endsWithEquipmentTag) ? parsed : null;
 }
@@ -71,11 +83,18 @@ export function readPoint(point, { parentScope, annotation, cache }) {
     const name = parseName(point.name, cache.partsByWord);
     const { prefix, body } = name;
     const pointClass = classifyPoint(point);
-    const description = isExcluded(body)
-        ? null
-        : (parseDescription(point.description, cache) ?? parseDescription(annotation, cache));
+    const isExhaustByName = mentionsExhaust(body);
+    const isExhaustByDescription = mentionsExhaust(
+        tokenizeName(point.description ?? '', cache.partsByWord),
+    );
+    const description =
+        isExcluded(body) || (isExhaustByName && !isExhaustByDescription)
+            ? null
+            : (parseDescription(point.description, cache) ?? parseDescription(annotation, cache));
     const descriptionMatches = description && findMatches(description.body, pointClass, cache);
-    const isContradicted = description !== null && isExcluded(description.body);
+    const isContradicted =
+        (description !== null && isExcluded(description.body)) ||
+        (isExhaustByDescription && !isExhaustByName);
 
     function readName(scopeTokens, tokens, scopeOptions) {
         const matches = isContradicted ? null : findMatches(tokens, pointClass, cache);
@@ -107,10 +126,13 @@ export function readPoint(point, { parentScope, annotation, cache }) {
     }
 
     const tentative = { isTagged: false, isTentative: true };
-    const roomTokenCount = countRoomTokens(body) || countLocationTokens(name);
+    const byName = readName(prefix, body, { isTagged: name.endsWithEquipmentTag });
+    const roomTokenCount =
+        countRoomTokens(body) ||
+        countLocationTokens(name) ||
+        (byName ? 0 : countTagSuffixTokens(name));
     const roomPrefix = [...prefix, ...body.slice(0, roomTokenCount)];
     const hasInstance = prefix.length === 0 && body.at(-1)?.isNumber;
-    const byName = readName(prefix, body, { isTagged: name.endsWithEquipmentTag });
     const isInRoom = roomTokenCount > 0 && hasMeaning(body[0], 'zone');
     return {
         point,

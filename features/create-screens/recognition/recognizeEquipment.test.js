@@ -51,6 +51,10 @@ describe('roles', () => {
         ['AI; SA-SP; inH2O', 'ductStatic'],
         ['AV; Duct Static SP; inH2O', 'ductStaticSetpoint'],
         ['AI; AI_7; F; Discharge air temperature', 'supplyAirTemp'],
+        ['AI; SAT; F; Range 0-200', 'supplyAirTemp'],
+        ['AV; SA_SPT', 'supplyAirSetpoint'],
+        ['AI; Supply Fan Status', 'supplyFanStatus'],
+        ['BV; Schedule', 'occupancy'],
     ])('"%s" is %s', (line, roleId) => {
         expect(Object.keys(findAddedRoles([line]))).toEqual([roleId]);
     });
@@ -72,13 +76,37 @@ describe('roles', () => {
         ['a description of a limit', 'AV; SA-T; F; Supply air low limit'],
         ['a description of another role', 'AI; SA-T; F; Outside air temperature'],
         ['the number of a room', 'AI; Room 12 Supply Temp; F'],
+        ['an analog start threshold', 'AV; Reheat Start; %'],
+        ["another unit's value", 'AV; link_sat; F'],
+        ['exhaust air in its description only', 'AV; Fan Speed; %; Lab exhaust fan'],
+        ['exhaust air in its name only', 'BI; EF-S; ; Fan status'],
+        ['a plain setpoint and no zone sensor', 'AV; Cooling Setpoint; F'],
         ['water in place of air', 'AI; CHW Supply Temp; F'],
     ])('a point with %s has no role', (_, line) => {
         expect(findAddedRoles([line])).toEqual({});
     });
 
-    test('a tie leaves the role empty', () => {
-        expect(findAddedRoles(['AI; SAT; F', 'AI; DAT; F'])).toEqual({});
+    test('a tie between different meanings leaves the role empty', () => {
+        expect(findAddedRoles(['AI; SAT; F', 'AI; Supply Duct Temp; F'])).toEqual({});
+    });
+
+    test('the first of two synonyms takes the role', () => {
+        expect(findAddedRoles(['AI; OAT; F', 'AI; OaTemp; F'])).toEqual({ outsideAirTemp: 'OAT' });
+    });
+
+    test('discharge air is preferred to supply air', () => {
+        expect(findAddedRoles(['AI; SAT; F', 'AI; DAT; F'])).toEqual({ supplyAirTemp: 'DAT' });
+    });
+
+    test("the setpoint in control is preferred to a room dial's", () => {
+        const lines = ['AI; RM STPT DIAL; F', 'AO; CTL STPT; F'];
+        expect(findAddedRoles(lines, listVavPoints(''))).toEqual({ zoneSetpoint: 'CTL STPT' });
+    });
+
+    test('"No" before a number is ignored', () => {
+        expect(findAddedRoles(['BI; Boiler No2 Status'], BOILER_PLANT)).toEqual({
+            plant2Status: 'Boiler No2 Status',
+        });
     });
 
     test('no one of several numbered sensors takes the role', () => {
@@ -147,10 +175,32 @@ describe('units', () => {
         ['locations', ['Lab Door.', ''], ['Lab Tank.', ''], ['Lab Door', 'Lab Tank']],
         ['room names', ['Lobby ', ''], ['Stair ', ''], ['Lobby', 'Stair']],
         ['room numbers', ['RM-101A.', ''], ['RM-102.', ''], ['RM-101A', 'RM-102']],
+        [
+            'tags with a room',
+            ['VAV Room 1/', ''],
+            ['VAV Room 2/', ''],
+            ['VAV Room 1', 'VAV Room 2'],
+        ],
+        [
+            'text after a tag',
+            ['VAV-1 Open.', ''],
+            ['VAV-1 Door.', ''],
+            ['VAV-1 Door', 'VAV-1 Open'],
+        ],
         ['trailing numbers', ['', '_1'], ['', '_2'], ['VAV box 1', 'VAV box 2']],
     ])('separates units by %s', (_, first, second, expectedNames) => {
         const lines = [...listVavPoints(...first), ...listVavPoints(...second)];
         expect(listNames(recognizeUnits(lines))).toEqual(expectedNames);
+    });
+
+    test.each([
+        ['an exhaust box', ['AI; Extract Temp; F', 'AO; EA-DPR; %', 'AI; Duct Pressure; inH2O']],
+        ['an exhaust box with a tag', ['AI; EaVav1Flow; cfm', 'AV; EaVav1FlowSpt; cfm']],
+        ["a chiller's circuit", ['AI; Disch Temp; F', 'AO; Fan Speed; %', 'BI; Fan Status']],
+        ['a lettered circuit', ['AI; LWT; F', 'AI; EWT; F', 'AI; DP_B']],
+        ['an airflow sensor', ['AI; Airflow; cfm', 'AI; CO2', 'AI; Humidity']],
+    ])('finds no unit in %s', (_, lines) => {
+        expect(recognizeUnits(lines)).toEqual([]);
     });
 
     test('joins the spellings of one equipment tag', () => {

@@ -1,3 +1,23 @@
+import {
+    defineActuator,
+    defineMotorRoles,
+    defineSensor,
+    defineSetpoint,
+    defineSourceRoles,
+    defineValve,
+    defineZoneSetpoint,
+    DISCRETE,
+    SOURCE,
+    TEMPERATURE,
+} from './defineRoles.js';
+
+const PRESSURE = ['pressure', 'unitless'];
+const WATER_PRESSURE = ['highPressure', ...PRESSURE];
+const HUMIDITY = ['humidity', 'percent', 'unitless'];
+const AIRFLOW = ['airflow', 'flow', 'unitless'];
+const DRIVEN = 'command|output|position|control|@output';
+const FILTER_SWITCH = 'status|dirty|switch|differential|@input';
+
 /**
  * What a point must say, and be, to take each role.
  *
@@ -9,125 +29,9 @@
  * `direction` is the object type that the role usually has; it ranks candidates.
  * `series` picks, by `ordinal`, one of several numbered fans, pumps, boilers or chillers; the
  * number follows a word with one of its `tags`.
+ * `prerequisite` leaves the role empty unless the unit has one of its `roleIds`, or the name has one
+ * of its `tags`.
  */
-const TEMPERATURE = ['temperature', 'unitless'];
-const PRESSURE = ['pressure', 'unitless'];
-const WATER_PRESSURE = ['highPressure', ...PRESSURE];
-const HUMIDITY = ['humidity', 'percent', 'unitless'];
-const AIRFLOW = ['airflow', 'flow', 'unitless'];
-const MODULATING = ['percent', 'signal', 'unitless'];
-const DISCRETE = ['binary', 'multistate'];
-
-const DRIVEN = 'command|output|position|control|@output';
-const FILTER_SWITCH = 'status|dirty|switch|differential|@input';
-const SOURCE = 'boiler|chiller';
-
-function defineSensor(label, measures, patterns, optional = '') {
-    return {
-        label,
-        measures,
-        patterns,
-        optional: `sensor current ${optional}`,
-        direction: 'input',
-    };
-}
-
-function defineSetpoint(label, measures, patterns, optional = '') {
-    return {
-        label,
-        measures,
-        patterns,
-        optional: `control current ${optional}`,
-        direction: 'value',
-    };
-}
-
-function defineActuator(label, patterns, optional = '', measures = MODULATING) {
-    const actuatorTags = 'command output position control feedback status';
-    return {
-        label,
-        measures,
-        patterns,
-        optional: `${actuatorTags} ${optional}`,
-        direction: 'output',
-    };
-}
-
-/** The command, status and speed roles of a fan or pump that is named by one of `subjects`. */
-function defineMotorRoles(id, label, subjects, { optional, component, ordinal }) {
-    const selector = { series: { id: subjects[0], tags: [component], ordinal } };
-    const listPatterns = (...endings) =>
-        endings.flatMap((ending) => subjects.map((subject) => `${subject} ${ending}`));
-    return {
-        [`${id}Command`]: {
-            label: `${label} command`,
-            measures: DISCRETE,
-            patterns: listPatterns('command|output', 'enable', '@output'),
-            optional: `drive run enable control ${optional}`,
-            direction: 'output',
-            ...selector,
-        },
-        [`${id}Status`]: {
-            label: `${label} status`,
-            measures: DISCRETE,
-            patterns: listPatterns('status|feedback', 'state', '@input'),
-            optional: `drive run sensor switch ${optional}`,
-            direction: 'input',
-            ...selector,
-        },
-        [`${id}Speed`]: {
-            ...defineActuator(
-                `${label} speed`,
-                listPatterns('speed|capacity', '@analog output|command|drive|@output'),
-                `drive ${optional}`,
-                [...MODULATING, 'speed', 'multistate'],
-            ),
-            ...selector,
-        },
-    };
-}
-
-/** The enable, status and load roles of a boiler or chiller. The first can be the whole plant. */
-function defineSourceRoles(id, labelPrefix, ordinal) {
-    const selector = { series: { id: 'source', tags: SOURCE.split('|'), ordinal } };
-    const wholePlant = 'plant|system|unit';
-    return {
-        [`${id}Enable`]: {
-            label: `${labelPrefix} enable`,
-            measures: DISCRETE,
-            patterns: [`${SOURCE} enable|command|@output`, `${wholePlant} enable|command`],
-            optional: 'run output',
-            direction: 'output',
-            ...selector,
-        },
-        [`${id}Status`]: {
-            label: `${labelPrefix} status`,
-            measures: DISCRETE,
-            patterns: [`${SOURCE} status|feedback`, `${SOURCE} state|run`, `${wholePlant} status`],
-            optional: 'run state operating',
-            direction: 'input',
-            ...selector,
-        },
-        [`${id}Load`]: {
-            ...defineActuator(
-                `${labelPrefix} load`,
-                ['firing', `${SOURCE} load|capacity`, 'boiler output'],
-                'run',
-            ),
-            ...selector,
-        },
-    };
-}
-
-function defineZoneSetpoint(label, mode) {
-    const patterns = [`${mode} setpoint`, `occupancy|day ${mode} setpoint`];
-    return defineSetpoint(label, TEMPERATURE, patterns, 'zone air temp');
-}
-
-function defineValve(label, patterns) {
-    return defineActuator(label, patterns, 'coil water', [...MODULATING, 'binary']);
-}
-
 export const ROLES = {
     supplyAirTemp: defineSensor(
         'Supply air',
@@ -138,7 +42,12 @@ export const ROLES = {
     supplyAirSetpoint: defineSetpoint(
         'Supply setpoint',
         TEMPERATURE,
-        ['supply temp setpoint', 'supply cooling temp setpoint', 'leaving air temp setpoint'],
+        [
+            'supply temp setpoint',
+            'supply cooling temp setpoint',
+            'leaving air temp setpoint',
+            'supply air setpoint',
+        ],
         'air',
     ),
     returnAirTemp: defineSensor('Return air', TEMPERATURE, ['return temp'], 'air duct'),
@@ -148,13 +57,13 @@ export const ROLES = {
     ductStatic: defineSensor(
         'Duct static',
         PRESSURE,
-        ['duct|supply static|pressure', 'static'],
+        ['duct|supply static|pressure', 'static pressure'],
         'air pressure',
     ),
     ductStaticSetpoint: defineSetpoint(
         'Static setpoint',
         PRESSURE,
-        ['duct|supply static|pressure setpoint', 'static setpoint'],
+        ['duct|supply static|pressure setpoint', 'static pressure setpoint'],
         'air pressure',
     ),
     supplyAirflow: defineSensor('Supply airflow', AIRFLOW, ['supply flow'], 'air fan duct'),
@@ -221,14 +130,18 @@ export const ROLES = {
     reversingValve: defineActuator('Reversing valve', ['reversing valve'], '', ['binary']),
 
     zoneTemp: defineSensor('Zone temp', TEMPERATURE, ['zone temp'], 'air'),
-    zoneSetpoint: defineSetpoint(
-        'Zone setpoint',
-        TEMPERATURE,
-        ['zone setpoint', 'occupancy|day temp setpoint'],
-        'zone air temp',
-    ),
-    zoneCoolingSetpoint: defineZoneSetpoint('Cooling setpoint', 'cooling'),
-    zoneHeatingSetpoint: defineZoneSetpoint('Heating setpoint', 'heating'),
+    zoneSetpoint: defineZoneSetpoint('Zone setpoint', [
+        'zone setpoint',
+        'occupancy|day temp setpoint',
+    ]),
+    zoneCoolingSetpoint: defineZoneSetpoint('Cooling setpoint', [
+        'cooling setpoint',
+        'occupancy|day cooling setpoint|temp',
+    ]),
+    zoneHeatingSetpoint: defineZoneSetpoint('Heating setpoint', [
+        'heating setpoint',
+        'occupancy|day heating setpoint|temp',
+    ]),
     zoneHumidity: defineSensor('Zone humidity', HUMIDITY, ['zone humidity'], 'air'),
     zoneCo2: defineSensor('Zone CO₂', ['concentration', 'unitless'], ['zone co2'], 'air'),
     occupancy: {
@@ -240,6 +153,7 @@ export const ROLES = {
             'occupancy',
             'occupancy command',
             'occupancy schedule',
+            '@binary schedule',
         ],
         optional: 'zone status state mode current',
         direction: 'value',
@@ -263,9 +177,9 @@ export const ROLES = {
         'leaving temp',
     ]),
     supplyWaterSetpoint: defineSetpoint('Supply setpoint', TEMPERATURE, [
-        'supply|leaving temp setpoint',
+        'supply|leaving|flow temp setpoint',
         `hot|chilled|cooling|system|${SOURCE} temp setpoint`,
-        'effective temp setpoint',
+        'effective|operating temp setpoint',
     ]),
     returnWaterTemp: defineSensor('Return water', TEMPERATURE, ['return temp', 'entering temp']),
     condenserSupplyTemp: defineSensor('Condenser supply', TEMPERATURE, [

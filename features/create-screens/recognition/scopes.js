@@ -1,4 +1,5 @@
 import { findNamedKind, parseName } from './parseName.js';
+import { hasMeaning } from './tokenizeName.js';
 
 /**
  * A scope is what the points of one unit have in common: a prefix, a Structured View, or only the
@@ -40,7 +41,9 @@ export function createPrefixScope(parentScope, text, prefix, { isTagged, isTenta
 }
 
 function findTagStart(prefix) {
-    return prefix.findLastIndex((token) => !token.isNumber && token.text.length > 1);
+    return prefix.findLastIndex(
+        (token) => !token.isNumber && token.text.length > 1 && !hasMeaning(token, 'zone'),
+    );
 }
 
 /** A view named only with vocabulary ("Inputs", "Temperatures") sorts points; it is not a unit. */

@@ -119,9 +119,10 @@ export function tokenizeName(name, partsByWord = new Map()) {
             meanings: meaningsBySpelling.get(text) ?? null,
         };
         index += wordCount;
+        const isNumberSign = hasMeaning(token, 'numberSign') && words[index]?.isNumber;
         if (hasMeaning(token, 'channel')) {
             index += words[index]?.isNumber ? 1 : 0;
-        } else if (!hasMeaning(token, 'filler')) {
+        } else if (!hasMeaning(token, 'filler') && !isNumberSign) {
             tokens.push(token);
         }
     }

@@ -8,7 +8,7 @@ export const VOCABULARY = {
     // Equipment. With an identifier ("AHU-2"), these name a unit.
     airHandler: `ahu ah air-handler air-handling-unit air-handling rtu roof-top roof-top-unit mau mua
         doas oau erv hrv acu hvu`,
-    vavBox: 'vav vavs box vvt vma fpb fpvav fptu fpu cav tu atu terminal terminal-unit vvr',
+    vavBox: 'vav vavs box vvt vma fpb fpvav fptu fpu cav tu atu terminal terminal-unit vvr vav-rh',
     fanCoil: 'fcu fc fan-coil fan-coil-unit hp wshp gshp ashp heat-pump uv unit-ventilator bcu',
     unit: 'unit ac crac hvac equip equipment uh cuh',
     building: 'building bldg bld',
@@ -16,40 +16,41 @@ export const VOCABULARY = {
     loop: 'loop',
     system: 'system sys header hdr common main',
     boiler: 'boiler boilers blr boil burner b',
-    chiller: 'chiller chillers chlr chl chr ch',
+    chiller: 'chiller chillers chlr chil chl chr ch',
 
     // Locations and media
     supply: 'supply sup supp sply spl su s',
     'supply discharge': 'discharge disch dischg dschg dsch disc dis dch',
-    'supply air': 'sa da',
+    'supply air': 'sa',
+    'supply discharge air': 'da',
     return: 'return ret rtn retn rtrn r extract recirc recirculation',
     'return air': 'ra',
-    mixed: 'mixed mix mixing mxd',
+    mixed: 'mixed mix mixing mixg mxd',
     'mixed air': 'ma',
-    outside: 'outside outdoor outdoors ambient amb fresh od outsd',
+    outside: 'outside outdoor outdoors ambient amb fresh od outd outsd',
     'outside air': 'oa osa oda out-air',
     exhaust: 'exhaust exh ex relief rlf',
     'exhaust air': 'ea',
     zone: 'zone zn zon z space spc spce room rm indoor',
     duct: 'duct dct',
-    leaving: 'leaving lvg lvng leave outlet out',
+    leaving: 'leaving lvg lvng leave leav lv outlet out',
     entering: 'entering ent entg enter inlet in',
     primary: 'primary pri prim',
     secondary: 'secondary sec',
     air: 'air',
-    water: 'water wtr wat fluid',
+    water: 'water wtr wat fluid h-2-o',
     hot: 'hot',
-    'hot water': 'hw hhw lthw lphw mthw mtw htw',
+    'hot water': 'hw hhw lthw lphw mthw mtw htw heating-circuit',
     chilled: 'chilled chill evaporator evap',
     'chilled water': 'chw chwtr',
     condenser: 'condenser cond cnd',
     'condenser water': 'cw cdw cndw',
 
     // Quantities
-    temp: 'temperature temp temps tmp tem t ts te dry-bulb temp-f temperature-f',
+    temp: 'temperature temp temps tmp tem tp t ts te dry-bulb temp-f temperature-f',
     pressure: 'pressure press pres prs pr p psi',
-    static: 'static stat stc st',
-    'static pressure': 'sp',
+    static: 'stat stc st',
+    'static pressure': 'static sp',
     differential: 'differential diff dif delta',
     'differential pressure': 'dp pd pressure-drop',
     flow: 'flow flw flo fl f volume vol flow-rate',
@@ -67,30 +68,31 @@ export const VOCABULARY = {
 
     // Components
     fan: 'fan fn blower',
-    drive: 'vfd vsd drive inverter ecm',
+    drive: 'vfd vsd drive inverter ecm ec',
     damper: 'damper dampers damp dmpr dmp dpr dmper dampr air-valve',
     valve: 'valve vlv valv vl',
     coil: 'coil',
     filter: 'filter filters filt fltr flt fil',
     preFilter: 'pre',
     finalFilter: 'final',
-    'preFilter filter': 'pfilt',
-    'finalFilter filter': 'ffilt',
-    dirty: 'dirty clogged',
-    pump: 'pump pumps pmp pu p circulator circ',
+    'preFilter filter': 'pfilt pflt panel-filter',
+    'finalFilter filter': 'ffilt fflt bag-filter',
+    dirty: 'dirty clogged change chng chg',
+    pump: 'pump pumps pmp pu p circulator circ ch-pump',
     compressor: 'compressor comp compr cmp cmpr dx',
     stage: 'stage stg',
     reversing: 'reversing rev reverse',
-    blending: 'blending blend three-way 3-way',
+    blending: 'blending blend three-way 3-way three-port 3-port',
     economizer: 'economizer economiser econ econo',
 
     // Functions
-    setpoint: 'set-point set-pt stpt stpnt setpnt spt sp stp setp set spnt target desired',
-    command: `command cmd comd cmnd c ss s-s start start-stop stop-start auto-stop strt on-off relay rly
-        commanded`,
+    setpoint:
+        'set-point set-p set-pt stpt stpnt setpnt spt sp stp setp set spnt spv target desired',
+    command: 'command commanded cmd comd cmnd c',
+    'command twoState': 'ss s-s start start-stop stop-start auto-stop strt on-off relay rly',
     enable: 'enable enabled enab enbl ena en',
-    output: 'output out o signal sig modulation mod reference ref',
-    status: 'status sts stat st stts s proof prf proven running run-status cs current-switch',
+    output: 'output out o signal sig sgnl modulation mod reference ref',
+    status: 'status sts sta stat st stts s proof prf prove proven proving running run-status cs current-switch',
     run: 'run',
     feedback: 'feed-back fb fbk fdbk fdbck',
     control: 'control ctl ctrl cntrl controlling',
@@ -98,31 +100,35 @@ export const VOCABULARY = {
     mode: 'mode',
     operating: 'operating operation operational oper op',
     cooling: 'cooling cool clg cl c',
-    heating: 'heating heat htg ht h gas-heat gas-heating electric-heat elec-heat scr',
+    heating: 'heating heat htg hgt ht h gas-heat gas-heating electric-heat elec-heat scr',
     reheat: 're-heat reheating rht rhtg rehtg rh',
     preheat: 'pre-heat preheating pht phtg prht ph pre-htg pre-ht',
-    occupancy: 'occupancy occupied occ occup occ-unocc occ-un-occ occupied-unoccupied day-ngt',
+    occupancy:
+        'occupancy occupied occupation occ occup occy ocp occ-unocc occ-un-occ occupied-unoccupied day-ngt',
     day: 'day comfort cmf',
     schedule: 'schedule sched sch scheduled',
     effective: 'effective eff effect active actual act working calculated calc',
     'effective current': 'current',
-    local: 'local wired dial',
-    network: 'network net bas bms nvi communicated remote global',
+    local: 'local wired',
+    dial: 'dial slider',
+    network: 'network net bas bms nvi communicated remote rem global',
     sensor: 'sensor sens sen snsr sns input in reading measured meter',
     switch: 'switch sw',
 
     // Acronyms
-    'supply air temp': 'sat dat',
+    'supply air temp': 'sat',
+    'supply discharge air temp': 'dat',
     'return air temp': 'rat',
     'return temp': 'rt',
     'mixed air temp': 'mat',
     'outside air temp': 'oat osat odt out-temp oa-db outside-air-db outdoor-air-db',
-    'leaving air temp': 'lat',
+    'leaving air temp': 'lat off-coil-temp',
     'zone temp': 'zt znt zat rmt rt',
+    'zone temp setpoint': 'common-sp common-stpt',
     'temp setpoint': 'tsp',
     'cooling setpoint': 'csp',
     'heating setpoint': 'hsp',
-    'zone humidity': 'znh rmh',
+    'zone humidity': 'znh rmh sprh',
     'zone co2': 'zco-2 zn-q',
     'return air humidity': 'rah',
     'duct static pressure': 'dsp',
@@ -137,14 +143,17 @@ export const VOCABULARY = {
     'outside air damper': 'oad',
     'return air damper': 'rad',
     'exhaust air damper': 'ead',
+    'economizer position': 'eco-pos',
     'mixed air damper': 'mad oa-ra-damper',
     'cooling coil': 'cc',
     'heating coil': 'hc',
     'reheat coil': 'rhc',
     'preheat coil': 'phc',
-    'cooling valve': 'ccv chwv chv cwv chw-v cw-valve cw-vlv',
-    'heating valve': 'hcv hw-v',
-    'reheat valve': 'rhv',
+    'cooling valve': 'ccv chwv chv cwv chw-v cw-valve cw-vlv clg-v',
+    'heating valve': 'hcv hw-v hhw-v htg-v',
+    'cooling output': 'cool-primary',
+    'heating output': 'heat-primary',
+    'reheat valve': 'rh-v',
     'preheat valve': 'phv',
     'reversing valve': 'rv o-b',
     'cooling stage': 'y-1',
@@ -167,8 +176,8 @@ export const VOCABULARY = {
     'chilled water return': 'chwr',
     'chilled water supply temp': 'chw-st',
     'chilled water return temp': 'chwrt',
-    'leaving chilled water temp': 'lchwt',
-    'entering chilled water temp': 'echwt',
+    'leaving chilled water temp': 'lchwt cool-lwt',
+    'entering chilled water temp': 'echwt cool-ewt',
     'chilled water pump': 'chwp chp',
     'primary chilled water': 'pchw',
     'secondary chilled water': 'schw',
@@ -185,6 +194,7 @@ export const VOCABULARY = {
     'entering condenser water temp': 'ecwt',
     'leaving condenser water temp': 'lcwt',
     'condenser water pump': 'cwp cdwp',
+    'water temp': 'w-temp w-tmp',
     'supply water temp': 'swt flow-temp flow-temperature t-fl',
     'return water temp': 'rwt',
     'leaving water temp': 'lwt',
@@ -192,11 +202,14 @@ export const VOCABULARY = {
 
     // A terminal or object label, dropped with its number ("UI3").
     channel: `ai ao av bi bo bv di do ui uo mv msv msi mso analog-input analog-output analog-value
-        binary-input binary-output binary-value`,
+        binary-input binary-output binary-value digital-input digital-output`,
+
+    // Dropped before a number ("Boiler No 2").
+    numberSign: 'no nr num number',
 
     // Words that add nothing to a meaning.
     filler: `i-o value val present-value pv point points inputs outputs setpoints sensors variables the of
-        for percent percentage pct % deg-f deg-c in-wc iwc kpa ppm level lvl concentration nvo nci analog analogue
+        for percent percentage pct % deg-f deg-c in-wc iwc kpa ppm level lvl concentration nvo nci cp gui analog analogue
         modulating motor actuator`,
 
     // The tags below are in no role's pattern, so each of these words leaves a point unassigned.
@@ -214,11 +227,13 @@ export const VOCABULARY = {
     tuning: `pid loop-out gain kp ki kd integral proportional derivative demand dmd request req call
         needed available avail permit`,
     statistic: `run-time hours hrs hour starts count cycles total tot average avg peak previous prev last
-        trend log raw energy power kw kwh btu tons amps volts voltage`,
+        trend log history raw energy power kw kwh btu tons amps volts voltage`,
     other: `dew-point dewpt wet-bulb wb enthalpy enth velocity vel vp wheel recovery by-pass byp isolation
         iso humidifier dehumidification dehum domestic dhw tower ct hx exchanger steam gas flue stack
         suction refrigerant saturated oil tank lead lag aux auxiliary co light lights
-        door window radiant radiation perimeter motion pir occupancy-sensor occ-sensor occ-s`,
+        door window radiant radiation perimeter motion pir occupancy-sensor occ-sensor occ-s
+        motor-cool motor-cooling link lnk linkage air-source hood eav evav gex ea-vav ex-vav
+        exh-vav exhaust-vav vav-ex building-static bldg-static building-pressure bldg-press`,
     travel: 'open close closed off on',
 };
 
@@ -232,4 +247,5 @@ export const EXCLUDING_TAGS = ['difference', 'setting', 'alarm', 'tuning', 'stat
 export const INDIVISIBLE_WORDS = 'east stair cost lost loss match latch watch mast prof';
 
 /** Spellings that are too common inside ordinary words to be split out of one. */
-export const STANDALONE_WORDS = 'te ts on in of for the do di bi ai ui ki ll pu io ob';
+export const STANDALONE_WORDS =
+    'te ts tp sta eav ec lv cp no nr on in of for the do di bi ai ui ki ll pu io ob';
