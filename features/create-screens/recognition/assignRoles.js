@@ -110,7 +110,7 @@ function meetsPrerequisite([roleId, { tags }], assignments) {
 
 /**
  * Gives each role of `kind` to the one best point among `readings` (see readPoint.js).
- * Returns Map<roleId, { ref, tokens, tags }>.
+ * Returns Map<roleId, { ref, tags }>.
  */
 export function assignRoles(kind, readings) {
     const candidatesByRoleId = new Map();

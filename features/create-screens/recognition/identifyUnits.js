@@ -12,11 +12,8 @@ const AIR_KINDS = ['fanCoil', 'vavBox', 'airHandler'];
 const PLANT_KINDS = ['boilerPlant', 'chillerPlant'];
 
 /** A single letter is no evidence: "B" is a boiler, but also a chiller's second circuit. */
-function spellsTag({ tokens, tags }, tag) {
-    return (
-        tags.includes(tag) &&
-        tokens.some(({ text, meanings }) => text.length > 1 && meanings?.flat().includes(tag))
-    );
+function spellsTag(tokens, tag) {
+    return tokens.some(({ text, meanings }) => text.length > 1 && meanings?.flat().includes(tag));
 }
 
 /** Returns { kind, assignments, score } if `readings` make a unit of `kind`, else null. */
@@ -24,8 +21,10 @@ function evaluateKind(kind, readings, { hintedKind, isNamed }) {
     const { isPlant, markerTags, typicalRoleIds, requiredRoleIds } = EQUIPMENT_KINDS[kind];
     const assignments = assignRoles(kind, readings);
     const hasRole = (roleId) => assignments.has(roleId);
-    const hasMarker = [...assignments.values()].some((assignment) =>
-        markerTags.some((tag) => spellsTag(assignment, tag)),
+    const hasMarker = readings.some(({ tokens, matches }) =>
+        matches[kind].some(({ tags }) =>
+            markerTags.some((tag) => tags.includes(tag) && spellsTag(tokens, tag)),
+        ),
     );
     const isHinted = kind === hintedKind;
     const isUnit =

@@ -203,6 +203,16 @@ describe('units', () => {
         expect(recognizeUnits(lines)).toEqual([]);
     });
 
+    test("a point that takes no role is still evidence for its plant's kind", () => {
+        const lines = [
+            'AI; Header Temp; F',
+            'AI; Return Temp; F',
+            'AI; OAT; F',
+            'AI; Boiler Outlet; F',
+        ];
+        expect(listKinds(recognizeUnits(lines))).toEqual(['boilerPlant']);
+    });
+
     test('joins the spellings of one equipment tag', () => {
         const [{ roles }] = recognizeUnits(['AO; AHU1.CLG-O; %', 'AI; ahu_01 SAT; F']);
         expect(roles).toEqual({ coolingValve: 'AHU1.CLG-O', supplyAirTemp: 'ahu_01 SAT' });

@@ -38,7 +38,7 @@ export const VOCABULARY = {
     primary: 'primary pri prim',
     secondary: 'secondary sec',
     air: 'air',
-    water: 'water wtr wat fluid h-2-o',
+    water: 'water wtr wat fluid liquid liq h-2-o',
     hot: 'hot',
     'hot water': 'hw hhw lthw lphw mthw mtw htw heating-circuit',
     chilled: 'chilled chill evaporator evap',
