@@ -9,10 +9,10 @@ import { useIsConnected } from '../hooks/useStores.js';
 import { STALE_AFTER_MS } from '../services/session/createPointCache.js';
 import { formatCount } from '../utils/numbers.js';
 import { searchPoints } from '../utils/pointSearch.js';
-import ErrorPlaceholder from './ErrorPlaceholder';
 import Placeholder from './Placeholder';
 import PointRow from './PointRow';
 import PointScanStatus from './PointScanStatus';
+import QueryPlaceholder from './QueryPlaceholder';
 import SearchField from './SearchField';
 import SectionLabel from './SectionLabel';
 import VirtualList from './VirtualList';
@@ -23,17 +23,14 @@ const VIEWABILITY = { itemVisiblePercentThreshold: 1, minimumViewTime: 300 };
 
 function EmptyList({ scan, filterQuery }) {
     const failedQuery = [scan, filterQuery].find((query) => query?.error && !query.data);
-    if (failedQuery) {
+    if (failedQuery || scan.isLoading || filterQuery?.isLoading) {
         return (
-            <ErrorPlaceholder
-                title="Could not read the points"
-                error={failedQuery.error}
-                onRetry={failedQuery.reload}
+            <QueryPlaceholder
+                subject="the points"
+                error={failedQuery?.error}
+                onRetry={failedQuery?.reload}
             />
         );
-    }
-    if (scan.isLoading || filterQuery?.isLoading) {
-        return <Placeholder isLoading title="Reading the points…" />;
     }
     if (scan.data.isComplete && scan.data.totalCount === 0) {
         return (

@@ -1,5 +1,5 @@
-import ErrorPlaceholder from '../../components/ErrorPlaceholder';
 import Placeholder from '../../components/Placeholder';
+import QueryPlaceholder from '../../components/QueryPlaceholder';
 import { ErrorCode } from '../../constants/errorCodes.js';
 import { useIsConnected, useServices } from '../../hooks/useStores.js';
 
@@ -28,14 +28,7 @@ export default function AlarmsPlaceholder({ error }) {
             />
         );
     }
-    if (error) {
-        return (
-            <ErrorPlaceholder
-                title="Alarms could not be read"
-                error={error}
-                onRetry={alarmMonitor.refreshAlarms}
-            />
-        );
-    }
-    return <Placeholder isLoading title="Reading alarms" />;
+    return (
+        <QueryPlaceholder subject="the alarms" error={error} onRetry={alarmMonitor.refreshAlarms} />
+    );
 }

@@ -1,21 +1,16 @@
-import { useRouter } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ChipRow from '../../components/ChipRow';
-import ConnectionBanner from '../../components/ConnectionBanner';
-import ConnectionStatus from '../../components/ConnectionStatus';
-import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
+import RefreshErrorBanner from '../../components/RefreshErrorBanner';
 import ScrollArea from '../../components/ScrollArea';
+import SessionScreen from '../../components/SessionScreen';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { useOpenPoint } from '../../hooks/useOpenPoint.js';
 import { useIsConnected, useServices, useSessionStore } from '../../hooks/useStores.js';
-import { describeError } from '../../utils/describeError.js';
 import AcknowledgeSheet from './AcknowledgeSheet';
 import AlarmBrowser from './AlarmBrowser';
 import {
@@ -32,7 +27,6 @@ const MIN_WIDTH_WITH_BUTTON_ICON = 385;
 /** The Alarms tab. With `isSystemScreen` it has a back button, and nothing opens a point. */
 export default function AlarmsScreen({ isSystemScreen = false }) {
     const { alarmMonitor, stores } = useServices();
-    const router = useRouter();
     const openPoint = useOpenPoint();
     const isTablet = useIsTablet();
     const { width, fontScale } = useWindowDimensions();
@@ -66,29 +60,16 @@ export default function AlarmsScreen({ isSystemScreen = false }) {
             onPress={() => setAlarmsToAcknowledge(acknowledgeableAlarms)}
         />
     );
-    const status = <ConnectionStatus showsName />;
-    const headerProps = isSystemScreen
-        ? { subtitle: status, onBack: router.back }
-        : { eyebrow: status };
 
     return (
-        <Screen
+        <SessionScreen
+            title="Alarms"
+            isTab={!isSystemScreen}
             isWide
-            header={
-                <ScreenHeader title="Alarms" {...headerProps}>
-                    {!isButtonInFooter && acknowledgeAllButton}
-                </ScreenHeader>
-            }
+            actions={!isButtonInFooter && acknowledgeAllButton}
             footer={isButtonInFooter && acknowledgeAllButton}
         >
-            <ConnectionBanner />
-            {isConnected && alarms && error && (
-                <Banner
-                    tone="warning"
-                    title="This list may be out of date"
-                    message={describeError(error)}
-                />
-            )}
+            {alarms && <RefreshErrorBanner title="This list may be out of date" error={error} />}
             {hasAlarms && (
                 <ChipRow
                     options={listFilterOptions(alarms)}
@@ -123,6 +104,6 @@ export default function AlarmsScreen({ isSystemScreen = false }) {
                     onClose={() => setAlarmsToAcknowledge(null)}
                 />
             )}
-        </Screen>
+        </SessionScreen>
     );
 }

@@ -1,11 +1,13 @@
-import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import ErrorPlaceholder from '../../components/ErrorPlaceholder';
 import IconButton from '../../components/IconButton';
 import Placeholder from '../../components/Placeholder';
+import QueryPlaceholder from '../../components/QueryPlaceholder';
+import RedirectToList from '../../components/RedirectToList';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SectionLabel from '../../components/SectionLabel';
@@ -22,17 +24,12 @@ import { getPhoneWallClockMs } from '../../utils/wallClock.js';
 import ActivityCard from './ActivityCard';
 import { formatActivityText } from './formatActivityText.js';
 
-const DAY_LABEL_REFRESH_MS = 60_000;
+const DAY_LABEL_REFRESH_MS = millisecondsInMinute;
 const LIMIT_NOTICE = `This phone keeps the latest ${MAX_AUDIT_ENTRY_COUNT} entries for each controller, in the controller’s units. Changes made elsewhere are not listed.`;
 
 function ListPlaceholder({ isLoading, error, reload, onBack }) {
-    if (isLoading) {
-        return <Placeholder isLoading title="Loading activity" />;
-    }
-    if (error) {
-        return (
-            <ErrorPlaceholder title="Could not read the activity" error={error} onRetry={reload} />
-        );
+    if (isLoading || error) {
+        return <QueryPlaceholder subject="the activity" error={error} onRetry={reload} />;
     }
     return (
         <Placeholder
@@ -57,7 +54,7 @@ export default function ActivityScreen() {
     const nowWallClockMs = getPhoneWallClockMs(useCurrentTime(DAY_LABEL_REFRESH_MS));
 
     if (!controller) {
-        return <Redirect href="/" />;
+        return <RedirectToList />;
     }
 
     const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));

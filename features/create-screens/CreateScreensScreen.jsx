@@ -1,12 +1,10 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
+
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import ConnectionBanner from '../../components/ConnectionBanner';
-import ConnectionStatus from '../../components/ConnectionStatus';
 import ListDetail from '../../components/ListDetail';
-import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
+import SessionScreen from '../../components/SessionScreen';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { useSessionStore } from '../../hooks/useStores.js';
 import { describeError } from '../../utils/describeError.js';
@@ -23,17 +21,13 @@ export default function CreateScreensScreen() {
     const { draft, isSaving, saveError, startReview, saveScreens } = useReview();
     const [chosenSectionId, setChosenSectionId] = useState(null);
 
-    const headerProps = {
-        title: hasSavedScreens ? 'Review screens' : 'Create screens',
-        subtitle: <ConnectionStatus showsName />,
-        onBack: () => router.back(),
-    };
+    const title = hasSavedScreens ? 'Review screens' : 'Create screens';
+
     if (draft === null) {
         return (
-            <Screen header={<ScreenHeader {...headerProps} />}>
-                <ConnectionBanner />
-                <ScanProgress onDone={startReview} onCancel={headerProps.onBack} />
-            </Screen>
+            <SessionScreen title={title}>
+                <ScanProgress onDone={startReview} onCancel={() => router.back()} />
+            </SessionScreen>
         );
     }
 
@@ -57,12 +51,12 @@ export default function CreateScreensScreen() {
         />
     );
     return (
-        <Screen
+        <SessionScreen
+            title={title}
             isWide
-            header={<ScreenHeader {...headerProps}>{isTablet && saveButton}</ScreenHeader>}
+            actions={isTablet && saveButton}
             footer={!isTablet && saveButton}
         >
-            <ConnectionBanner />
             {saveError && (
                 <Banner tone="alarm" title="Not saved" message={describeError(saveError)} />
             )}
@@ -75,6 +69,6 @@ export default function CreateScreensScreen() {
                 }
                 detail={<SectionContent key={sectionId} sectionId={sectionId} />}
             />
-        </Screen>
+        </SessionScreen>
     );
 }

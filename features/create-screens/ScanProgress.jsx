@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import ErrorPlaceholder from '../../components/ErrorPlaceholder';
 import Placeholder from '../../components/Placeholder';
 import ProgressBar from '../../components/ProgressBar';
+import QueryPlaceholder from '../../components/QueryPlaceholder';
 import { sizes, spacing } from '../../constants/theme.js';
 import { useControllerQuery } from '../../hooks/useControllerQuery.js';
 import { useController, useIsConnected } from '../../hooks/useStores.js';
@@ -45,9 +46,7 @@ export default function ScanProgress({ onDone, onCancel }) {
         );
     }
     if (error) {
-        return (
-            <ErrorPlaceholder title="Could not read the points" error={error} onRetry={reload} />
-        );
+        return <QueryPlaceholder subject="the points" error={error} onRetry={reload} />;
     }
     if (data?.points.length === 0 && !isLoading && !isRefreshing) {
         return (

@@ -1,8 +1,6 @@
 import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
-import ConnectionBanner from '../../components/ConnectionBanner';
-import ConnectionStatus from '../../components/ConnectionStatus';
-import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
+
+import SessionScreen from '../../components/SessionScreen';
 import SectionContent from './review/SectionContent';
 import { getSectionTitle } from './review/sections.js';
 import { useReview } from './ReviewContext.js';
@@ -16,17 +14,8 @@ export default function SectionScreen() {
         return <Redirect href="/create-screens" />;
     }
     return (
-        <Screen
-            header={
-                <ScreenHeader
-                    title={getSectionTitle(draft, sectionId)}
-                    subtitle={<ConnectionStatus showsName />}
-                    onBack={() => router.back()}
-                />
-            }
-        >
-            <ConnectionBanner />
+        <SessionScreen title={getSectionTitle(draft, sectionId)}>
             <SectionContent sectionId={sectionId} onRemoved={() => router.back()} />
-        </Screen>
+        </SessionScreen>
     );
 }

@@ -3,31 +3,29 @@ import { StyleSheet, View } from 'react-native';
 
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import ConnectionBanner from '../../components/ConnectionBanner';
-import ConnectionStatus from '../../components/ConnectionStatus';
-import ErrorPlaceholder from '../../components/ErrorPlaceholder';
 import IconButton from '../../components/IconButton';
 import Placeholder from '../../components/Placeholder';
 import ProgressBar from '../../components/ProgressBar';
-import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
+import QueryPlaceholder from '../../components/QueryPlaceholder';
+import RefreshErrorBanner from '../../components/RefreshErrorBanner';
 import SectionLabel from '../../components/SectionLabel';
+import SessionScreen from '../../components/SessionScreen';
 import VirtualList from '../../components/VirtualList';
 import { spacing } from '../../constants/theme.js';
 import { useIsConnected, useSessionStore } from '../../hooks/useStores.js';
-import { describeError } from '../../utils/describeError.js';
 import { formatCount } from '../../utils/numbers.js';
 import OverrideCard from './OverrideCard';
 import { useOverriddenPoints } from './useOverriddenPoints.js';
 import { useRelease } from './useRelease';
 
 function ListPlaceholder({ isScanning, error, rescan }) {
-    if (isScanning) {
-        return <Placeholder isLoading title="Checking every point" />;
-    }
-    if (error) {
+    if (isScanning || error) {
         return (
-            <ErrorPlaceholder title="Could not check the points" error={error} onRetry={rescan} />
+            <QueryPlaceholder
+                subject="the points"
+                error={isScanning ? null : error}
+                onRetry={rescan}
+            />
         );
     }
     return (
@@ -82,18 +80,12 @@ export default function OverridesScreen() {
         );
     }
 
-    const header = (
-        <ScreenHeader
-            title="Overrides"
-            subtitle={<ConnectionStatus showsName />}
-            onBack={router.back}
-        >
-            <IconButton
-                icon="history"
-                label="Activity"
-                onPress={() => router.push({ pathname: '/activity', params: { controllerId } })}
-            />
-        </ScreenHeader>
+    const activityButton = (
+        <IconButton
+            icon="history"
+            label="Activity"
+            onPress={() => router.push({ pathname: '/activity', params: { controllerId } })}
+        />
     );
     const footer = canRelease && ownOverrides.length > 0 && (
         <Button
@@ -109,18 +101,11 @@ export default function OverridesScreen() {
         <View style={styles.stack}>
             {isScanning && <ProgressBar label="Points checked" fraction={overrides.scanFraction} />}
             {hasPartialList && (
-                <Banner
-                    tone="warning"
+                <RefreshErrorBanner
                     title="This list may be incomplete"
-                    message={describeError(error)}
-                >
-                    <Button
-                        label="Try again"
-                        variant="secondary"
-                        isCompact
-                        onPress={overrides.rescan}
-                    />
-                </Banner>
+                    error={error}
+                    onRetry={overrides.rescan}
+                />
             )}
             {release.problems.length > 0 && (
                 <ProblemsBanner problems={release.problems} onDismiss={release.dismissProblems} />
@@ -130,8 +115,7 @@ export default function OverridesScreen() {
     const hasNotices = isScanning || hasPartialList || release.problems.length > 0;
 
     return (
-        <Screen header={header} footer={footer}>
-            <ConnectionBanner />
+        <SessionScreen title="Overrides" actions={activityButton} footer={footer}>
             <VirtualList
                 data={items}
                 keyExtractor={({ point }) => point.ref}
@@ -141,7 +125,7 @@ export default function OverridesScreen() {
                 isRefreshing={overrides.isRefreshing}
                 onRefresh={overrides.rescan}
             />
-        </Screen>
+        </SessionScreen>
     );
 }
 

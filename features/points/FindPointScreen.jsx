@@ -1,12 +1,8 @@
-import { useRouter } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import ChipRow from '../../components/ChipRow';
-import ConnectionBanner from '../../components/ConnectionBanner';
-import ConnectionStatus from '../../components/ConnectionStatus';
 import PointBrowser from '../../components/PointBrowser';
-import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
+import SessionScreen from '../../components/SessionScreen';
 import { useControllerQuery } from '../../hooks/useControllerQuery.js';
 import { useOpenPoint } from '../../hooks/useOpenPoint.js';
 import { usePreferencesStore } from '../../hooks/useStores.js';
@@ -39,7 +35,6 @@ function createMatcher(filter, heldPoints, writePriority) {
 }
 
 export default function FindPointScreen() {
-    const router = useRouter();
     const openPoint = useOpenPoint();
     const writePriority = usePreferencesStore((preferences) => preferences.writePriority);
     const [filter, setFilter] = useState('all');
@@ -55,16 +50,7 @@ export default function FindPointScreen() {
     );
 
     return (
-        <Screen
-            header={
-                <ScreenHeader
-                    title="Find a point"
-                    subtitle={<ConnectionStatus showsName />}
-                    onBack={() => router.back()}
-                />
-            }
-        >
-            <ConnectionBanner />
+        <SessionScreen title="Find a point">
             <PointBrowser
                 isMatch={isMatch}
                 filterQuery={needsHeldPoints ? heldPointsQuery : undefined}
@@ -72,6 +58,6 @@ export default function FindPointScreen() {
             >
                 <ChipRow options={FILTERS} value={filter} onChange={setFilter} />
             </PointBrowser>
-        </Screen>
+        </SessionScreen>
     );
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import ErrorPlaceholder from '../../components/ErrorPlaceholder';
-import Placeholder from '../../components/Placeholder';
+import QueryPlaceholder from '../../components/QueryPlaceholder';
 import ScrollArea from '../../components/ScrollArea';
 import SegmentedControl from '../../components/SegmentedControl';
 import { useServices } from '../../hooks/useStores.js';
@@ -116,14 +115,5 @@ export default function ScheduleEditor(props) {
     if (draft) {
         return <LoadedEditor key={`${draft.ref}:${revision}`} {...props} />;
     }
-    if (query.error) {
-        return (
-            <ErrorPlaceholder
-                title="Schedule could not be read"
-                error={query.error}
-                onRetry={query.reload}
-            />
-        );
-    }
-    return <Placeholder isLoading title="Reading schedule" />;
+    return <QueryPlaceholder subject="the schedule" error={query.error} onRetry={query.reload} />;
 }

@@ -1,6 +1,5 @@
 import DetailRow from '../../components/DetailRow';
-import ErrorPlaceholder from '../../components/ErrorPlaceholder';
-import Placeholder from '../../components/Placeholder';
+import QueryPlaceholder from '../../components/QueryPlaceholder';
 import RowGroup from '../../components/RowGroup';
 import ScrollArea from '../../components/ScrollArea';
 import SectionLabel from '../../components/SectionLabel';
@@ -45,13 +44,8 @@ function listSections(device) {
 
 export default function DeviceInfoPanel() {
     const { data, error, isRefreshing, reload } = useControllerQuery(readDevice);
-    if (error) {
-        return (
-            <ErrorPlaceholder title="Could not read the device" error={error} onRetry={reload} />
-        );
-    }
-    if (!data) {
-        return <Placeholder isLoading title="Reading the device…" />;
+    if (error || !data) {
+        return <QueryPlaceholder subject="the device" error={error} onRetry={reload} />;
     }
     return (
         <ScrollArea isRefreshing={isRefreshing} onRefresh={reload}>

@@ -1,15 +1,12 @@
-import { useEffect } from 'react';
-
 import Banner from '../../components/Banner';
 import DetailRow from '../../components/DetailRow';
-import ErrorPlaceholder from '../../components/ErrorPlaceholder';
 import ListRow from '../../components/ListRow';
-import Placeholder from '../../components/Placeholder';
+import QueryPlaceholder from '../../components/QueryPlaceholder';
 import RowGroup from '../../components/RowGroup';
 import ScrollArea from '../../components/ScrollArea';
 import SectionLabel from '../../components/SectionLabel';
 import { Fallback } from '../../constants/bacnetFallbacks.js';
-import { useControllerQuery } from '../../hooks/useControllerQuery.js';
+import { useRepeatedQuery } from '../../hooks/useRepeatedQuery.js';
 import { useNetworkStore } from '../../hooks/useStores.js';
 import { formatHostAndPort, formatRoutedAddress } from '../../utils/addresses.js';
 import { describeError } from '../../utils/describeError.js';
@@ -45,19 +42,10 @@ export default function NetworkStatusPanel() {
         data: status,
         error,
         reload,
-    } = useControllerQuery((client) => client.getNetworkStatus());
-
-    useEffect(() => {
-        const timer = setInterval(reload, STATUS_REFRESH_MS);
-        return () => clearInterval(timer);
-    }, [reload]);
+    } = useRepeatedQuery((client) => client.getNetworkStatus(), [], STATUS_REFRESH_MS);
 
     if (!status) {
-        return error ? (
-            <ErrorPlaceholder title="No network status" error={error} onRetry={reload} />
-        ) : (
-            <Placeholder isLoading title="Reading the status…" />
-        );
+        return <QueryPlaceholder subject="the network status" error={error} onRetry={reload} />;
     }
     return (
         <ScrollArea>

@@ -1,10 +1,11 @@
 import Banner from '../../components/Banner';
 import ClockDriftBanner from '../../components/ClockDriftBanner';
-import ErrorPlaceholder from '../../components/ErrorPlaceholder';
 import Placeholder from '../../components/Placeholder';
+import QueryPlaceholder from '../../components/QueryPlaceholder';
+import RefreshErrorBanner from '../../components/RefreshErrorBanner';
 import ScrollArea from '../../components/ScrollArea';
+import SessionScreen from '../../components/SessionScreen';
 import { useLiveTrend } from './loading/useLiveTrend.js';
-import TrendFrame from './TrendFrame';
 import TrendPanel from './TrendPanel';
 
 /** Charts the readings of a point that has no log, for as long as the screen is open. */
@@ -12,21 +13,13 @@ export default function LiveTrendScreen({ pointRef }) {
     const { data, error, refresh } = useLiveTrend(pointRef);
     if (!data) {
         return (
-            <TrendFrame>
-                {error ? (
-                    <ErrorPlaceholder
-                        title="The point could not be read"
-                        error={error}
-                        onRetry={refresh}
-                    />
-                ) : (
-                    <Placeholder isLoading title="Reading the point" />
-                )}
-            </TrendFrame>
+            <SessionScreen title="Trend" isWide>
+                <QueryPlaceholder subject="the point" error={error} onRetry={refresh} />
+            </SessionScreen>
         );
     }
     return (
-        <TrendFrame title={data.log.title}>
+        <SessionScreen title={data.log.title} isWide>
             <ScrollArea>
                 <Banner
                     icon="access-point"
@@ -34,6 +27,7 @@ export default function LiveTrendScreen({ pointRef }) {
                     message="The controller keeps no log of this point. The chart fills while this screen is open."
                 />
                 <ClockDriftBanner />
+                <RefreshErrorBanner error={error} />
                 <TrendPanel
                     log={data.log}
                     trend={data.trend}
@@ -47,6 +41,6 @@ export default function LiveTrendScreen({ pointRef }) {
                     }
                 />
             </ScrollArea>
-        </TrendFrame>
+        </SessionScreen>
     );
 }

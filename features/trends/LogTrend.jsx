@@ -1,12 +1,10 @@
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ClockDriftBanner from '../../components/ClockDriftBanner';
-import ErrorPlaceholder from '../../components/ErrorPlaceholder';
 import Placeholder from '../../components/Placeholder';
+import QueryPlaceholder from '../../components/QueryPlaceholder';
+import RefreshErrorBanner from '../../components/RefreshErrorBanner';
 import ScrollArea from '../../components/ScrollArea';
 import SegmentedControl from '../../components/SegmentedControl';
-import { useIsConnected } from '../../hooks/useStores.js';
-import { describeError } from '../../utils/describeError.js';
 import { useTrend } from './loading/useTrend.js';
 import TrendPanel from './TrendPanel';
 import { RANGE_OPTIONS } from './trendRanges.js';
@@ -47,7 +45,6 @@ function EmptyRange({ log, trend, durationMs, onChangeDuration }) {
 
 /** The last `durationMs` of one of the controller's logs, with the choice of range. */
 export default function LogTrend({ log, durationMs, onChangeDuration, showsTitle = false }) {
-    const isConnected = useIsConnected();
     const { data: trend, error, isRefreshing, refresh } = useTrend(log.ref, durationMs);
 
     function renderPlaceholder() {
@@ -61,29 +58,24 @@ export default function LogTrend({ log, durationMs, onChangeDuration, showsTitle
                 />
             );
         }
-        if (error && !trend) {
-            return (
-                <ErrorPlaceholder
-                    title="Records could not be read"
-                    error={error}
-                    onRetry={refresh}
-                />
-            );
-        }
-        return <Placeholder isLoading title="Reading records" />;
+        return (
+            <QueryPlaceholder
+                subject="the records"
+                error={trend ? null : error}
+                onRetry={refresh}
+            />
+        );
     }
 
     return (
         <ScrollArea isRefreshing={isRefreshing} onRefresh={refresh}>
             <ClockDriftBanner />
-            {error && trend && isConnected && (
-                <Banner
-                    tone="warning"
+            {trend && (
+                <RefreshErrorBanner
                     title="Some records could not be read"
-                    message={describeError(error)}
-                >
-                    <Button label="Try again" variant="secondary" isCompact onPress={refresh} />
-                </Banner>
+                    error={error}
+                    onRetry={refresh}
+                />
             )}
             <TrendPanel
                 key={log.ref}

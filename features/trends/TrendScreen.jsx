@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import Placeholder from '../../components/Placeholder';
+import QueryPlaceholder from '../../components/QueryPlaceholder';
+import SessionScreen from '../../components/SessionScreen';
 import LiveTrendScreen from './LiveTrendScreen';
 import { useTrendLogs } from './loading/useTrendLogs.js';
 import LogTrend from './LogTrend';
-import TrendFrame from './TrendFrame';
 import { findPointLog } from './trendLogs.js';
-import TrendLogsPlaceholder from './TrendLogsPlaceholder';
 import { DEFAULT_DURATION_MS } from './trendRanges.js';
 
 /** The chart of the log `logRef`, or of the point `pointRef`. */
@@ -16,9 +16,13 @@ export default function TrendScreen({ logRef, pointRef }) {
     const logs = query.data;
     if (!logs) {
         return (
-            <TrendFrame>
-                <TrendLogsPlaceholder query={query} />
-            </TrendFrame>
+            <SessionScreen title="Trend" isWide>
+                <QueryPlaceholder
+                    subject="the trend logs"
+                    error={query.error}
+                    onRetry={query.reload}
+                />
+            </SessionScreen>
         );
     }
 
@@ -27,7 +31,7 @@ export default function TrendScreen({ logRef, pointRef }) {
         return <LiveTrendScreen pointRef={pointRef} />;
     }
     return (
-        <TrendFrame title={log?.title}>
+        <SessionScreen title={log?.title ?? 'Trend'} isWide>
             {log ? (
                 <LogTrend log={log} durationMs={durationMs} onChangeDuration={setDurationMs} />
             ) : (
@@ -37,6 +41,6 @@ export default function TrendScreen({ logRef, pointRef }) {
                     message="The controller no longer has this log. Go back and choose another."
                 />
             )}
-        </TrendFrame>
+        </SessionScreen>
     );
 }

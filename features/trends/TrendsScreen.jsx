@@ -2,18 +2,16 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import Button from '../../components/Button';
-import ConnectionBanner from '../../components/ConnectionBanner';
-import ConnectionStatus from '../../components/ConnectionStatus';
 import ListDetail from '../../components/ListDetail';
 import Placeholder from '../../components/Placeholder';
-import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
+import QueryPlaceholder from '../../components/QueryPlaceholder';
+import RefreshErrorBanner from '../../components/RefreshErrorBanner';
+import SessionScreen from '../../components/SessionScreen';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { useTrendLogs } from './loading/useTrendLogs.js';
 import LogTrend from './LogTrend';
 import PendingAlarmsButton from './PendingAlarmsButton';
 import TrendLogList from './TrendLogList';
-import TrendLogsPlaceholder from './TrendLogsPlaceholder';
 import { DEFAULT_DURATION_MS } from './trendRanges.js';
 
 function openLog(ref) {
@@ -27,7 +25,9 @@ function TrendLogs({ query }) {
     const logs = query.data;
 
     if (!logs) {
-        return <TrendLogsPlaceholder query={query} />;
+        return (
+            <QueryPlaceholder subject="the trend logs" error={query.error} onRetry={query.reload} />
+        );
     }
     if (logs.length === 0) {
         return (
@@ -74,16 +74,9 @@ export default function TrendsScreen() {
     const isTablet = useIsTablet();
     const query = useTrendLogs();
     return (
-        <Screen
-            isWide
-            header={
-                <ScreenHeader eyebrow={<ConnectionStatus showsName />} title="Trends">
-                    {isTablet && <PendingAlarmsButton />}
-                </ScreenHeader>
-            }
-        >
-            <ConnectionBanner />
+        <SessionScreen title="Trends" isTab isWide actions={isTablet && <PendingAlarmsButton />}>
+            {query.data && <RefreshErrorBanner error={query.error} />}
             <TrendLogs query={query} />
-        </Screen>
+        </SessionScreen>
     );
 }

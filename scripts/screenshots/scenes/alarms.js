@@ -125,6 +125,6 @@ export const scenes = [
                 (device, serviceChoice) => device.addService(serviceChoice, () => Uint8Array.of(0)),
                 ConfirmedService.GET_EVENT_INFORMATION,
             ),
-        run: (app) => app.waitForText('Alarms could not be read'),
+        run: (app) => app.waitForText('Could not read the alarms'),
     }),
 ];
