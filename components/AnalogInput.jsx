@@ -1,11 +1,11 @@
-import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes, spacing } from '../constants/theme.js';
+import { colors, spacing } from '../constants/theme.js';
 import AppText from './AppText';
 import FieldError from './FieldError';
 import NumberEntry from './NumberEntry';
 import Stepper from './Stepper';
+import ValueSlider from './ValueSlider';
 
 const TICK_INDEXES = Array.from({ length: 31 }, (_, index) => index);
 const TICKS_PER_MAJOR_TICK = 5;
@@ -46,23 +46,17 @@ export default function AnalogInput({
             {Boolean(error) && !isDisabled && <FieldError message={error} style={styles.error} />}
             {hasRange ? (
                 <>
-                    <Slider
-                        accessibilityLabel={`${label} slider`}
-                        aria-label={`${label} slider`}
+                    <ValueSlider
+                        label={`${label} slider`}
                         minimumValue={entry.min}
                         maximumValue={entry.max}
                         value={entry.clampText(text)}
-                        disabled={isDisabled}
+                        isDisabled={isDisabled}
                         onValueChange={(value) =>
                             onChangeText(
                                 entry.formatText(Math.round(value / entry.step) * entry.step),
                             )
                         }
-                        minimumTrackTintColor={isDisabled ? colors.mutedText : colors.accent}
-                        maximumTrackTintColor={colors.strongBorder}
-                        thumbTintColor={isDisabled ? colors.mutedText : colors.textOnAccent}
-                        thumbSize={26}
-                        style={styles.slider}
                     />
                     <View style={styles.ticks}>
                         {TICK_INDEXES.map((index) => (
@@ -100,7 +94,6 @@ export default function AnalogInput({
 
 const styles = StyleSheet.create({
     error: { justifyContent: 'center' },
-    slider: { height: sizes.touchTarget },
     ticks: {
         flexDirection: 'row',
         justifyContent: 'space-between',

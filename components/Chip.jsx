@@ -29,7 +29,7 @@ export default function Chip({
             role={role}
             label={hasCount ? `${label}, ${count}` : label}
             onPress={handlePress}
-            style={[styles.chip, hasCount && styles.countedChip, isSelected && styles.selectedChip]}
+            style={[styles.chip, isSelected && styles.selectedChip]}
             {...selectionState}
             {...touchableProps}
         >
@@ -58,14 +58,13 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        gap: spacing.sm,
+        gap: 6,
         paddingHorizontal: spacing.md,
         borderRadius: radii.pill,
         borderWidth: 1,
         borderColor: colors.border,
         backgroundColor: colors.fill,
     },
-    countedChip: { gap: 6, paddingHorizontal: spacing.md },
     selectedChip: { backgroundColor: colors.text },
     label: { flexShrink: 1 },
     selectedText: { color: colors.textOnStatus },

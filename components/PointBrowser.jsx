@@ -8,7 +8,8 @@ import { usePointScan } from '../hooks/usePointScan.js';
 import { useIsConnected } from '../hooks/useStores.js';
 import { STALE_AFTER_MS } from '../services/session/createPointCache.js';
 import { formatCount } from '../utils/numbers.js';
-import { searchPoints } from '../utils/pointSearch.js';
+import { searchItems } from '../utils/search.js';
+import NoMatchesPlaceholder from './NoMatchesPlaceholder';
 import Placeholder from './Placeholder';
 import PointRow from './PointRow';
 import PointScanStatus from './PointScanStatus';
@@ -41,13 +42,7 @@ function EmptyList({ scan, filterQuery }) {
             />
         );
     }
-    return (
-        <Placeholder
-            icon="magnify"
-            title="No matching points"
-            message="Try fewer letters, or another part of the name."
-        />
-    );
+    return <NoMatchesPlaceholder subject="points" />;
 }
 
 /**
@@ -65,7 +60,7 @@ export default function PointBrowser({ isMatch, filterQuery, onOpenPoint, childr
     const entries = scan.data?.entries;
     const isFilterReady = !filterQuery || filterQuery.data !== undefined;
     const points = useMemo(() => {
-        const matches = entries && isFilterReady ? searchPoints(entries, query) : [];
+        const matches = entries && isFilterReady ? searchItems(entries, query) : [];
         return isMatch ? matches.filter(isMatch) : matches;
     }, [entries, isFilterReady, query, isMatch]);
     const trackVisibleRows = useCallback(

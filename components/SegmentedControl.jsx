@@ -10,14 +10,7 @@ import Touchable from './Touchable';
  * lie on top, because the library has no roles, keeps a selection of its own that can differ from
  * `value`, and changes it on a swipe, which a scrolling thumb would trigger.
  */
-export default function SegmentedControl({
-    label,
-    options,
-    value,
-    isDisabled = false,
-    onChange,
-    style,
-}) {
+export default function SegmentedControl({ label, options, value, isDisabled = false, onChange }) {
     const { haptics } = useServices();
     const selectedIndex = options.findIndex((option) => option.value === value);
 
@@ -27,7 +20,7 @@ export default function SegmentedControl({
     }
 
     return (
-        <View role="radiogroup" aria-label={label} style={style}>
+        <View role="radiogroup" aria-label={label}>
             <View aria-hidden style={styles.drawing}>
                 <SwitchSelector
                     key={selectedIndex}

@@ -170,6 +170,18 @@ describe('editing', () => {
         expect(screen.getByText(/^Another exception wins on Jan 21/)).toBeOnTheScreen();
     });
 
+    test('changes the dates of an exception when the default is outside the range', async () => {
+        await openSchedules(LOBBY_COMFORT, { heldFields: { defaultValue: 0 } });
+        await pressControl(/^Exceptions/, 'radio');
+        await pressControl('Add exception');
+        typeText('Value', '70');
+        await pressControl('Done');
+
+        await pressControl('Change dates');
+
+        expect(getControl('Done')).toBeEnabled();
+    });
+
     test('asks before leaving with unsaved changes', async () => {
         await openEditedSchedule();
         await pressControl('Back');

@@ -161,7 +161,7 @@ describe('the chart', () => {
                 fakeController.getDevice(AHU_PANEL.host).removeService(ConfirmedService.READ_RANGE),
         });
 
-        expect(screen.getByText('Records could not be read')).toBeOnTheScreen();
+        expect(screen.getByText('Could not read the records')).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
     });
 

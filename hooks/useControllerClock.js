@@ -1,10 +1,7 @@
 import { useMemo } from 'react';
 
+import { getPhoneOffsetMs } from '../utils/wallClock.js';
 import { useSessionStore } from './useStores.js';
-
-function getPhoneOffsetMs() {
-    return -new Date().getTimezoneOffset() * 60_000;
-}
 
 /**
  * Returns the controller's wall clock, and how far it is ahead of the phone's.
@@ -14,10 +11,11 @@ function getPhoneOffsetMs() {
 export function useControllerClock() {
     const clockOffsetMs = useSessionStore((session) => session.clockOffsetMs);
     return useMemo(() => {
-        const offsetMs = clockOffsetMs ?? getPhoneOffsetMs();
+        const phoneOffsetMs = getPhoneOffsetMs();
+        const offsetMs = clockOffsetMs ?? phoneOffsetMs;
         return {
             getWallClockMs: () => Date.now() + offsetMs,
-            driftMs: offsetMs - getPhoneOffsetMs(),
+            driftMs: offsetMs - phoneOffsetMs,
         };
     }, [clockOffsetMs]);
 }

@@ -1,12 +1,12 @@
 import { useRef } from 'react';
 
 import { createLinkedAbortController } from '../utils/abortSignals.js';
-import { indexPoints } from '../utils/pointSearch.js';
+import { indexPoints } from '../utils/search.js';
 import { useControllerQuery } from './useControllerQuery.js';
 
 /**
  * Lists every point of the controller, progressively. It returns useControllerQuery's result with
- * `stopScan()`. `data` is `{ entries, totalCount, isComplete }`; `entries` is for searchPoints.
+ * `stopScan()`. `data` is `{ entries, totalCount, isComplete }`; `entries` is for searchItems.
  */
 export function usePointScan() {
     const scanRef = useRef(null);

@@ -5,7 +5,7 @@ import {
     millisecondsInSecond,
 } from 'date-fns/constants';
 
-import { getPhoneWallClockMs } from './wallClock.js';
+import { countDaysBetween, getPhoneWallClockMs } from './wallClock.js';
 
 // Every function takes wall-clock times. Convert a phone time with getPhoneWallClockMs first.
 const formatters = new Map();
@@ -33,13 +33,6 @@ export function formatDate(wallClockMs, nowWallClockMs) {
         month: 'short',
         day: 'numeric',
     });
-}
-
-function countDaysBetween(earlierWallClockMs, laterWallClockMs) {
-    return (
-        Math.floor(laterWallClockMs / millisecondsInDay) -
-        Math.floor(earlierWallClockMs / millisecondsInDay)
-    );
 }
 
 /** "Today", "Yesterday", "Tomorrow" or the date. */

@@ -49,3 +49,8 @@ export function getPointIcon({ type, units, writable, value }) {
     }
     return units?.startsWith('degrees') ? 'thermometer' : 'gauge';
 }
+
+/** Returns a point's name, or its ref when it has none. */
+export function getPointTitle({ name, ref }) {
+    return name || ref;
+}

@@ -23,3 +23,10 @@ export function isOverridePriority(priority, writePriority) {
         priority !== null && (priority <= MANUAL_OPERATOR_PRIORITY || priority === writePriority)
     );
 }
+
+/** Returns `{ priority, value }` for each slot that holds a value, highest priority first. */
+export function listOccupiedSlots({ priorityArray }) {
+    return (priorityArray ?? [])
+        .map((value, index) => ({ priority: index + 1, value }))
+        .filter(({ value }) => value !== null);
+}

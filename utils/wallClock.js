@@ -3,6 +3,8 @@
  * named `...WallClockMs`, so that the phone's zone and daylight-saving rules never shift them.
  */
 
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
 const MS_PER_HUNDREDTH = 10;
 const SUNDAY = 7;
 
@@ -53,7 +55,24 @@ export function splitWallClockMs(wallClockMs) {
     };
 }
 
+/** Returns the midnight at which the day of `wallClockMs` starts. */
+export function getDayStartMs(wallClockMs) {
+    return Math.floor(wallClockMs / millisecondsInDay) * millisecondsInDay;
+}
+
+/** Returns the number of midnights between two wall-clock times, which is 0 on the same day. */
+export function countDaysBetween(earlierWallClockMs, laterWallClockMs) {
+    return (
+        (getDayStartMs(laterWallClockMs) - getDayStartMs(earlierWallClockMs)) / millisecondsInDay
+    );
+}
+
+/** Returns how far the phone's own clock is ahead of UTC at `epochMs`. */
+export function getPhoneOffsetMs(epochMs = Date.now()) {
+    return -new Date(epochMs).getTimezoneOffset() * millisecondsInMinute;
+}
+
 /** Returns what the phone's own clock shows at `epochMs`, as a wall-clock time. */
 export function getPhoneWallClockMs(epochMs) {
-    return epochMs - new Date(epochMs).getTimezoneOffset() * 60_000;
+    return epochMs + getPhoneOffsetMs(epochMs);
 }

@@ -15,8 +15,8 @@ import { spacing } from '../../constants/theme.js';
 import { useIsConnected, useSessionStore } from '../../hooks/useStores.js';
 import { useToast } from '../../hooks/useToast.js';
 import { useUnsavedChanges } from '../../hooks/useUnsavedChanges.js';
-import { formatInteger } from '../../utils/numbers.js';
-import { formatAlarmCount, groupFailures } from './alarmAppearance.js';
+import { formatCount, formatInteger } from '../../utils/numbers.js';
+import { groupFailures } from './alarmAppearance.js';
 import AlarmSummary from './AlarmSummary';
 import { useAcknowledgement } from './useAcknowledgement.js';
 
@@ -56,12 +56,12 @@ function getTitles(totalCount, failureCount) {
         return { title: 'Acknowledge alarm', subtitle: 'Marks it as seen for everyone' };
     }
     if (failureCount === 0) {
-        const title = `Acknowledge ${formatAlarmCount(totalCount)}`;
+        const title = `Acknowledge ${formatCount(totalCount, 'alarm')}`;
         return { title, subtitle: 'New alarms are not included' };
     }
     const acknowledgedCount = formatInteger(totalCount - failureCount);
     return {
-        title: `${formatAlarmCount(failureCount)} left`,
+        title: `${formatCount(failureCount, 'alarm')} left`,
         subtitle: `${acknowledgedCount} of ${formatInteger(totalCount)} acknowledged`,
     };
 }
@@ -87,8 +87,8 @@ export default function AcknowledgeSheet({ alarms, onClose }) {
 
     async function handleSubmit() {
         if (await acknowledge(note || null)) {
-            const subject = alarms.length === 1 ? 'Alarm' : formatAlarmCount(alarms.length);
-            showToast({ message: `${subject} acknowledged`, tone: 'normal' });
+            const subject = alarms.length === 1 ? 'Alarm' : formatCount(alarms.length, 'alarm');
+            showToast({ message: `${subject} acknowledged` });
             onClose();
         }
     }
@@ -123,7 +123,9 @@ export default function AcknowledgeSheet({ alarms, onClose }) {
         }
         return (
             <Button
-                label={hasFailures ? 'Try again' : `Acknowledge ${formatAlarmCount(alarms.length)}`}
+                label={
+                    hasFailures ? 'Try again' : `Acknowledge ${formatCount(alarms.length, 'alarm')}`
+                }
                 icon={hasFailures ? 'refresh' : 'check'}
                 isBusy={isBusy}
                 isDisabled={!isConnected || isNoteTooLong}

@@ -1,7 +1,6 @@
 import { AlarmState } from '../../constants/alarms.js';
 import { describeError } from '../../utils/describeError.js';
 import { formatTimeOfDay } from '../../utils/formatTime.js';
-import { formatInteger } from '../../utils/numbers.js';
 import { getPointIcon } from '../../utils/pointStatus.js';
 
 /** Priorities 0-63 are the most urgent of the standard's four groups. */
@@ -64,11 +63,6 @@ export function describeAlarm(alarm) {
     return [alarm.message, describeAlarmSource(alarm), time, STATE_LABELS[alarm.state]]
         .filter(Boolean)
         .join(', ');
-}
-
-/** "1 alarm" or "3 alarms" */
-export function formatAlarmCount(count) {
-    return count === 1 ? '1 alarm' : `${formatInteger(count)} alarms`;
 }
 
 /** Groups the failures of acknowledgeAlarms by their explanation, as `{ reason, alarms }`. */

@@ -1,6 +1,5 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
 import { AlarmState, UNACKNOWLEDGED_STATES } from '../../constants/alarms.js';
+import { getDayStartMs } from '../../utils/wallClock.js';
 
 export const ALL_FILTER = 'all';
 
@@ -29,9 +28,7 @@ export function isAcknowledgeable(alarm) {
 }
 
 function getDayWallClockMs({ occurredWallClockMs }) {
-    return occurredWallClockMs === null
-        ? null
-        : Math.floor(occurredWallClockMs / millisecondsInDay) * millisecondsInDay;
+    return occurredWallClockMs === null ? null : getDayStartMs(occurredWallClockMs);
 }
 
 /**

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import IconDisc from '../../components/IconDisc';
+import CardHeading from '../../components/CardHeading';
 import StatusPill from '../../components/StatusPill';
 import { spacing } from '../../constants/theme.js';
 import { formatTimeOfDay } from '../../utils/formatTime.js';
@@ -15,15 +15,12 @@ export default function ActivityCard({ entry }) {
 
     return (
         <Card accessible style={styles.card}>
-            <View style={styles.heading}>
-                <IconDisc icon={icon} tone={entry.kind === 'write' ? 'accent' : 'neutral'} />
-                <View style={styles.titles}>
-                    <AppText variant="headline">{title}</AppText>
-                    <AppText variant="caption" tone="neutral">
-                        {`${timeText} · ${action}`}
-                    </AppText>
-                </View>
-            </View>
+            <CardHeading
+                icon={icon}
+                tone={entry.kind === 'write' ? 'accent' : 'neutral'}
+                title={title}
+                subtitle={`${timeText} · ${action}`}
+            />
             <View style={styles.result}>
                 <AppText variant={entry.change ? 'bodyStrong' : 'body'} style={styles.summary}>
                     {summary}
@@ -42,8 +39,6 @@ export default function ActivityCard({ entry }) {
 
 const styles = StyleSheet.create({
     card: { gap: spacing.md },
-    heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    titles: { flex: 1 },
     result: {
         flexDirection: 'row',
         flexWrap: 'wrap',

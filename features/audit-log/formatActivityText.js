@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 
+import { formatHostAndPort } from '../../utils/addresses.js';
 import { describeEntry } from './describeEntry.js';
 
 const TIME_FORMAT = 'yyyy-MM-dd HH:mm:ss xxx';
@@ -31,7 +32,7 @@ function formatEntryLine(entry) {
 }
 
 /** Returns a controller's activity as plain text: a heading, then one line an entry. */
-export function formatActivityText({ name, host, port }, entries) {
-    const heading = `Plenum activity for ${quoteText(name)} (${host}:${port}), newest first`;
+export function formatActivityText(controller, entries) {
+    const heading = `Plenum activity for ${quoteText(controller.name)} (${formatHostAndPort(controller)}), newest first`;
     return [heading, '', ...entries.map(formatEntryLine)].join('\n');
 }

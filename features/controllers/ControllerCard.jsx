@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import CardHeading from '../../components/CardHeading';
 import Divider from '../../components/Divider';
 import IconButton from '../../components/IconButton';
-import IconDisc from '../../components/IconDisc';
 import StatusPill from '../../components/StatusPill';
 import { sizes, spacing } from '../../constants/theme.js';
 import { useOwnOverrides } from '../../hooks/useOwnOverrides.js';
@@ -55,17 +55,14 @@ export default function ControllerCard({
                 onPress={onConnect}
                 style={styles.card}
             >
-                <View style={styles.heading}>
-                    <IconDisc icon="memory" isHighlighted={isMostRecent} />
-                    <View style={styles.names}>
-                        <AppText variant="headline" numberOfLines={2}>
-                            {controller.name}
-                        </AppText>
-                        <AppText variant="caption" tone="neutral" numberOfLines={2}>
-                            {address}
-                        </AppText>
-                    </View>
-                </View>
+                <CardHeading
+                    icon="memory"
+                    isHighlighted={isMostRecent}
+                    title={controller.name}
+                    subtitle={address}
+                    numberOfLines={2}
+                    style={styles.heading}
+                />
                 <Divider />
                 <View style={styles.statuses}>
                     {pills.map((pill) => (
@@ -94,14 +91,7 @@ export default function ControllerCard({
 
 const styles = StyleSheet.create({
     card: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.md },
-    heading: {
-        flexGrow: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.md,
-        paddingRight: sizes.touchTarget - spacing.sm,
-    },
-    names: { flex: 1 },
+    heading: { flexGrow: 1, paddingRight: sizes.touchTarget - spacing.sm },
     statuses: {
         minHeight: 28,
         flexDirection: 'row',

@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import CardHeading from '../../components/CardHeading';
 import Icon from '../../components/Icon';
-import IconDisc from '../../components/IconDisc';
 import StatusPill from '../../components/StatusPill';
 import Touchable from '../../components/Touchable';
 import { spacing } from '../../constants/theme.js';
@@ -11,7 +10,7 @@ import { useOpenPoint } from '../../hooks/useOpenPoint.js';
 import { useIsConnected } from '../../hooks/useStores.js';
 import { useValueFormat } from '../../hooks/useValueFormat.js';
 import { formatTimeOfDay } from '../../utils/formatTime.js';
-import { getPointIcon } from '../../utils/pointStatus.js';
+import { getPointIcon, getPointTitle } from '../../utils/pointStatus.js';
 import { getPhoneWallClockMs } from '../../utils/wallClock.js';
 import SlotRow from './SlotRow';
 
@@ -21,25 +20,21 @@ export default function OverrideCard({ item, isReleasing, onRelease }) {
     const format = useValueFormat(point);
     const isConnected = useIsConnected();
     const openPoint = useOpenPoint();
-    const name = point.name ?? point.ref;
+    const name = getPointTitle(point);
     const readTime = point.readAt && `read ${formatTimeOfDay(getPhoneWallClockMs(point.readAt))}`;
     const reading = [format.formatValue(point.value), readTime].filter(Boolean).join(' · ');
 
     return (
         <Card tone={isOwn ? 'accent' : undefined} style={styles.card}>
-            <Touchable
-                label={`${name}, ${reading}`}
-                onPress={() => openPoint(point.ref)}
-                style={styles.heading}
-            >
-                <IconDisc icon={getPointIcon(point)} isHighlighted={isOwn} />
-                <View style={styles.titles}>
-                    <AppText variant="headline">{name}</AppText>
-                    <AppText variant="caption" tone={isConnected ? 'neutral' : 'muted'}>
-                        {reading}
-                    </AppText>
-                </View>
-                <Icon name="chevron-right" tone="muted" />
+            <Touchable label={`${name}, ${reading}`} onPress={() => openPoint(point.ref)}>
+                <CardHeading
+                    icon={getPointIcon(point)}
+                    isHighlighted={isOwn}
+                    title={name}
+                    subtitle={reading}
+                >
+                    <Icon name="chevron-right" tone="muted" />
+                </CardHeading>
             </Touchable>
             {isOutOfService && (
                 <StatusPill
@@ -65,7 +60,5 @@ export default function OverrideCard({ item, isReleasing, onRelease }) {
 
 const styles = StyleSheet.create({
     card: { gap: spacing.md },
-    heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    titles: { flex: 1 },
     pill: { alignSelf: 'flex-start' },
 });

@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import { colors, radii, spacing } from '../../constants/theme.js';
 import { useValueFormat } from '../../hooks/useValueFormat.js';
 import { getSlotValue, getValueAfterRelease } from '../../services/session/commandRules.js';
+import { getPointTitle } from '../../utils/pointStatus.js';
 
 function describeOutcome(point, priorities, format) {
     const value = getValueAfterRelease(point, priorities);
@@ -21,7 +22,7 @@ function ReleaseRow({ point, priorities }) {
     );
     return (
         <View accessible style={styles.row}>
-            <AppText variant="bodyStrong">{point.name ?? point.ref}</AppText>
+            <AppText variant="bodyStrong">{getPointTitle(point)}</AppText>
             <AppText variant="caption" tone="neutral">
                 {heldValues.join(', ')}
             </AppText>

@@ -1,9 +1,6 @@
-import {
-    getSlotValue,
-    isOwnSlot,
-    listReleasablePriorities,
-} from '../../services/session/commandRules.js';
-import { isOverridePriority } from '../../utils/priorities.js';
+import { isOwnSlot, listReleasablePriorities } from '../../services/session/commandRules.js';
+import { getPointTitle } from '../../utils/pointStatus.js';
+import { isOverridePriority, listOccupiedSlots } from '../../utils/priorities.js';
 
 /** Merges two lists of PointDetail, keeping the later reading of each point. */
 export function mergeLatestPoints(earlierPoints, laterPoints) {
@@ -18,12 +15,10 @@ export function mergeLatestPoints(earlierPoints, laterPoints) {
 
 function listOverrideSlots(point, writePriority, ownOverrides) {
     const releasablePriorities = listReleasablePriorities(point, writePriority, ownOverrides);
-    return (point.priorityArray ?? [])
-        .map((value, index) => index + 1)
-        .filter((priority) => getSlotValue(point, priority) !== null)
-        .map((priority) => ({
+    return listOccupiedSlots(point)
+        .map(({ priority, value }) => ({
             priority,
-            value: getSlotValue(point, priority),
+            value,
             isOwn: isOwnSlot(point, priority, ownOverrides),
             isReleasable: releasablePriorities.includes(priority),
             isInEffect: priority === point.activePriority,
@@ -36,7 +31,6 @@ function listOverrideSlots(point, writePriority, ownOverrides) {
  * of service, as `{ point, slots, isOwn, isOutOfService }`. This phone's come first, then by name.
  */
 export function listOverriddenPoints(points, writePriority, ownOverrides) {
-    const getName = ({ point }) => point.name ?? point.ref;
     return points
         .map((point) => {
             const slots = listOverrideSlots(point, writePriority, ownOverrides);
@@ -50,7 +44,8 @@ export function listOverriddenPoints(points, writePriority, ownOverrides) {
         .filter(({ slots, isOutOfService }) => slots.length > 0 || isOutOfService)
         .sort(
             (first, second) =>
-                second.isOwn - first.isOwn || getName(first).localeCompare(getName(second)),
+                second.isOwn - first.isOwn ||
+                getPointTitle(first.point).localeCompare(getPointTitle(second.point)),
         );
 }
 

@@ -1,5 +1,6 @@
 import { ErrorCode } from '../../constants/errorCodes.js';
 import { describeError } from '../../utils/describeError.js';
+import { getPointTitle } from '../../utils/pointStatus.js';
 
 const CONNECTION_ERROR_CODES = [ErrorCode.NOT_CONNECTED, ErrorCode.CANCELLED, ErrorCode.TIMEOUT];
 const NOT_TRIED_REASON = 'Not tried, because the controller stopped answering.';
@@ -30,7 +31,7 @@ export async function releaseSlots(session, releases) {
     let hasStopped = false;
 
     for (const { point, priority } of slots) {
-        const slotLabel = { name: point.name ?? point.ref, priority };
+        const slotLabel = { name: getPointTitle(point), priority };
         if (hasStopped) {
             problems.push({ ...slotLabel, reason: NOT_TRIED_REASON });
             continue;

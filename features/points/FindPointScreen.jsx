@@ -6,7 +6,7 @@ import SessionScreen from '../../components/SessionScreen';
 import { useControllerQuery } from '../../hooks/useControllerQuery.js';
 import { useOpenPoint } from '../../hooks/useOpenPoint.js';
 import { usePreferencesStore } from '../../hooks/useStores.js';
-import { isOverridePriority } from '../../utils/priorities.js';
+import { isOverridePriority, listOccupiedSlots } from '../../utils/priorities.js';
 
 /** Except for `all`, each value is the status flag that the filter selects. */
 const FILTERS = [
@@ -23,10 +23,9 @@ function createMatcher(filter, heldPoints, writePriority) {
     }
     const overriddenRefs = new Set(
         heldPoints
-            .filter(({ priorityArray }) =>
-                priorityArray?.some(
-                    (value, index) =>
-                        value !== null && isOverridePriority(index + 1, writePriority),
+            .filter((point) =>
+                listOccupiedSlots(point).some(({ priority }) =>
+                    isOverridePriority(priority, writePriority),
                 ),
             )
             .map((point) => point.ref),

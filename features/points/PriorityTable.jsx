@@ -3,19 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import SectionLabel from '../../components/SectionLabel';
 import { colors, radii, spacing } from '../../constants/theme.js';
-import { getPriorityName } from '../../utils/priorities.js';
+import { getPriorityName, listOccupiedSlots } from '../../utils/priorities.js';
 
-function listRows({ priorityArray, relinquishDefault }) {
-    const slotRows = priorityArray
-        .map((value, index) => ({ priority: index + 1, value }))
-        .filter(({ value }) => value !== null)
-        .map((slot, index) => ({
-            ...slot,
-            name:
-                getPriorityName(slot.priority) ??
-                (index === 1 ? 'Next in line' : `Priority ${slot.priority}`),
-        }));
-    return [...slotRows, { priority: null, name: 'Default', value: relinquishDefault }];
+function listRows(point) {
+    const slotRows = listOccupiedSlots(point).map((slot, index) => ({
+        ...slot,
+        name:
+            getPriorityName(slot.priority) ??
+            (index === 1 ? 'Next in line' : `Priority ${slot.priority}`),
+    }));
+    return [...slotRows, { priority: null, name: 'Default', value: point.relinquishDefault }];
 }
 
 function PriorityRow({ priority, name, valueText, isInEffect }) {

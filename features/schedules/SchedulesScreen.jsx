@@ -4,15 +4,12 @@ import { useState } from 'react';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ClockDriftBanner from '../../components/ClockDriftBanner';
-import ConnectionBanner from '../../components/ConnectionBanner';
-import ConnectionStatus from '../../components/ConnectionStatus';
-import ErrorPlaceholder from '../../components/ErrorPlaceholder';
 import ListDetail from '../../components/ListDetail';
 import Placeholder from '../../components/Placeholder';
-import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
+import QueryPlaceholder from '../../components/QueryPlaceholder';
+import RefreshErrorBanner from '../../components/RefreshErrorBanner';
+import SessionScreen from '../../components/SessionScreen';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
-import RefreshErrorBanner from './components/RefreshErrorBanner';
 import ScheduleList from './components/ScheduleList';
 import { useScheduleEditor } from './hooks/useScheduleEditor.js';
 import { useScheduleQuery } from './hooks/useScheduleQuery.js';
@@ -89,16 +86,7 @@ function SchedulesPlaceholder({ query }) {
             </Placeholder>
         );
     }
-    if (query.error) {
-        return (
-            <ErrorPlaceholder
-                title="Schedules could not be read"
-                error={query.error}
-                onRetry={query.reload}
-            />
-        );
-    }
-    return <Placeholder isLoading title="Reading schedules" />;
+    return <QueryPlaceholder subject="the schedules" error={query.error} onRetry={query.reload} />;
 }
 
 export default function SchedulesScreen() {
@@ -107,16 +95,12 @@ export default function SchedulesScreen() {
     );
 
     return (
-        <Screen
-            isWide
-            header={<ScreenHeader eyebrow={<ConnectionStatus showsName />} title="Schedules" />}
-        >
-            <ConnectionBanner />
+        <SessionScreen title="Schedules" isTab isWide>
             {query.data?.length > 0 ? (
                 <Schedules query={query} />
             ) : (
                 <SchedulesPlaceholder query={query} />
             )}
-        </Screen>
+        </SessionScreen>
     );
 }

@@ -1,3 +1,5 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+
 import AppText from '../../components/AppText';
 import ListRow from '../../components/ListRow';
 import OptionSelector from '../../components/OptionSelector';
@@ -31,7 +33,7 @@ export default function SettingsScreen({ onBack }) {
         usePreferencesStore((preferences) => preferences);
     const clearViewCache = useControllersStore((store) => store.clearViewCache);
     const staleAfter = formatDuration(STALE_AFTER_MS);
-    const isSlowerThanStale = refreshSec * 1000 >= STALE_AFTER_MS;
+    const isSlowerThanStale = refreshSec * millisecondsInSecond >= STALE_AFTER_MS;
 
     function savePreferences(patch) {
         updatePreferences(patch).catch(showError);

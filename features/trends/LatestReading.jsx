@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
-import Reading from '../../components/Reading';
+import ValueReading from '../../components/ValueReading';
 import { spacing } from '../../constants/theme.js';
-import { formatDayAndTime, formatTimeOfDay } from '../../utils/formatTime.js';
-import { isSameDay } from './chart/chartLabels.js';
+import { formatTimeNear } from './chart/chartLabels.js';
 import { findLatestSample } from './trendLogs.js';
 
 /** The newest value of a trend, with the time at which it was recorded. */
@@ -14,21 +13,14 @@ export default function LatestReading({ trend, label, format, variant, tone }) {
         return null;
     }
     const nowWallClockMs = trend.range.endWallClockMs;
-    const time = isSameDay(sample.t, nowWallClockMs)
-        ? formatTimeOfDay(sample.t)
-        : formatDayAndTime(sample.t, nowWallClockMs);
+    const time = formatTimeNear(sample.t, nowWallClockMs, nowWallClockMs);
     return (
         <View
             accessible
             aria-label={`${label}, ${format.formatValue(sample.v)}, ${time}`}
             style={styles.row}
         >
-            <Reading
-                text={format.formatReading(sample.v)}
-                unitSymbol={format.unitSymbol}
-                variant={variant}
-                tone={tone}
-            />
+            <ValueReading value={sample.v} format={format} variant={variant} tone={tone} />
             <AppText variant="caption" tone="neutral" style={styles.time}>
                 {label}, {time}
             </AppText>

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
-import Reading from '../../components/Reading';
 import Touchable from '../../components/Touchable';
-import { colors, radii, sizes, spacing, typography, withAlpha } from '../../constants/theme.js';
+import ValueReading from '../../components/ValueReading';
+import { colors, radii, spacing, typography, withAlpha } from '../../constants/theme.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { useIsConnected } from '../../hooks/useStores.js';
 import { prepareTrend } from './series/prepareTrend.js';
@@ -43,9 +43,9 @@ function TrendLogRow({ log, trend, error, isSelected, isCompact, onSelect }) {
                 </AppText>
                 <View style={styles.value}>
                     {sample ? (
-                        <Reading
-                            text={format.formatReading(sample.v)}
-                            unitSymbol={format.unitSymbol}
+                        <ValueReading
+                            value={sample.v}
+                            format={format}
                             variant={log.point.type === 'analog' ? 'reading' : 'headline'}
                             tone={isConnected ? 'primary' : 'muted'}
                         />
@@ -61,7 +61,7 @@ function TrendLogRow({ log, trend, error, isSelected, isCompact, onSelect }) {
                     color={isHighlighted ? colors.cooling : colors.mutedText}
                 />
             )}
-            {!isTablet && <Icon name="chevron-right" tone="muted" size={sizes.icon} />}
+            {!isTablet && <Icon name="chevron-right" tone="muted" />}
         </Touchable>
     );
 }

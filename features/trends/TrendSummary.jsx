@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconDisc from '../../components/IconDisc';
-import Reading from '../../components/Reading';
 import RowGroup from '../../components/RowGroup';
+import ValueReading from '../../components/ValueReading';
 import { spacing } from '../../constants/theme.js';
 import { formatDayAndTime } from '../../utils/formatTime.js';
 import { formatCount } from '../../utils/numbers.js';
@@ -76,9 +76,9 @@ export default function TrendSummary({ chartData, pointType, format, isPartial, 
         ({ label, icon, value, note: fullNote }) => {
             const note = isPartial ? 'So far' : fullNote;
             const reading = (
-                <Reading
-                    text={format.formatReading(value)}
-                    unitSymbol={format.unitSymbol}
+                <ValueReading
+                    value={value}
+                    format={format}
                     variant={pointType === 'analog' ? 'reading' : 'headline'}
                     tone={isPartial ? 'muted' : 'primary'}
                 />

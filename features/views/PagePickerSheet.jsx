@@ -1,14 +1,13 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 
 import ListRow from '../../components/ListRow';
-import Placeholder from '../../components/Placeholder';
-import SearchField from '../../components/SearchField';
+import SearchableList from '../../components/SearchableList';
 import Sheet from '../../components/Sheet';
-import VirtualList from '../../components/VirtualList';
+import { formatCount } from '../../utils/numbers.js';
+import { indexItems } from '../../utils/search.js';
 
 export default function PagePickerSheet({ pages, pageId, onSelect, onClose }) {
-    const [query, setQuery] = useState('');
-    const searchText = query.trim().toLowerCase();
+    const searchEntries = useMemo(() => indexItems(pages, ({ title }) => title), [pages]);
 
     function renderPage({ item: page }) {
         return (
@@ -27,24 +26,11 @@ export default function PagePickerSheet({ pages, pageId, onSelect, onClose }) {
     return (
         <Sheet
             title="All pages"
-            subtitle={`${pages.length} pages`}
+            subtitle={formatCount(pages.length, 'page')}
             isScrollable={false}
             onClose={onClose}
         >
-            <SearchField label="Search pages" value={query} onChangeText={setQuery} />
-            <VirtualList
-                data={pages.filter(({ title }) => title.toLowerCase().includes(searchText))}
-                keyExtractor={({ id }) => id}
-                renderItem={renderPage}
-                contentContainerStyle={{ gap: 0 }}
-                ListEmptyComponent={
-                    <Placeholder
-                        icon="magnify"
-                        title="No matching pages"
-                        message="Try fewer letters."
-                    />
-                }
-            />
+            <SearchableList subject="pages" entries={searchEntries} renderItem={renderPage} />
         </Sheet>
     );
 }

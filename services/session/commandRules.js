@@ -1,3 +1,4 @@
+import { listOccupiedSlots } from '../../utils/priorities.js';
 import { collectPointSettings } from '../controller/views/collectPointSettings.js';
 
 const NO_SETTINGS = Object.freeze({ min: null, max: null, isDifference: false, pointName: null });
@@ -53,9 +54,8 @@ export function isOwnSlot(point, priority, ownOverrides) {
 
 /** Returns the occupied levels that may be released, in order: the configured one and our own. */
 export function listReleasablePriorities(point, writePriority, ownOverrides) {
-    return (point.priorityArray ?? [])
-        .map((value, index) => index + 1)
-        .filter((priority) => getSlotValue(point, priority) !== null)
+    return listOccupiedSlots(point)
+        .map(({ priority }) => priority)
         .filter(
             (priority) => priority === writePriority || isOwnSlot(point, priority, ownOverrides),
         );

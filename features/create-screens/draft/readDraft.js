@@ -13,10 +13,6 @@ export function getUnitTitle({ name, kind }) {
     return name.trim() || EQUIPMENT_KINDS[kind].label;
 }
 
-export function getPointTitle({ name, ref }) {
-    return name || ref;
-}
-
 /** Returns Map<ref, { unit, roleId }> with the first role of each point that has one. */
 export function indexRoles(draft) {
     const roleByRef = new Map();

@@ -1,31 +1,23 @@
-import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import AppText from '../../../components/AppText';
+import { useMemo } from 'react';
+
 import Button from '../../../components/Button';
 import Divider from '../../../components/Divider';
 import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
-import SearchField from '../../../components/SearchField';
+import SearchableList from '../../../components/SearchableList';
 import Sheet from '../../../components/Sheet';
 import StatusPill from '../../../components/StatusPill';
-import VirtualList from '../../../components/VirtualList';
-import { indexPoints, searchPoints } from '../../../utils/pointSearch.js';
+import { getPointTitle } from '../../../utils/pointStatus.js';
+import { indexPoints } from '../../../utils/search.js';
 import { assignRole, clearRole } from '../draft/editDraft.js';
-import {
-    getPointTitle,
-    getUnitTitle,
-    indexRoles,
-    rankPointsForRole,
-    suitsRole,
-} from '../draft/readDraft.js';
+import { getUnitTitle, indexRoles, rankPointsForRole, suitsRole } from '../draft/readDraft.js';
 import { getRoleLabel } from '../recognition/equipmentKinds.js';
 import { useReview } from '../ReviewContext.js';
-import { describePoint } from './describePoint.js';
+import { getPointSubtitle } from './getPointSubtitle.js';
 
 /** Chooses the point of one role. Points whose type and units suit the role come first. */
 export default function PointPickerSheet({ unit, roleId, onClose }) {
     const { draft, editDraft } = useReview();
-    const [query, setQuery] = useState('');
     const searchEntries = useMemo(
         () => indexPoints(rankPointsForRole(draft, unit, roleId)),
         [draft, unit, roleId],
@@ -42,7 +34,7 @@ export default function PointPickerSheet({ unit, roleId, onClose }) {
         const isSelected = point.ref === assignedRef;
         const otherUse = isSelected ? undefined : roleByRef.get(point.ref);
         const lines = [
-            describePoint(point),
+            getPointSubtitle(point),
             otherUse &&
                 `In use: ${getRoleLabel(otherUse.unit.kind, otherUse.roleId)}, ${getUnitTitle(otherUse.unit)}`,
         ];
@@ -75,23 +67,13 @@ export default function PointPickerSheet({ unit, roleId, onClose }) {
             }
             onClose={onClose}
         >
-            <SearchField label="Search points" value={query} onChangeText={setQuery} />
-            <VirtualList
-                data={searchPoints(searchEntries, query)}
+            <SearchableList
+                subject="points"
+                entries={searchEntries}
                 keyExtractor={({ ref }) => ref}
                 renderItem={renderPoint}
                 ItemSeparatorComponent={Divider}
-                contentContainerStyle={styles.list}
-                ListEmptyComponent={
-                    <AppText tone="neutral" isCentered>
-                        No point matches. Try part of its name.
-                    </AppText>
-                }
             />
         </Sheet>
     );
 }
-
-const styles = StyleSheet.create({
-    list: { gap: 0 },
-});

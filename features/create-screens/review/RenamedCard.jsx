@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
@@ -10,7 +11,7 @@ import { getUnitTitle, isMarkedDifference } from '../draft/readDraft.js';
 import { getRoleLabel } from '../recognition/equipmentKinds.js';
 import { hasTemperatureUnits } from '../recognition/isTemperatureDifference.js';
 import { useReview } from '../ReviewContext.js';
-import { describePoint } from './describePoint.js';
+import { getPointSubtitle } from './getPointSubtitle.js';
 
 /** One renamed point. `role` is { unit, roleId } if the point has one. */
 export default function RenamedCard({ point, role }) {
@@ -30,7 +31,7 @@ export default function RenamedCard({ point, role }) {
                     Was {draft.earlierNames[ref]}
                 </AppText>
                 <AppText variant="caption" tone="neutral">
-                    {describePoint(point)}
+                    {getPointSubtitle(point)}
                 </AppText>
             </View>
             {hasTemperatureUnits(point) && (

@@ -1,10 +1,11 @@
 import ListRow from '../../../components/ListRow';
-import Reading from '../../../components/Reading';
 import StatusPill from '../../../components/StatusPill';
+import ValueReading from '../../../components/ValueReading';
 import { usePoint } from '../../../hooks/usePoint.js';
 import { usePreferencesStore } from '../../../hooks/useStores.js';
+import { getPointTitle } from '../../../utils/pointStatus.js';
 import { createValueFormat } from '../../../utils/valueFormat.js';
-import { getPointTitle, isMarkedDifference } from '../draft/readDraft.js';
+import { isMarkedDifference } from '../draft/readDraft.js';
 
 /** An assigned role. Its live value is the quickest check that the point is what its name says. */
 export default function RoleRow({ draft, label, pointRef, onPress }) {
@@ -31,13 +32,7 @@ export default function RoleRow({ draft, label, pointRef, onPress }) {
         <ListRow
             {...rowProps}
             accessibilityHint={format.formatValue(livePoint.value)}
-            trailing={
-                <Reading
-                    variant="bodyStrong"
-                    text={format.formatReading(livePoint.value)}
-                    unitSymbol={format.unitSymbol}
-                />
-            }
+            trailing={<ValueReading variant="bodyStrong" value={livePoint.value} format={format} />}
         />
     );
 }

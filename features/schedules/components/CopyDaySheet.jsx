@@ -8,10 +8,10 @@ import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import Sheet from '../../../components/Sheet';
 import { spacing } from '../../../constants/theme.js';
-import { MAX_ENTRIES_PER_DAY } from '../../../services/controller/schedules/scheduleModel.js';
 import { formatCount } from '../../../utils/numbers.js';
 import { canCopyTo } from '../editing/editSchedule.js';
 import { DAY_NAMES } from '../wording/describePeriod.js';
+import { ENTRY_LIMIT_TEXT } from '../wording/describeProblem.js';
 
 const DAY_GROUPS = [
     { label: 'Weekdays', days: [0, 1, 2, 3, 4] },
@@ -72,11 +72,7 @@ export default function CopyDaySheet({ weekly, sourceDay, onSubmit, onClose }) {
                         key={day}
                         role="checkbox"
                         title={DAY_NAMES[day]}
-                        subtitle={
-                            allowedDays.includes(day)
-                                ? undefined
-                                : `A day takes up to ${MAX_ENTRIES_PER_DAY} entries.`
-                        }
+                        subtitle={allowedDays.includes(day) ? undefined : ENTRY_LIMIT_TEXT}
                         aria-checked={areSelected([day])}
                         isDisabled={!allowedDays.includes(day)}
                         onPress={() => toggleDays([day])}

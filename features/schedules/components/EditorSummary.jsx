@@ -4,9 +4,10 @@ import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import Card from '../../../components/Card';
 import ClockDriftBanner from '../../../components/ClockDriftBanner';
+import RefreshErrorBanner from '../../../components/RefreshErrorBanner';
 import { spacing } from '../../../constants/theme.js';
 import { useScheduleStatus } from '../hooks/useScheduleStatus.js';
-import RefreshErrorBanner from './RefreshErrorBanner';
+import { describeTargets } from '../wording/describeTargets.js';
 import SaveFailureBanner from './SaveFailureBanner';
 import ScheduleStatus from './ScheduleStatus';
 
@@ -14,7 +15,7 @@ import ScheduleStatus from './ScheduleStatus';
 export default function EditorSummary({ editor, display, reading, nowWallClockMs }) {
     const running = editor.failure?.held ?? editor.original;
     const status = useScheduleStatus(running, reading.value, display, nowWallClockMs);
-    const { targetNames } = editor.original;
+    const targetsText = describeTargets(editor.original);
     return (
         <>
             <SaveFailureBanner editor={editor} display={display} nowWallClockMs={nowWallClockMs} />
@@ -31,14 +32,14 @@ export default function EditorSummary({ editor, display, reading, nowWallClockMs
                     <AppText variant="section" tone="muted" role="heading">
                         Now
                     </AppText>
-                    {targetNames.length > 0 && (
+                    {targetsText !== null && (
                         <AppText
                             variant="caption"
                             tone="muted"
                             numberOfLines={1}
                             style={styles.targets}
                         >
-                            Sets {targetNames.join(', ')}
+                            {targetsText}
                         </AppText>
                     )}
                 </View>

@@ -11,7 +11,7 @@ import { MAX_ENTRIES_PER_DAY } from '../../../services/controller/schedules/sche
 import { ProblemType } from '../../../services/controller/schedules/validateSchedule.js';
 import { setElement, sortEntries } from '../editing/editSchedule.js';
 import { suggestEntry } from '../editing/suggestEntry.js';
-import { describeProblem } from '../wording/describeProblem.js';
+import { describeProblem, ENTRY_LIMIT_TEXT } from '../wording/describeProblem.js';
 import EntryRow from './EntryRow';
 import EntrySheet from './EntrySheet';
 
@@ -103,7 +103,7 @@ export default function EntryList({
             )}
             {isEditable && isFull && (
                 <AppText variant="caption" tone="muted">
-                    A day takes up to {MAX_ENTRIES_PER_DAY} entries.
+                    {ENTRY_LIMIT_TEXT}
                 </AppText>
             )}
             {isEditable && openIndex !== null && (

@@ -9,6 +9,7 @@ import { spacing } from '../../../constants/theme.js';
 import { MAX_EXCEPTIONS, toIsoDate } from '../../../services/controller/schedules/scheduleModel.js';
 import { setException } from '../editing/editSchedule.js';
 import { sortExceptionIndexes } from '../sortExceptionIndexes.js';
+import { EXCEPTION_LIMIT_TEXT } from '../wording/describeProblem.js';
 import ExceptionCard from './ExceptionCard';
 import ExceptionSheet from './ExceptionSheet';
 
@@ -58,7 +59,7 @@ export default function ExceptionSection({
             )}
             {isEditable && isFull && (
                 <AppText variant="caption" tone="muted" isCentered>
-                    A schedule takes up to {MAX_EXCEPTIONS} exceptions. Delete one to add another.
+                    {EXCEPTION_LIMIT_TEXT} Delete one to add another.
                 </AppText>
             )}
         </View>

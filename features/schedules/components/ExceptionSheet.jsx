@@ -63,7 +63,7 @@ export default function ExceptionSheet({
             footer={
                 <Button
                     label={isAllDay ? 'Done' : 'Next: add times'}
-                    isDisabled={Boolean(valueInput.error)}
+                    isDisabled={!existing && Boolean(valueInput.error)}
                     onPress={() => onSubmit(exception, { needsMoreEntries: !isAllDay })}
                 />
             }

@@ -1,13 +1,13 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
-import IconDisc from '../../../components/IconDisc';
+import CardHeading from '../../../components/CardHeading';
 import { spacing } from '../../../constants/theme.js';
 import { listIntervalsOn } from '../../../services/controller/schedules/evaluateSchedule.js';
 import { useScheduleDisplay } from '../hooks/useScheduleDisplay.js';
 import { useScheduleStatus } from '../hooks/useScheduleStatus.js';
+import { describeTargets } from '../wording/describeTargets.js';
 import DayBar from './DayBar';
 import ScheduleStatus from './ScheduleStatus';
 
@@ -35,23 +35,14 @@ export default function ScheduleCard({ schedule, reading, nowWallClockMs, isSele
             onPress={onPress}
             style={styles.card}
         >
-            <View style={styles.heading}>
-                <IconDisc
-                    icon={ICON_NAMES[schedule.valueFormat.type]}
-                    size={40}
-                    isHighlighted={isSelected}
-                />
-                <View style={styles.titles}>
-                    <AppText variant="headline" numberOfLines={2}>
-                        {schedule.name}
-                    </AppText>
-                    {schedule.targetNames.length > 0 && (
-                        <AppText variant="caption" tone="neutral" numberOfLines={1}>
-                            Sets {schedule.targetNames.join(', ')}
-                        </AppText>
-                    )}
-                </View>
-            </View>
+            <CardHeading
+                icon={ICON_NAMES[schedule.valueFormat.type]}
+                size={40}
+                isHighlighted={isSelected}
+                title={schedule.name}
+                subtitle={describeTargets(schedule)}
+                numberOfLines={2}
+            />
             <ScheduleStatus status={status} isStale={reading.isStale} />
             {intervals && (
                 <DayBar
@@ -67,6 +58,4 @@ export default function ScheduleCard({ schedule, reading, nowWallClockMs, isSele
 
 const styles = StyleSheet.create({
     card: { gap: spacing.md },
-    heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    titles: { flex: 1 },
 });

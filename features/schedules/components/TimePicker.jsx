@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
@@ -6,7 +5,8 @@ import Chip from '../../../components/Chip';
 import FieldError from '../../../components/FieldError';
 import Stepper from '../../../components/Stepper';
 import TextEntry from '../../../components/TextEntry';
-import { colors, radii, sizes, spacing } from '../../../constants/theme.js';
+import ValueSlider from '../../../components/ValueSlider';
+import { colors, radii, spacing } from '../../../constants/theme.js';
 import {
     LAST_STEP_MINUTES,
     parseTimeFields,
@@ -85,19 +85,13 @@ export default function TimePicker({ fields, onChange }) {
                 </View>
             </Stepper>
             {Boolean(error) && <FieldError message={error} />}
-            <Slider
-                accessibilityLabel="Time slider"
-                aria-label="Time slider"
+            <ValueSlider
+                label="Time slider"
                 minimumValue={0}
                 maximumValue={LAST_STEP_MINUTES}
                 step={TIME_STEP_MINUTES}
                 value={minutes}
                 onValueChange={setMinutes}
-                minimumTrackTintColor={colors.accent}
-                maximumTrackTintColor={colors.strongBorder}
-                thumbTintColor={colors.textOnAccent}
-                thumbSize={26}
-                style={styles.slider}
             />
             <TimeAxis />
         </View>
@@ -115,5 +109,4 @@ const styles = StyleSheet.create({
         textAlign: 'center',
     },
     meridiems: { gap: spacing.xs, marginLeft: 2 },
-    slider: { height: sizes.touchTarget },
 });

@@ -89,7 +89,6 @@ export function useScheduleEditor(ref) {
             haptics.playSuccess();
             showToast({
                 message: isRestore ? 'Previous schedule restored' : 'Schedule saved',
-                tone: 'normal',
             });
         } else {
             haptics.playError();

@@ -6,16 +6,19 @@ import { ProblemType } from '../../../services/controller/schedules/validateSche
 import { DAY_NAMES, describePeriod } from './describePeriod.js';
 import { formatEntryTime } from './describeTimes.js';
 
+export const ENTRY_LIMIT_TEXT = `A day takes up to ${MAX_ENTRIES_PER_DAY} entries.`;
+export const EXCEPTION_LIMIT_TEXT = `A schedule takes up to ${MAX_EXCEPTIONS} exceptions.`;
+
 const MESSAGES = {
     [ProblemType.TIME_ORDER]: 'Times must be in increasing order.',
     [ProblemType.INVALID_TIME]: 'This is not a time of day.',
     [ProblemType.INVALID_VALUE]: 'The point does not take this value.',
-    [ProblemType.TOO_MANY_ENTRIES]: `A day takes up to ${MAX_ENTRIES_PER_DAY} entries.`,
+    [ProblemType.TOO_MANY_ENTRIES]: ENTRY_LIMIT_TEXT,
     [ProblemType.NO_ENTRIES]: 'Add an entry, or delete the exception.',
     [ProblemType.INVALID_DATE]: 'The date is not valid.',
     [ProblemType.DATE_ORDER]: 'The start must be on or before the end.',
     [ProblemType.INVALID_PRIORITY]: 'Its priority is not valid. Delete it and add it again.',
-    [ProblemType.TOO_MANY_EXCEPTIONS]: `A schedule takes up to ${MAX_EXCEPTIONS} exceptions.`,
+    [ProblemType.TOO_MANY_EXCEPTIONS]: EXCEPTION_LIMIT_TEXT,
 };
 
 /** Returns the message that goes beside the `entries` which have the problem. */

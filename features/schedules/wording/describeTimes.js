@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import { findNextChange } from '../../../services/controller/schedules/evaluateSchedule.js';
 import {
@@ -6,6 +6,7 @@ import {
     parseEntryTime,
 } from '../../../services/controller/schedules/scheduleModel.js';
 import { formatDate, formatTimeOfDay, formatWallClock } from '../../../utils/formatTime.js';
+import { countDaysBetween } from '../../../utils/wallClock.js';
 import { DAY_NAMES } from './describePeriod.js';
 
 export const USES_12_HOUR_CLOCK = !formatTimeOfDay(13 * millisecondsInHour).includes('13');
@@ -36,9 +37,7 @@ export function describeIntervals(intervals, formatValue) {
 }
 
 function describeFutureTime(wallClockMs, nowWallClockMs) {
-    const dayCount =
-        Math.floor(wallClockMs / millisecondsInDay) -
-        Math.floor(nowWallClockMs / millisecondsInDay);
+    const dayCount = countDaysBetween(nowWallClockMs, wallClockMs);
     const timeText = `at ${formatTimeOfDay(wallClockMs)}`;
     if (dayCount <= 1) {
         return dayCount === 0 ? timeText : `tomorrow ${timeText}`;

@@ -2,6 +2,7 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { formatDayAndTime, formatTimeOfDay, formatWallClock } from '../../../utils/formatTime.js';
 import { countDecimals, formatDecimal } from '../../../utils/numbers.js';
+import { countDaysBetween } from '../../../utils/wallClock.js';
 
 const STATUS_LABELS = {
     fault: 'Fault',
@@ -10,11 +11,11 @@ const STATUS_LABELS = {
     overridden: 'Overridden',
 };
 
-export function isSameDay(firstWallClockMs, secondWallClockMs) {
-    return (
-        Math.floor(firstWallClockMs / millisecondsInDay) ===
-        Math.floor(secondWallClockMs / millisecondsInDay)
-    );
+/** "9:37 AM" on the day of `referenceWallClockMs`, and otherwise "Yesterday 9:37 AM". */
+export function formatTimeNear(wallClockMs, referenceWallClockMs, nowWallClockMs) {
+    return countDaysBetween(wallClockMs, referenceWallClockMs) === 0
+        ? formatTimeOfDay(wallClockMs)
+        : formatDayAndTime(wallClockMs, nowWallClockMs);
 }
 
 /** "Mon", "3 PM" or "3:15 PM", by the distance between ticks. */
@@ -42,9 +43,7 @@ export function formatValueTicks(tickValues, pointType, format) {
 export function describeInspection({ sample, gap }, { log, format, nowWallClockMs }) {
     const formatTime = (wallClockMs) => formatDayAndTime(wallClockMs, nowWallClockMs);
     if (gap) {
-        const end = isSameDay(gap.startMs, gap.endMs)
-            ? formatTimeOfDay(gap.endMs)
-            : formatTime(gap.endMs);
+        const end = formatTimeNear(gap.endMs, gap.startMs, nowWallClockMs);
         return { time: `${formatTime(gap.startMs)} to ${end}`, value: 'No data' };
     }
     let time = formatTime(sample.t);

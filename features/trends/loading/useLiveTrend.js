@@ -5,6 +5,7 @@ import { useControllerClock } from '../../../hooks/useControllerClock.js';
 import { useRepeatedQuery } from '../../../hooks/useRepeatedQuery.js';
 import { usePreferencesStore } from '../../../hooks/useStores.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
+import { getPointTitle } from '../../../utils/pointStatus.js';
 import { createRange } from '../trendRanges.js';
 
 const MIN_DURATION_MS = 2 * millisecondsInMinute;
@@ -35,7 +36,7 @@ export function useLiveTrend(pointRef) {
         }
         return {
             log: {
-                title: point.name ?? pointRef,
+                title: getPointTitle(point),
                 pointRef,
                 point,
                 intervalMs,

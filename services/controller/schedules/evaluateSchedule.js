@@ -1,14 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { getDayStartMs } from '../../../utils/wallClock.js';
 import { getDateFields, matchesPeriod } from './matchPeriod.js';
 import { parseEntryTime } from './scheduleModel.js';
 
 /** Covers every yearly recurrence except 29 February. */
 const LOOKAHEAD_DAYS = 366;
-
-function getMidnight(wallClockMs) {
-    return Math.floor(wallClockMs / millisecondsInDay) * millisecondsInDay;
-}
 
 /** Returns the value of the latest entry at or before `timeMs`. Entries may be in any order. */
 function getEntryValueAt(entries, timeMs) {
@@ -69,7 +66,7 @@ export function listIntervalsOn(schedule, wallClockMs) {
  * @returns {{isInEffect: boolean, value: *}} Outside the effective period, `value` is null.
  */
 export function evaluateSchedule(schedule, wallClockMs) {
-    const timeMs = wallClockMs - getMidnight(wallClockMs);
+    const timeMs = wallClockMs - getDayStartMs(wallClockMs);
     const interval = listIntervalsOn(schedule, wallClockMs)?.find(({ endMs }) => timeMs < endMs);
     return { isInEffect: Boolean(interval), value: interval?.value ?? null };
 }
@@ -82,7 +79,7 @@ export function evaluateSchedule(schedule, wallClockMs) {
 export function findNextChange(schedule, fromWallClockMs) {
     const current = evaluateSchedule(schedule, fromWallClockMs);
     for (let dayOffset = 0; dayOffset <= LOOKAHEAD_DAYS; dayOffset += 1) {
-        const midnight = getMidnight(fromWallClockMs) + dayOffset * millisecondsInDay;
+        const midnight = getDayStartMs(fromWallClockMs) + dayOffset * millisecondsInDay;
         const intervals = listIntervalsOn(schedule, midnight);
         const isInEffect = intervals !== null;
         const change = (intervals ?? [{ startMs: 0, value: null }]).find(

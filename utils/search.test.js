@@ -1,4 +1,4 @@
-import { indexPoints, searchPoints } from './pointSearch.js';
+import { indexPoints, searchItems } from './search.js';
 
 const ENTRIES = indexPoints([
     { ref: 'analog-input:1', name: 'Temp of supply air' },
@@ -14,9 +14,9 @@ test.each([
     ['ete (', ['binary-value:4']],
     ['boiler', []],
 ])('the query %j finds %j', (query, expectedRefs) => {
-    expect(searchPoints(ENTRIES, query).map(({ ref }) => ref)).toEqual(expectedRefs);
+    expect(searchItems(ENTRIES, query).map(({ ref }) => ref)).toEqual(expectedRefs);
 });
 
 test('an empty query lists every point in order', () => {
-    expect(searchPoints(ENTRIES, '')).toEqual(ENTRIES.map(({ point }) => point));
+    expect(searchItems(ENTRIES, '')).toEqual(ENTRIES.map(({ item }) => item));
 });
