@@ -39,7 +39,7 @@ export default function ConfirmDialog({
                     style={styles.dialog}
                 >
                     <ScrollView style={styles.body} contentContainerStyle={styles.bodyContent}>
-                        <AppText variant="title" role="heading">
+                        <AppText variant="title" role="heading" maxFontSizeMultiplier={1.5}>
                             {title}
                         </AppText>
                         {Boolean(message) && <AppText tone="neutral">{message}</AppText>}

@@ -1,14 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import SwitchSelector from 'react-native-switch-selector';
 
-import { colors, radii, sizes, spacing, typography } from '../constants/theme.js';
+import { colors, radii, sizes, spacing } from '../constants/theme.js';
 import { useServices } from '../hooks/useStores.js';
+import AppText from './AppText';
 import Touchable from './Touchable';
 
+const MAX_LABEL_FONT_SCALE = 1.5;
+
 /**
- * One choice from two to four `options` ({ value, label }). SwitchSelector draws it; the targets
- * lie on top, because the library has no roles, keeps a selection of its own that can differ from
- * `value`, and changes it on a swipe, which a scrolling thumb would trigger.
+ * One choice from two to four `options` ({ value, label }). SwitchSelector draws the track. The
+ * labelled targets lie on top, because the library has no roles, cannot limit text scaling, and
+ * keeps its own selection, which the swipe of a scrolling thumb would change.
  */
 export default function SegmentedControl({ label, options, value, isDisabled = false, onChange }) {
     const { haptics } = useServices();
@@ -24,7 +27,10 @@ export default function SegmentedControl({ label, options, value, isDisabled = f
             <View aria-hidden style={styles.drawing}>
                 <SwitchSelector
                     key={selectedIndex}
-                    options={options}
+                    options={options.map(({ value: optionValue }) => ({
+                        value: optionValue,
+                        label: '',
+                    }))}
                     initial={selectedIndex}
                     disabled
                     disableValueChangeOnPress
@@ -33,10 +39,6 @@ export default function SegmentedControl({ label, options, value, isDisabled = f
                     borderRadius={radii.pill}
                     backgroundColor={colors.fill}
                     buttonColor={isDisabled ? colors.mutedText : colors.text}
-                    textColor={colors.secondaryText}
-                    selectedColor={colors.textOnStatus}
-                    textStyle={typography.captionStrong}
-                    selectedTextStyle={typography.captionStrong}
                 />
             </View>
             <View style={[StyleSheet.absoluteFill, styles.targets]}>
@@ -49,7 +51,17 @@ export default function SegmentedControl({ label, options, value, isDisabled = f
                         isDisabled={isDisabled}
                         onPress={() => selectOption(option)}
                         style={styles.target}
-                    />
+                    >
+                        <AppText
+                            variant="captionStrong"
+                            tone="neutral"
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                            style={option.value === value && styles.selectedLabel}
+                        >
+                            {option.label}
+                        </AppText>
+                    </Touchable>
                 ))}
             </View>
         </View>
@@ -59,5 +71,6 @@ export default function SegmentedControl({ label, options, value, isDisabled = f
 const styles = StyleSheet.create({
     drawing: { pointerEvents: 'none' },
     targets: { flexDirection: 'row' },
-    target: { flex: 1 },
+    target: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+    selectedLabel: { color: colors.textOnStatus },
 });

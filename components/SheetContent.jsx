@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: spacing.md,
         paddingHorizontal: spacing.gutter,
-        paddingBottom: spacing.sm,
+        paddingBottom: spacing.md,
     },
     titles: { flex: 1 },
     content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },

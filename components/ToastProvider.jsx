@@ -7,6 +7,8 @@ import { ToastContext } from '../hooks/useToast.js';
 import Banner from './Banner';
 
 const TOAST_DURATION_MS = 4000;
+// Clear of the tab bar and of a screen's footer buttons.
+const TOAST_OFFSET = sizes.tabBarDisc + spacing.lg;
 
 export default function ToastProvider({ children }) {
     const [toast, setToast] = useState(null);
@@ -24,7 +26,7 @@ export default function ToastProvider({ children }) {
         <ToastContext value={setToast}>
             {children}
             {toast && (
-                <View style={[styles.layer, { top: insets.top + spacing.sm }]}>
+                <View style={[styles.layer, { bottom: insets.bottom + TOAST_OFFSET }]}>
                     <View style={styles.toast}>
                         <Banner tone={toast.tone ?? 'normal'} message={toast.message} />
                     </View>

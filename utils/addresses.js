@@ -9,7 +9,8 @@ export function formatMacAddress(macAddress) {
 }
 
 export function formatRoutedAddress({ networkNumber, macAddress }) {
-    return `network ${networkNumber}, MAC ${formatMacAddress(macAddress)}`;
+    // No-break spaces keep each number on the line of its label.
+    return `network\u00a0${networkNumber}, MAC\u00a0${formatMacAddress(macAddress)}`;
 }
 
 export function formatHostAndPort({ host, port }) {

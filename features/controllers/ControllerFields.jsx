@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import RowGroup from '../../components/RowGroup';
@@ -7,8 +7,14 @@ import SwitchRow from '../../components/SwitchRow';
 import TextField from '../../components/TextField';
 import { spacing } from '../../constants/theme.js';
 
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
+
 /** `onChange` receives the changed values. `onInputMounted` receives each field name and its input. */
 export default function ControllerFields({ values, errors, onInputMounted, onChange }) {
+    const isSideBySide = useWindowDimensions().fontScale <= MAX_SIDE_BY_SIDE_FONT_SCALE;
+    const pairStyle = [styles.pair, isSideBySide && styles.row];
+    const halfStyle = isSideBySide && styles.half;
+
     function getFieldProps(field) {
         return {
             ref: (input) => onInputMounted(field, input),
@@ -32,18 +38,18 @@ export default function ControllerFields({ values, errors, onInputMounted, onCha
                 keyboardType="url"
                 {...getFieldProps('host')}
             />
-            <View style={styles.pair}>
+            <View style={pairStyle}>
                 <TextField
                     label="Port"
                     keyboardType="number-pad"
-                    style={styles.half}
+                    style={halfStyle}
                     {...getFieldProps('port')}
                 />
                 <TextField
                     label="Device instance"
                     placeholder="Optional"
                     keyboardType="number-pad"
-                    style={styles.half}
+                    style={halfStyle}
                     {...getFieldProps('deviceInstance')}
                 />
             </View>
@@ -69,18 +75,14 @@ export default function ControllerFields({ values, errors, onInputMounted, onCha
                 For a controller on MS/TP, the address above is the router’s. Discover fills these
                 in.
             </AppText>
-            <View style={styles.pair}>
+            <View style={pairStyle}>
                 <TextField
                     label="Network number"
                     keyboardType="number-pad"
-                    style={styles.half}
+                    style={halfStyle}
                     {...getFieldProps('networkNumber')}
                 />
-                <TextField
-                    label="MAC address"
-                    style={styles.half}
-                    {...getFieldProps('macAddress')}
-                />
+                <TextField label="MAC address" style={halfStyle} {...getFieldProps('macAddress')} />
             </View>
 
             <SectionLabel title="On another subnet" note="Optional" />
@@ -95,6 +97,7 @@ export default function ControllerFields({ values, errors, onInputMounted, onCha
 }
 
 const styles = StyleSheet.create({
-    pair: { flexDirection: 'row', gap: spacing.md },
+    pair: { gap: spacing.md },
+    row: { flexDirection: 'row' },
     half: { flex: 1 },
 });
