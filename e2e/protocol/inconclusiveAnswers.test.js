@@ -2,6 +2,8 @@ import { PropertyId } from '../../constants/bacnetProperties.js';
 import { ConfirmedService } from '../../constants/bacnetProtocol.js';
 import { createDevice } from '../../dev/simulator/createDevice.js';
 import { createAbortReply, createErrorReply } from '../../dev/simulator/refusals.js';
+import { addSchedule } from '../../dev/simulator/schedules/addSchedule.js';
+import { buildEntries } from '../../dev/simulator/schedules/scheduleBuilders.js';
 import { createTestBench, defineRawValue, runUntilSettled } from './testBench.js';
 
 const REF = 'analog-value:1';
@@ -46,6 +48,22 @@ test('reports a write as applied when it takes effect after an Abort', async () 
     refuseAfterExecuting(createAbortReply('application-exceeded-reply-time'));
 
     expect(await writePoint(72)).toMatchObject({ writeStatus: 'applied' });
+});
+
+test('reports a schedule as saved when it takes effect after an Abort', async () => {
+    addSchedule(device, { ref: 'schedule:1', name: 'Hours', targetRefs: [REF] });
+    const original = await runUntilSettled(bench.client.readSchedule('schedule:1'));
+    const monday = { day: 0, entries: buildEntries({ '08:00': 72 }) };
+    const edited = { ...original, weekly: original.weekly.with(0, monday) };
+    const executeWrite = device.getService(ConfirmedService.WRITE_PROPERTY);
+    device.addService(ConfirmedService.WRITE_PROPERTY, (request) => {
+        setTimeout(() => executeWrite(request), 700);
+        throw createAbortReply('application-exceeded-reply-time');
+    });
+
+    const { writeStatus } = await runUntilSettled(bench.client.writeSchedule(edited, original));
+
+    expect(writeStatus).toBe('applied');
 });
 
 test('does not show a point without its priority array because the device is busy', async () => {

@@ -45,6 +45,9 @@ function describeApplied({ kind, priority, point }, format) {
 
 function describeMismatch({ priority, value, point }, format) {
     const slotValue = getSlotValue(point, priority);
+    if (point.priorityArray && slotValue === null && isSameValue(point.value, value)) {
+        return `It reads ${format.formatSetting(value)}, but holds nothing at priority ${priority}.`;
+    }
     return isSameValue(slotValue, value)
         ? `It stored your value at priority ${priority}, but still reads ${format.formatSetting(point.value)}.`
         : `It accepted the change, but holds ${format.formatExactValue(slotValue ?? point.value)}.`;

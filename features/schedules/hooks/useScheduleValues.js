@@ -3,7 +3,7 @@ import { millisecondsInSecond } from 'date-fns/constants';
 import { useCurrentTime } from '../../../hooks/useCurrentTime.js';
 import { useRepeatedQuery } from '../../../hooks/useRepeatedQuery.js';
 import { useIsConnected, usePreferencesStore } from '../../../hooks/useStores.js';
-import { STALE_AFTER_MS } from '../../../services/session/createPointCache.js';
+import { isStaleAge } from '../../../services/session/createPointCache.js';
 
 const STALE_CHECK_INTERVAL_MS = 5000;
 
@@ -24,7 +24,7 @@ export function useScheduleValues(schedules) {
         schedules,
         refreshSec * millisecondsInSecond,
     );
-    const isOutdated = data ? nowMs - data.readAt > STALE_AFTER_MS : Boolean(error);
+    const isOutdated = data ? isStaleAge(nowMs - data.readAt) : Boolean(error);
 
     return (schedule) => ({
         value: data ? data.values[refs.indexOf(schedule.ref)] : schedule.presentValue,

@@ -100,3 +100,8 @@ export function isTransientFailure(error) {
         'timeout',
     );
 }
+
+/** Returns whether the device may have executed a command, or still may, despite `error`. */
+export function isInconclusiveFailure(error) {
+    return error?.code === ErrorCode.DEVICE_ABORTED || isTransientFailure(error);
+}

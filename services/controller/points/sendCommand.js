@@ -2,7 +2,7 @@ import { PropertyId } from '../../../constants/bacnetProperties.js';
 import { ApplicationTag } from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { createLinkedAbortController } from '../../../utils/abortSignals.js';
-import { isDeviceFailure, isTransientFailure } from '../../bacnet/codec/deviceErrors.js';
+import { isDeviceFailure, isInconclusiveFailure } from '../../bacnet/codec/deviceErrors.js';
 import { TagWriter } from '../../bacnet/codec/TagWriter.js';
 
 const MAX_SEND_COUNT = 3;
@@ -126,11 +126,8 @@ export async function sendCommand({ connection, pointReader }, command, { signal
     }
 
     async function confirmRefused(error) {
-        // An Abort or a gateway's timeout does not say whether the write was executed, and the
-        // refusal of a second send says nothing about the first.
-        const isInconclusive =
-            error.code === ErrorCode.DEVICE_ABORTED || isTransientFailure(error) || sendCount > 1;
-        if (isInconclusive) {
+        // The refusal of a second send says nothing about the first.
+        if (isInconclusiveFailure(error) || sendCount > 1) {
             const result = await readBackUntilSettled();
             return result.writeStatus ? result : { ...result, writeStatus: 'refused', error };
         }

@@ -1,3 +1,4 @@
+import { ErrorCode } from '../../../constants/errorCodes.js';
 import { getObjectTypeName } from '../../bacnet/codec/objectRef.js';
 import { getPointType } from '../points/pointTypes.js';
 import { getValueFormat } from './getValueFormat.js';
@@ -28,13 +29,16 @@ export function createScheduleCalls(getConnection, { readPoints }) {
             ),
             readPoints([...new Set(allProperties.flatMap(listPointRefs))], options),
         ]);
-        const readablePoints = points.filter(({ errorCode }) => !errorCode);
+        // A point without a reading still has its units and limits.
+        const existingPoints = points.filter(
+            ({ errorCode }) => errorCode !== ErrorCode.POINT_NOT_FOUND,
+        );
         return allProperties.map((properties) => {
             if (properties.error) {
                 return properties;
             }
             const targets = properties.targetRefs.flatMap(
-                (ref) => readablePoints.find((point) => point.ref === ref) ?? [],
+                (ref) => existingPoints.find((point) => point.ref === ref) ?? [],
             );
             const targetNames = targets.map(({ name }) => name);
             return {

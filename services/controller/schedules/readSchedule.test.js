@@ -24,6 +24,17 @@ test('takes the units and range from the commanded point', async () => {
     });
 });
 
+test('keeps the range of a commanded point that has no reading', async () => {
+    const { client, device } = await connectToSchedule({ targetRefs: ['analog-value:1'] });
+    device.setProperty('analog-value:1', PropertyId.PRESENT_VALUE, {
+        encode() {
+            throw createErrorReply('property', 'read-access-denied');
+        },
+    });
+    const { valueFormat } = await client.readSchedule(SCHEDULE_REF);
+    expect(valueFormat).toMatchObject({ units: 'degrees-fahrenheit', min: 55, max: 85 });
+});
+
 test('limits a multi-state schedule to the states of its point', async () => {
     const { original } = await connectToSchedule({
         targetRefs: ['multi-state-value:1'],

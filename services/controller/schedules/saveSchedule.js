@@ -1,7 +1,7 @@
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { throwIfAborted } from '../../../utils/abortSignals.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
-import { isDeviceFailure } from '../../bacnet/codec/deviceErrors.js';
+import { isDeviceFailure, isInconclusiveFailure } from '../../bacnet/codec/deviceErrors.js';
 import { haveEqualEntries, haveEqualSettings } from './compareSchedules.js';
 import { planScheduleWrites } from './planScheduleWrites.js';
 import { readScheduleProperties } from './readScheduleProperties.js';
@@ -66,7 +66,8 @@ async function sendPlans(connection, ref, plans, { signal }) {
 
 async function readBack(connection, schedule, writeError, options) {
     const held = await readHeldSchedule(connection, schedule, options);
-    if (haveEqualEntries(held, schedule) || isDeviceFailure(writeError)) {
+    const isRefused = isDeviceFailure(writeError) && !isInconclusiveFailure(writeError);
+    if (haveEqualEntries(held, schedule) || isRefused) {
         return held;
     }
     await connection.waitForDelay(READ_BACK_DELAY_MS, options);
