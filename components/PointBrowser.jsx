@@ -6,7 +6,7 @@ import { useCurrentTime } from '../hooks/useCurrentTime.js';
 import { useLivePoints } from '../hooks/useLivePoints.js';
 import { usePointScan } from '../hooks/usePointScan.js';
 import { useIsConnected } from '../hooks/useStores.js';
-import { STALE_AFTER_MS } from '../services/session/createPointCache.js';
+import { isStaleAge } from '../services/session/createPointCache.js';
 import { formatCount } from '../utils/numbers.js';
 import { searchItems } from '../utils/search.js';
 import NoMatchesPlaceholder from './NoMatchesPlaceholder';
@@ -96,7 +96,7 @@ export default function PointBrowser({ isMatch, filterQuery, onOpenPoint, childr
                 renderItem={({ item }) => (
                     <PointRow
                         listedPoint={item}
-                        isListedValueStale={!isConnected || nowMs - item.readAt > STALE_AFTER_MS}
+                        isListedValueStale={!isConnected || isStaleAge(nowMs - item.readAt)}
                         onOpen={onOpenPoint}
                     />
                 )}
