@@ -4,6 +4,8 @@ import { colors } from '../constants/theme.js';
 import {
     advanceTime,
     connectTo,
+    getButton,
+    loseConnection,
     pressControl,
     renderApp,
     renderConnectedApp,
@@ -14,7 +16,6 @@ import { addScheduleEntry } from './support/scheduleSteps.js';
 
 const ZONE_SETPOINT_REF = 'analog-value:1';
 
-const getAhuPanel = (app) => app.fakeController.getDevice(AHU_PANEL.host);
 const listStoredPaths = (app) => [...app.fileSystem.files.keys()];
 
 test('acceptance 1: add a controller', async () => {
@@ -46,15 +47,15 @@ test('acceptance 2: reject a bad port', async () => {
 
 test('acceptance 3: load custom screens', async () => {
     const app = await renderApp({ controllers: [AHU_PANEL] });
-    fireEvent.press(screen.getByRole('button', { name: /^Connect to AHU Panel/ }));
+    fireEvent.press(getButton(/^Connect to AHU Panel/));
 
     expect(await screen.findByText('100%')).toBeOnTheScreen();
     await advanceTime();
     expect(screen.getByRole('tab', { name: 'Air handler' })).toBeSelected();
 
-    getAhuPanel(app).getPoint(ZONE_SETPOINT_REF).writeSlot(12, 69);
+    app.fakeController.getDevice(AHU_PANEL.host).getPoint(ZONE_SETPOINT_REF).writeSlot(12, 69);
     await advanceTime(5000);
-    expect(screen.getByRole('button', { name: /^Zone setpoint, 69.0 °F/ })).toBeOnTheScreen();
+    expect(getButton(/^Zone setpoint, 69.0 °F/)).toBeOnTheScreen();
 });
 
 test('acceptance 4: fall back to system screens', async () => {
@@ -82,7 +83,7 @@ test('acceptance 5: write in range', async () => {
 
     expect(screen.getByText('The controller holds 72.0 °F at priority 8.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Priority 8, 72.0 °F, in effect')).toBeOnTheScreen();
-    expect(getAhuPanel(app).getPoint(ZONE_SETPOINT_REF).priorityArray[7]).toBe(72);
+    expect(app.device.getPoint(ZONE_SETPOINT_REF).priorityArray[7]).toBe(72);
 });
 
 test('acceptance 6: write out of range', async () => {
@@ -91,13 +92,13 @@ test('acceptance 6: write out of range', async () => {
 
     typeText('New value', '90');
 
-    expect(screen.getByRole('button', { name: 'Write' })).toBeDisabled();
+    expect(getButton('Write')).toBeDisabled();
     expect(screen.getByText('Enter a value from 55 to 85 °F.')).toBeOnTheScreen();
 });
 
 test('acceptance 7: unit conversion', async () => {
     const app = await renderApp({ controllers: [AHU_PANEL] });
-    getAhuPanel(app).getPoint(ZONE_SETPOINT_REF).writeSlot(12, 68);
+    app.fakeController.getDevice(AHU_PANEL.host).getPoint(ZONE_SETPOINT_REF).writeSlot(12, 68);
     await pressControl('Settings');
     await pressControl('°C', 'radio');
     await pressControl('Back');
@@ -111,8 +112,7 @@ test('acceptance 7: unit conversion', async () => {
 test('acceptance 8: connection loss', async () => {
     const app = await renderConnectedApp();
 
-    app.fakeController.setSwitches({ isOffline: true });
-    await advanceTime(15_000);
+    await loseConnection(app);
     expect(screen.getByText('73.0')).toHaveStyle({ color: colors.mutedText });
     expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
 
@@ -135,7 +135,7 @@ test('acceptance 9: acknowledge an alarm', async () => {
 
     expect(screen.getByLabelText(/^Zone above 76 °F.*Active, acknowledged/)).toBeOnTheScreen();
     expect(screen.getByRole('tab', { name: 'Alarms, 2 to acknowledge' })).toBeOnTheScreen();
-    expect(getAhuPanel(app).alarms.acknowledgements).toMatchObject([{ source: 'Checked damper' }]);
+    expect(app.device.alarms.acknowledgements).toMatchObject([{ source: 'Checked damper' }]);
 });
 
 test('acceptance 10: schedule time order', async () => {
@@ -155,7 +155,7 @@ test('acceptance 10: schedule time order', async () => {
     expect(
         screen.getByText('Monday: Times must be in increasing order. Nothing was written.'),
     ).toBeOnTheScreen();
-    expect(getAhuPanel(app).writes).toEqual([]);
+    expect(app.device.writes).toEqual([]);
 });
 
 test('acceptance 11: empty trend range', async () => {

@@ -4,8 +4,10 @@ import { EventState } from '../constants/bacnetEvents.js';
 import { addZoneAlarms } from '../dev/simulator/alarms/addZoneAlarms.js';
 import {
     advanceTime,
+    loseConnection,
     openRoute,
     pressControl,
+    queryButton,
     renderConnectedApp,
     TABLET_WINDOW,
     typeText,
@@ -18,15 +20,10 @@ const ACKNOWLEDGE_ZONE = 'Acknowledge Zone above 76 °F';
 const ACKNOWLEDGE_ALL = 'Acknowledge all visible';
 const NOTE_LABEL = 'Note (optional)';
 
-/** Connects, opens the Alarms screen and returns the services with the simulated `device`. */
-async function openAlarms({ controller = AHU_PANEL, prepareDevice, ...options } = {}) {
-    const services = await renderConnectedApp({
-        controller,
-        prepare: ({ fakeController }) => prepareDevice?.(fakeController.getDevice(controller.host)),
-        ...options,
-    });
-    await openRoute(services.stores.session.getState().view ? '/site/alarms' : '/system/alarms');
-    return { ...services, device: services.fakeController.getDevice(controller.host) };
+async function openAlarms(options) {
+    const app = await renderConnectedApp(options);
+    await openRoute(app.stores.session.getState().view ? '/site/alarms' : '/system/alarms');
+    return app;
 }
 
 function listRowMessages() {
@@ -34,7 +31,6 @@ function listRowMessages() {
     return rows.map(({ props }) => (props['aria-label'] ?? props.accessibilityLabel).split(',')[0]);
 }
 
-const queryButton = (name) => screen.queryByRole('button', { name });
 const listAcknowledgedRefs = (device) => device.alarms.acknowledgements.map(({ ref }) => ref);
 
 describe('the list', () => {
@@ -69,7 +65,7 @@ describe('the list', () => {
     });
 
     test('renders only the first rows of 500 alarms', async () => {
-        await openAlarms({ prepareDevice: (device) => addZoneAlarms(device, 496) });
+        await openAlarms({ prepare: ({ device }) => addZoneAlarms(device, 496) });
 
         expect(screen.getByRole('tab', { name: 'All, 500' })).toBeOnTheScreen();
         expect(listRowMessages().length).toBeLessThan(20);
@@ -89,7 +85,7 @@ describe('the list', () => {
 
     test('offers no acknowledgement for rows from GetAlarmSummary', async () => {
         await openAlarms({
-            prepareDevice: (device) => device.alarms.setOptions({ hasEventInformation: false }),
+            prepare: ({ device }) => device.alarms.setOptions({ hasEventInformation: false }),
         });
 
         expect(listRowMessages()).toHaveLength(3);
@@ -188,10 +184,9 @@ test('a view-only session has no Acknowledge control', async () => {
 });
 
 test('a lost connection keeps the list and disables Acknowledge', async () => {
-    const { fakeController } = await openAlarms();
+    const app = await openAlarms();
 
-    fakeController.setSwitches({ isOffline: true });
-    await advanceTime(15_000);
+    await loseConnection(app);
 
     expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
     expect(queryButton(ACKNOWLEDGE_ZONE)).toBeDisabled();

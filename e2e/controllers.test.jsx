@@ -4,6 +4,7 @@ import { TEST_LOGINS } from '../dev/site/testLogins.js';
 import {
     advanceTime,
     connectTo,
+    getButton,
     pressControl,
     renderApp,
     renderConnectedApp,
@@ -65,7 +66,7 @@ describe('Add and edit', () => {
 
         await pressControl('Close');
 
-        expect(screen.getByRole('button', { name: 'Discover' })).toBeDisabled();
+        expect(getButton('Discover')).toBeDisabled();
     });
 
     test('an edit is still there after a restart', async () => {
@@ -187,7 +188,7 @@ describe('Connect', () => {
 
     test('a second tap on a card opens one Connect screen', async () => {
         await renderApp({ controllers: [BOILER_ROOM] });
-        const card = screen.getByRole('button', { name: /^Connect to Boiler Room/ });
+        const card = getButton(/^Connect to Boiler Room/);
 
         fireEvent.press(card);
         fireEvent.press(card);

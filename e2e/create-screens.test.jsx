@@ -3,8 +3,10 @@ import { screen } from '@testing-library/react-native';
 import {
     advanceTime,
     connectTo,
+    getButton,
     openRoute,
     pressControl,
+    queryButton,
     renderConnectedApp,
     restartApp,
     TABLET_WINDOW,
@@ -15,24 +17,20 @@ import { ROOFTOP_UNIT } from './support/sampleControllers.js';
 const SETPOINT = 'analog-value:1';
 const UNIT_CARD = /^Air handler, \d+ roles/;
 
-function getDevice({ fakeController }) {
-    return fakeController.getDevice(ROOFTOP_UNIT.host);
-}
-
 function getCreatedScreens({ stores }) {
     return stores.session.getState().createdScreens;
 }
 
 async function openReview(options) {
-    const services = await renderConnectedApp({ controller: ROOFTOP_UNIT, ...options });
+    const app = await renderConnectedApp({ controller: ROOFTOP_UNIT, ...options });
     await pressControl(/^Create screens/);
-    return services;
+    return app;
 }
 
 async function createScreens() {
-    const services = await openReview();
+    const app = await openReview();
     await pressControl('Save screens');
-    return services;
+    return app;
 }
 
 async function reviewAgain() {
@@ -55,14 +53,14 @@ describe('Create screens', () => {
     });
 
     test('Cancel stops the scan', async () => {
-        const services = await renderConnectedApp({ controller: ROOFTOP_UNIT });
-        services.fakeController.setSwitches({ latencyMs: 3000 });
+        const app = await renderConnectedApp({ controller: ROOFTOP_UNIT });
+        app.fakeController.setSwitches({ latencyMs: 3000 });
         await pressControl(/^Create screens/);
         expect(screen.getByRole('progressbar', { name: 'Scan progress' })).toBeVisible();
         await pressControl('Cancel');
         await advanceTime(3000);
         expect(screen).toHavePathname('/system');
-        expect(getCreatedScreens(services)).toBeNull();
+        expect(getCreatedScreens(app)).toBeNull();
     });
 
     test('a role takes a point found by search', async () => {
@@ -70,7 +68,7 @@ describe('Create screens', () => {
         await pressControl('Return damper, not assigned');
         typeText('Search points', 'minpos');
         await pressControl(/^OAD-MINPOS/);
-        expect(screen.getByRole('button', { name: 'Return damper, OAD-MINPOS' })).toBeVisible();
+        expect(getButton('Return damper, OAD-MINPOS')).toBeVisible();
     });
 
     test("changing a unit's type offers that type's roles", async () => {
@@ -78,12 +76,12 @@ describe('Create screens', () => {
         await pressControl(UNIT_CARD);
         await pressControl(/^Equipment type/);
         await pressControl('Fan coil or heat pump');
-        expect(screen.getByRole('button', { name: 'Reversing valve, not assigned' })).toBeVisible();
+        expect(getButton('Reversing valve, not assigned')).toBeVisible();
     });
 
     test('a marked temperature difference converts without the offset', async () => {
-        const services = await openReview({ preferences: { tempUnits: 'celsius' } });
-        getDevice(services).getPoint(SETPOINT).writeSlot(8, 72);
+        const app = await openReview({ preferences: { tempUnits: 'celsius' } });
+        app.device.getPoint(SETPOINT).writeSlot(8, 72);
         await pressControl(/^Temperature differences/);
         typeText('Search temperatures', 'zn t sp');
         await pressControl('ZN-T-SP', 'switch');
@@ -101,13 +99,13 @@ describe('Create screens', () => {
     });
 
     test('a failed save says so and keeps the changes', async () => {
-        const services = await openReview();
+        const app = await openReview();
         await clearSupplyAirRole();
-        services.fileSystem.failAfterSteps(0);
+        app.fileSystem.failAfterSteps(0);
         await pressControl('Save screens');
         expect(screen.getByText('Not saved')).toBeVisible();
         await pressControl(UNIT_CARD);
-        expect(screen.getByRole('button', { name: 'Supply air, not assigned' })).toBeVisible();
+        expect(getButton('Supply air, not assigned')).toBeVisible();
     });
 
     test('a review after a restart keeps the earlier choices', async () => {
@@ -119,12 +117,12 @@ describe('Create screens', () => {
         await pressControl(/^My screens/);
         await reviewAgain();
         await pressControl(UNIT_CARD);
-        expect(screen.getByRole('button', { name: 'Supply air, not assigned' })).toBeVisible();
+        expect(getButton('Supply air, not assigned')).toBeVisible();
     });
 
     test('accepting another controller sends the screens back for review', async () => {
-        const services = await createScreens();
-        getDevice(services).getObject(getDevice(services).ref).name = 'Rooftop Unit 9';
+        const app = await createScreens();
+        app.device.getObject(app.device.ref).name = 'Rooftop Unit 9';
         await advanceTime(6000);
         await pressControl('Use this controller');
         await pressControl(/^Review my screens/);
@@ -134,8 +132,8 @@ describe('Create screens', () => {
 
 describe('a renamed point', () => {
     async function renameAndReview() {
-        const services = await createScreens();
-        getDevice(services).getPoint(SETPOINT).name = 'SA-T-SP';
+        const app = await createScreens();
+        app.device.getPoint(SETPOINT).name = 'SA-T-SP';
         await reviewAgain();
     }
 
@@ -148,7 +146,7 @@ describe('a renamed point', () => {
         await renameAndReview();
         await saveAndOpenPoint();
         expect(screen.getByText(/name has changed/)).toBeVisible();
-        expect(screen.queryByRole('button', { name: /^Write/ })).toBeNull();
+        expect(queryButton(/^Write/)).toBeNull();
     });
 
     test('is writable once it is reviewed', async () => {
@@ -157,6 +155,6 @@ describe('a renamed point', () => {
         await pressControl('Clear role of SA-T-SP');
         await pressControl('Back');
         await saveAndOpenPoint();
-        expect(screen.getByRole('button', { name: /^Write/ })).toBeVisible();
+        expect(getButton(/^Write/)).toBeVisible();
     });
 });

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import {
     advanceTime,
+    loseConnection,
     openRoute,
     pressControl,
     renderApp,
@@ -79,8 +80,7 @@ test('Reconnect after a failure keeps the open screen', async () => {
     const app = await renderConnectedApp();
     await openRoute('/site/find');
     typeText('Search points', 'zone');
-    app.fakeController.setSwitches({ isOffline: true });
-    await advanceTime(75_000);
+    await loseConnection(app, 75_000);
     app.fakeController.setSwitches({ isOffline: false });
 
     await pressControl('Reconnect');
@@ -101,10 +101,7 @@ test('a tablet shows a system panel beside the menu', async () => {
 test('Network Status names the fallbacks in use', async () => {
     await renderConnectedApp({
         controller: BOILER_ROOM,
-        prepare: (app) =>
-            app.fakeController
-                .getDevice(BOILER_ROOM.host)
-                .setOptions({ hasReadPropertyMultiple: false }),
+        prepare: ({ device }) => device.setOptions({ hasReadPropertyMultiple: false }),
     });
 
     await pressControl(/^Network Status/);

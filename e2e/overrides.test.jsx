@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import {
-    advanceTime,
     connectTo,
+    getButton,
+    loseConnection,
     openRoute,
     pressControl,
+    queryButton,
     renderApp,
     renderConnectedApp,
     restartApp,
@@ -14,10 +16,6 @@ import { AHU_PANEL } from './support/sampleControllers.js';
 const SETPOINT = 'analog-value:1';
 const DAMPER = 'analog-output:3';
 
-function getPoint({ fakeController }, ref) {
-    return fakeController.getDevice(AHU_PANEL.host).getPoint(ref);
-}
-
 function writePoint({ session }, ref, value) {
     return act(async () => {
         const point = await session.runQuery((client) => client.readPoint(ref));
@@ -26,20 +24,20 @@ function writePoint({ session }, ref, value) {
 }
 
 async function openWithOwnOverrides() {
-    const services = await renderConnectedApp();
-    await writePoint(services, SETPOINT, 70);
-    await writePoint(services, DAMPER, 100);
+    const app = await renderConnectedApp();
+    await writePoint(app, SETPOINT, 70);
+    await writePoint(app, DAMPER, 100);
     await openRoute('/site/overrides');
-    return services;
+    return app;
 }
 
 async function openWithOtherOverrides(controller = AHU_PANEL) {
-    const services = await renderConnectedApp({ controller });
-    getPoint(services, SETPOINT).writeSlot(8, 66);
-    getPoint(services, DAMPER).writeSlot(2, 0);
-    getPoint(services, 'analog-input:4').statusFlags.isOutOfService = true;
+    const app = await renderConnectedApp({ controller });
+    app.device.getPoint(SETPOINT).writeSlot(8, 66);
+    app.device.getPoint(DAMPER).writeSlot(2, 0);
+    app.device.getPoint('analog-input:4').statusFlags.isOutOfService = true;
     await openRoute('/site/overrides');
-    return services;
+    return app;
 }
 
 describe('Overrides', () => {
@@ -52,44 +50,43 @@ describe('Overrides', () => {
     });
 
     test('asks before releasing a value that this phone did not write', async () => {
-        const services = await openWithOtherOverrides();
+        const app = await openWithOtherOverrides();
         await pressControl('Release Zone setpoint at priority 8');
         expect(screen.getByText(/not made from this phone/)).toBeVisible();
         await pressControl('Cancel');
-        expect(services.fakeController.getDevice(AHU_PANEL.host).writes).toEqual([]);
+        expect(app.device.writes).toEqual([]);
     });
 
     test('has no Release for a view-only controller', async () => {
         await openWithOtherOverrides({ ...AHU_PANEL, isViewOnly: true });
         expect(screen.getByText('66.0 °F at priority 8')).toBeVisible();
-        expect(screen.queryByRole('button', { name: /^Release/ })).toBeNull();
+        expect(queryButton(/^Release/)).toBeNull();
     });
 
     test('"Release mine" says what each point returns to, and releases them', async () => {
-        const services = await openWithOwnOverrides();
+        const app = await openWithOwnOverrides();
         await pressControl('Release mine (2)');
         expect(screen.getByText('Returns to 73.0 °F')).toBeVisible();
         await pressControl('Release now');
-        expect(getPoint(services, SETPOINT).priorityArray[7]).toBeNull();
+        expect(app.device.getPoint(SETPOINT).priorityArray[7]).toBeNull();
         expect(screen.getByText('No overrides')).toBeVisible();
     });
 
     test('"Release mine" skips a slot that changed while it asked', async () => {
-        const services = await openWithOwnOverrides();
+        const app = await openWithOwnOverrides();
         await pressControl('Release mine (2)');
-        getPoint(services, SETPOINT).writeSlot(8, 66);
+        app.device.getPoint(SETPOINT).writeSlot(8, 66);
         await pressControl('Release now');
-        expect(getPoint(services, SETPOINT).priorityArray[7]).toBe(66);
-        expect(getPoint(services, DAMPER).priorityArray[7]).toBeNull();
+        expect(app.device.getPoint(SETPOINT).priorityArray[7]).toBe(66);
+        expect(app.device.getPoint(DAMPER).priorityArray[7]).toBeNull();
         expect(screen.getByText(/Zone setpoint \(priority 8\): Skipped/)).toBeVisible();
-        expect(screen.queryByRole('button', { name: /^Release mine/ })).toBeNull();
+        expect(queryButton(/^Release mine/)).toBeNull();
     });
 
     test('"Release mine" is disabled while reconnecting', async () => {
-        const { fakeController } = await openWithOwnOverrides();
-        fakeController.setSwitches({ isOffline: true });
-        await advanceTime(14_000);
-        expect(screen.getByRole('button', { name: 'Release mine (2)' })).toBeDisabled();
+        const app = await openWithOwnOverrides();
+        await loseConnection(app);
+        expect(getButton('Release mine (2)')).toBeDisabled();
     });
 
     test('this phone’s overrides are counted and marked after a restart', async () => {

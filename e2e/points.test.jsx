@@ -3,8 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { PropertyId } from '../constants/bacnetProperties.js';
 import {
     advanceTime,
+    getButton,
+    loseConnection,
     openRoute,
     pressControl,
+    queryButton,
     renderConnectedApp,
     typeText,
 } from './support/renderApp';
@@ -12,18 +15,14 @@ import { AHU_PANEL } from './support/sampleControllers.js';
 
 const SETPOINT_REF = 'analog-value:1';
 
-/** Opens Point Detail. `prepareDevice(device, point)` runs before the app connects. */
-async function openPoint({ ref = SETPOINT_REF, prepareDevice, ...options } = {}) {
-    let device;
+/** Opens Point Detail. `prepare({ device, point })` runs before the app connects. */
+async function openPoint({ ref = SETPOINT_REF, prepare, ...options } = {}) {
     const app = await renderConnectedApp({
         ...options,
-        prepare({ fakeController }) {
-            device = fakeController.getDevice(AHU_PANEL.host);
-            prepareDevice?.(device, device.getPoint(ref));
-        },
+        prepare: ({ device }) => prepare?.({ device, point: device.getPoint(ref) }),
+        href: { pathname: '/site/point', params: { ref } },
     });
-    await openRoute({ pathname: '/site/point', params: { ref } });
-    return { app, device, point: device.getPoint(ref) };
+    return { ...app, point: app.device.getPoint(ref) };
 }
 
 async function writeSetpoint() {
@@ -87,12 +86,12 @@ describe('entering a value', () => {
 
 describe('write statuses', () => {
     test('a preempted write names the level in effect and offers Release', async () => {
-        await openPoint({ prepareDevice: (device, point) => point.writeSlot(5, 60) });
+        await openPoint({ prepare: ({ point }) => point.writeSlot(5, 60) });
 
         await writeSetpoint();
 
         expect(screen.getByText(/^The point is held by priority 5/)).toBeOnTheScreen();
-        expect(screen.getByRole('button', { name: 'Release override' })).toBeEnabled();
+        expect(getButton('Release override')).toBeEnabled();
     });
 
     test('a refused write shows the reason and keeps the old value', async () => {
@@ -106,7 +105,7 @@ describe('write statuses', () => {
 
     test('a write that is acknowledged and not applied shows what the controller holds', async () => {
         await openPoint({
-            prepareDevice: (device) => device.setOptions({ writeHandling: 'ignore' }),
+            prepare: ({ device }) => device.setOptions({ writeHandling: 'ignore' }),
         });
 
         await writeSetpoint();
@@ -175,7 +174,7 @@ describe('Release and confirmations', () => {
         '%s over another writer’s value sends nothing when cancelled',
         async (name) => {
             const { device } = await openPoint({
-                prepareDevice: (_, point) => point.writeSlot(8, 66),
+                prepare: ({ point }) => point.writeSlot(8, 66),
             });
             typeText('New value', '73');
 
@@ -190,19 +189,19 @@ describe('Release and confirmations', () => {
     );
 
     test('a level that another writer holds cannot be released', async () => {
-        await openPoint({ prepareDevice: (device, point) => point.writeSlot(2, 60) });
+        await openPoint({ prepare: ({ point }) => point.writeSlot(2, 60) });
 
-        expect(screen.getByRole('button', { name: 'Release override' })).toBeDisabled();
+        expect(getButton('Release override')).toBeDisabled();
     });
 
     test('a point without a priority array warns and has no Release', async () => {
         await openPoint({
-            prepareDevice: (device) =>
+            prepare: ({ device }) =>
                 device.setOptions({ absentPropertyIds: [PropertyId.PRIORITY_ARRAY] }),
         });
 
         expect(screen.getByText(/a write replaces its value/)).toBeOnTheScreen();
-        expect(screen.queryByRole('button', { name: /^Release/ })).toBeNull();
+        expect(queryButton(/^Release/)).toBeNull();
     });
 });
 
@@ -214,16 +213,15 @@ describe('points that cannot be written', () => {
         await openPoint(options);
 
         expect(screen.getByText(/^Now /)).toBeOnTheScreen();
-        expect(screen.queryByRole('button', { name: /^(Write|Release)/ })).toBeNull();
+        expect(queryButton(/^(Write|Release)/)).toBeNull();
     });
 
     test('Write is disabled while reconnecting', async () => {
-        const { app } = await openPoint();
+        const app = await openPoint();
 
-        app.fakeController.setSwitches({ isOffline: true });
-        await advanceTime(15_000);
+        await loseConnection(app);
 
-        expect(screen.getByRole('button', { name: /^Write/ })).toBeDisabled();
+        expect(getButton(/^Write/)).toBeDisabled();
     });
 
     test('a point that does not exist says so', async () => {
@@ -240,7 +238,7 @@ describe('Find a point', () => {
         ['Overridden', (point) => point.writeSlot(8, 1)],
     ])('the filter %s lists only such points', async (filter, changePoint) => {
         const app = await renderConnectedApp();
-        changePoint(app.fakeController.getDevice(AHU_PANEL.host).getPoint('analog-value:3'));
+        changePoint(app.device.getPoint('analog-value:3'));
         await openRoute('/site/find');
 
         await pressControl(filter, 'tab');
@@ -261,9 +259,8 @@ describe('Find a point', () => {
 
     test('a long scan shows points as they arrive, and Stop ends its requests', async () => {
         const app = await renderConnectedApp();
-        const device = app.fakeController.getDevice(AHU_PANEL.host);
         for (let instance = 100; instance < 1100; instance++) {
-            device.addPoint({
+            app.device.addPoint({
                 ref: `analog-input:${instance}`,
                 name: `Sensor ${instance}`,
                 value: 1,

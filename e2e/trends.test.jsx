@@ -5,7 +5,8 @@ import { ConfirmedService } from '../constants/bacnetProtocol.js';
 import { TagReader } from '../services/bacnet/codec/TagReader.js';
 import {
     advanceTime,
-    openRoute,
+    getButton,
+    loseConnection,
     pressControl,
     renderConnectedApp,
     TABLET_WINDOW,
@@ -13,23 +14,21 @@ import {
 import { AHU_PANEL } from './support/sampleControllers.js';
 
 const SUPPLY_TEMP_LOG = '/site/trend?ref=trend-log:1';
+const FAN_STATUS_LOG = '/site/trend?ref=trend-log:9';
 const CHART_SIZE = { width: 320, height: 300 };
 
-async function openAhuRoute(href, options) {
-    const { fakeController } = await renderConnectedApp(options);
-    await openRoute(href);
-    return { fakeController, device: fakeController.getDevice(AHU_PANEL.host) };
+function openAhuRoute(href, options) {
+    return renderConnectedApp({ href, ...options });
 }
 
 function getChart() {
     return screen.getByRole('adjustable', { name: /^Chart of/ });
 }
 
-function dragOnChart(x) {
+async function dragOnChart(x) {
     fireEvent(getChart(), 'layout', { nativeEvent: { layout: CHART_SIZE } });
-    return advanceTime(1).then(() =>
-        act(() => fireGestureHandler(getByGestureTestId('trend-chart-drag'), [{ x }])),
-    );
+    await advanceTime(1);
+    act(() => fireGestureHandler(getByGestureTestId('trend-chart-drag'), [{ x }]));
 }
 
 function listReadLogRefs(device) {
@@ -63,7 +62,7 @@ describe('the list', () => {
 
         await pressControl(/^Zone temp, /);
 
-        expect(screen.getByRole('button', { name: /^Zone temp, / })).toBeSelected();
+        expect(getButton(/^Zone temp, /)).toBeSelected();
         expect(getChart()).toHaveAccessibleName('Chart of Zone temp');
     });
 });
@@ -115,12 +114,17 @@ describe('the chart', () => {
         expect(screen.getByLabelText(/^Maximum, 21\.\d °C/)).toBeOnTheScreen();
     });
 
-    test('summarizes a binary log in its state names', async () => {
-        await openAhuRoute('/site/trend?ref=trend-log:9');
-
+    test('offers the next longer range when one is empty', async () => {
+        await openAhuRoute(FAN_STATUS_LOG);
         await pressControl('1 h', 'radio');
-        expect(screen.getByText('No records in this range')).toBeOnTheScreen();
+
         await pressControl('Show 24 h');
+
+        expect(getChart()).toBeOnTheScreen();
+    });
+
+    test('summarizes a binary log in its state names', async () => {
+        await openAhuRoute(FAN_STATUS_LOG);
 
         expect(screen.getByLabelText(/^Minimum, Stopped/)).toBeOnTheScreen();
         expect(screen.getByLabelText(/^Mostly, \w+, 5\d% of the time$/)).toBeOnTheScreen();
@@ -136,10 +140,7 @@ describe('the chart', () => {
 
     test("uses the controller's clock and says that it is off", async () => {
         await openAhuRoute(SUPPLY_TEMP_LOG, {
-            prepare: ({ fakeController }) =>
-                fakeController
-                    .getDevice(AHU_PANEL.host)
-                    .setOptions({ clockOffsetMs: -3 * 3_600_000 }),
+            prepare: ({ device }) => device.setOptions({ clockOffsetMs: -3 * 3_600_000 }),
         });
 
         expect(screen.getByText('Controller clock is 3 h behind')).toBeOnTheScreen();
@@ -157,12 +158,11 @@ describe('the chart', () => {
 
     test('offers to try again when the controller refuses the read', async () => {
         await openAhuRoute(SUPPLY_TEMP_LOG, {
-            prepare: ({ fakeController }) =>
-                fakeController.getDevice(AHU_PANEL.host).removeService(ConfirmedService.READ_RANGE),
+            prepare: ({ device }) => device.removeService(ConfirmedService.READ_RANGE),
         });
 
         expect(screen.getByText('Could not read the records')).toBeOnTheScreen();
-        expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+        expect(getButton('Try again')).toBeOnTheScreen();
     });
 
     test('keeps its pages through a lost connection, and reads the rest afterwards', async () => {
@@ -170,8 +170,7 @@ describe('the chart', () => {
         fakeController.setSwitches({ latencyMs: 100 });
         await pressControl('7 days', 'radio');
 
-        fakeController.setSwitches({ isOffline: true });
-        await advanceTime(15_000);
+        await loseConnection({ fakeController });
 
         expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
         expect(screen.getByLabelText(/^Average, .*, So far$/)).toBeOnTheScreen();

@@ -6,8 +6,11 @@ import { TagWriter } from '../services/bacnet/codec/TagWriter.js';
 import { encodeViewFile, VIEW_FILE_REF } from '../services/controller/views/viewFile.js';
 import {
     advanceTime,
+    getButton,
+    loseConnection,
     PHONE_WINDOW,
     pressControl,
+    queryButton,
     renderConnectedApp,
     typeText,
 } from './support/renderApp';
@@ -24,11 +27,10 @@ jest.mock('../features/views/elements/describePoint.js', () => ({
 const REFRESH_MS = 5000;
 
 /** Connects to AHU Panel, which holds `view` in place of its own if given, and extra `points`. */
-async function openViewHost({ view, points = [], ...options } = {}) {
-    const services = await renderConnectedApp({
+function openViewHost({ view, points = [], ...options } = {}) {
+    return renderConnectedApp({
         ...options,
-        prepare({ fakeController }) {
-            const device = fakeController.getDevice(AHU_PANEL.host);
+        prepare({ device }) {
             points.forEach((point) => device.addPoint(point));
             if (view) {
                 const bytes = encodeViewFile(view);
@@ -36,7 +38,6 @@ async function openViewHost({ view, points = [], ...options } = {}) {
             }
         },
     });
-    return { ...services, device: services.fakeController.getDevice(AHU_PANEL.host) };
 }
 
 async function chooseMenuItem(title) {
@@ -88,8 +89,8 @@ describe('header', () => {
 
         await pressControl('More');
 
-        expect(screen.getByRole('button', { name: 'Find a point' })).toBeOnTheScreen();
-        expect(screen.queryByRole('button', { name: 'Review screens' })).toBeNull();
+        expect(getButton('Find a point')).toBeOnTheScreen();
+        expect(queryButton('Review screens')).toBeNull();
     });
 });
 
@@ -106,7 +107,7 @@ describe('elements', () => {
 
         await pressControl('Night setback');
 
-        expect(screen.getByRole('button', { name: 'Write 80.0 °F' })).toBeEnabled();
+        expect(getButton('Write 80.0 °F')).toBeEnabled();
         expect(device.writes).toEqual([]);
     });
 
@@ -115,7 +116,7 @@ describe('elements', () => {
 
         await pressControl('Zones', 'tab');
 
-        expect(screen.getByRole('button', { name: 'Night setback' })).toBeDisabled();
+        expect(getButton('Night setback')).toBeDisabled();
     });
 
     test('a point that does not exist says so beside live values', async () => {
@@ -140,10 +141,9 @@ describe('elements', () => {
     });
 
     test('a stale value shows its age', async () => {
-        const { fakeController } = await openViewHost({ view: MINIMAL_VIEW });
+        const app = await openViewHost({ view: MINIMAL_VIEW });
 
-        fakeController.setSwitches({ isOffline: true });
-        await advanceTime(15_000);
+        await loseConnection(app);
 
         expect(screen.getByLabelText('Zone setpoint, 73.0 °F, Not live')).toHaveTextContent(
             /Read 1\d s ago/,

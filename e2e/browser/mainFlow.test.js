@@ -22,15 +22,12 @@ afterEach(async () => {
 after(() => browser.close());
 
 /** Returns the values that the simulated device holds at priority 8. */
-function listOperatorValues({ host }) {
-    return app.page.evaluate(
-        (deviceHost) =>
-            globalThis.plenum.fakeController
-                .getDevice(deviceHost)
-                .listPoints()
-                .map((point) => point.priorityArray?.[7] ?? null)
-                .filter((value) => value !== null),
-        host,
+function listOperatorValues(controller) {
+    return app.runOnDevice(controller, (device) =>
+        device
+            .listPoints()
+            .map((point) => point.priorityArray?.[7] ?? null)
+            .filter((value) => value !== null),
     );
 }
 

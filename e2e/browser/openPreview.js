@@ -6,6 +6,7 @@ const START_TIME = new Date('2027-01-11T09:41:00Z');
 const ACTION_TIMEOUT_MS = 30_000;
 const TRANSITION_MS = 600;
 const CLOCK_STEP_MS = 1000;
+const LOSS_DETECTION_MS = 16_000;
 
 // A browser scrolls a clipped view to reveal a control that is still sliding in; a phone does not.
 const NO_SCROLL_STYLE = '[style*="overflow: hidden"] { overflow: clip !important }';
@@ -67,6 +68,19 @@ export async function openPreview(
     const waitForText = (text) => page.getByText(text).filter({ visible: true }).first().waitFor();
     const pressControl = (name, role) => findControl(name, role).click();
 
+    function setSwitches(switches, host) {
+        return page.evaluate(
+            (args) => globalThis.plenum.fakeController.setSwitches(...args),
+            host ? [switches, host] : [switches],
+        );
+    }
+
+    async function advanceTime(durationMs) {
+        for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += CLOCK_STEP_MS) {
+            await page.clock.runFor(CLOCK_STEP_MS);
+        }
+    }
+
     return {
         page,
         consoleProblems,
@@ -81,25 +95,25 @@ export async function openPreview(
             await page.waitForURL(/site|system/);
         },
 
-        setSwitches: (switches, host) =>
-            page.evaluate(
-                (args) => globalThis.plenum.fakeController.setSwitches(...args),
-                host ? [switches, host] : [switches],
-            ),
+        setSwitches,
+        advanceTime,
+
+        /** Takes the site offline. By default it waits until the session has noticed. */
+        async loseConnection(durationMs = LOSS_DETECTION_MS) {
+            await setSwitches({ isOffline: true });
+            await advanceTime(durationMs);
+        },
+
+        setNetworkStatus: (status) =>
+            page.evaluate((changes) => globalThis.plenum.network.setStatus(changes), status),
 
         /** Calls `action(device, argument)` in the page, so `action` can use no outer variable. */
-        async changeDevice({ host }, action, argument) {
+        async runOnDevice({ host }, action, argument) {
             const device = await page.evaluateHandle(
                 (deviceHost) => globalThis.plenum.fakeController.getDevice(deviceHost),
                 host,
             );
-            await device.evaluate(action, argument);
-        },
-
-        async advanceTime(durationMs) {
-            for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += CLOCK_STEP_MS) {
-                await page.clock.runFor(CLOCK_STEP_MS);
-            }
+            return device.evaluate(action, argument);
         },
     };
 }

@@ -15,6 +15,7 @@ export const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 
 const START_TIME = new Date(2027, 0, 11, 9, 41);
 const RENDER_STEP_MS = 500;
 const SETTLE_MS = 1000;
+export const LOSS_DETECTION_MS = 15_000;
 
 const servicesStore = createStore(() => ({ services: null }));
 
@@ -79,6 +80,14 @@ export async function pressControl(name, role = 'button') {
     await advanceTime();
 }
 
+export function getButton(name) {
+    return screen.getByRole('button', { name });
+}
+
+export function queryButton(name) {
+    return screen.queryByRole('button', { name });
+}
+
 export function typeText(label, text) {
     fireEvent.changeText(screen.getByLabelText(label), text);
 }
@@ -93,10 +102,28 @@ export async function connectTo({ name }) {
     await advanceTime();
 }
 
-/** renderApp with `controller` saved and connected. `prepare(services)` runs before connecting. */
-export async function renderConnectedApp({ controller = AHU_PANEL, prepare, ...options } = {}) {
-    const appServices = await renderApp({ controllers: [controller], ...options });
-    await prepare?.(appServices);
+/**
+ * renderApp with `controller` saved and connected, and `href` open if given. The result also has
+ * the simulated `device`, and `prepare(result)` runs before connecting.
+ */
+export async function renderConnectedApp({
+    controller = AHU_PANEL,
+    prepare,
+    href,
+    ...options
+} = {}) {
+    const services = await renderApp({ controllers: [controller], ...options });
+    const app = { ...services, device: services.fakeController.getDevice(controller.host) };
+    await prepare?.(app);
     await connectTo(controller);
-    return appServices;
+    if (href) {
+        await openRoute(href);
+    }
+    return app;
+}
+
+/** Takes the site offline. By default it waits until the session has noticed. */
+export async function loseConnection({ fakeController }, durationMs = LOSS_DETECTION_MS) {
+    fakeController.setSwitches({ isOffline: true });
+    await advanceTime(durationMs);
 }

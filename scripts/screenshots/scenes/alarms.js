@@ -6,6 +6,7 @@ import {
     ROOFTOP_UNIT,
     VAV_BOX,
 } from '../../../e2e/support/sampleControllers.js';
+import { createConnectedScene } from '../createConnectedScene.js';
 
 const ACKNOWLEDGE_ZONE = 'Acknowledge Zone above 76 °F';
 const ACKNOWLEDGE_ALL = 'Acknowledge all visible';
@@ -25,22 +26,16 @@ function addLongAlarms(device, eventState) {
 }
 
 /** `prepare(app)` runs before connecting, and `run(app)` on the Alarms screen. */
-function defineScene(name, { controller = AHU_PANEL, prepare, run } = {}) {
-    return {
-        name,
-        options: { controllers: [controller] },
-        async run(app) {
-            await prepare?.(app);
-            await app.connectTo(controller);
-            await app.pressControl(/^Alarms/, app.page.url().includes('/site') ? 'tab' : 'button');
-            await app.waitForTransition();
-            await run?.(app);
-        },
-    };
+function createAlarmsScene(name, { run, ...options } = {}) {
+    async function openAlarms(app) {
+        await app.pressControl(/^Alarms/, app.page.url().includes('/site') ? 'tab' : 'button');
+        await app.waitForTransition();
+        await run?.(app);
+    }
+    return createConnectedScene(name, openAlarms, options);
 }
 
-const prepareManyAlarms = (app) =>
-    app.changeDevice(AHU_PANEL, addLongAlarms, EventState.HIGH_LIMIT);
+const prepareManyAlarms = (app) => app.runOnDevice(AHU_PANEL, addLongAlarms, EventState.HIGH_LIMIT);
 
 async function openSheet(app, buttonName) {
     await app.pressControl(buttonName);
@@ -53,21 +48,21 @@ async function writeNote(app) {
 }
 
 export const scenes = [
-    defineScene('list'),
-    defineScene('note', { run: writeNote }),
-    defineScene('acknowledged', {
+    createAlarmsScene('list'),
+    createAlarmsScene('note', { run: writeNote }),
+    createAlarmsScene('acknowledged', {
         async run(app) {
             await writeNote(app);
             await app.pressControl('Acknowledge 1 alarm');
             await app.waitForText('Alarm acknowledged');
         },
     }),
-    defineScene('acknowledge-all', { run: (app) => openSheet(app, ACKNOWLEDGE_ALL) }),
-    defineScene('failures', {
+    createAlarmsScene('acknowledge-all', { run: (app) => openSheet(app, ACKNOWLEDGE_ALL) }),
+    createAlarmsScene('failures', {
         async run(app) {
             await openSheet(app, ACKNOWLEDGE_ALL);
             await app.setSwitches({ isRefusingWrites: true });
-            await app.changeDevice(
+            await app.runOnDevice(
                 AHU_PANEL,
                 (device, eventState) => device.alarms.setEventState('analog-input:5', eventState),
                 EventState.HIGH_LIMIT,
@@ -76,8 +71,8 @@ export const scenes = [
             await app.waitForText('0 of 3 acknowledged');
         },
     }),
-    defineScene('many-long', { prepare: prepareManyAlarms }),
-    defineScene('many-progress', {
+    createAlarmsScene('many-long', { prepare: prepareManyAlarms }),
+    createAlarmsScene('many-progress', {
         prepare: prepareManyAlarms,
         async run(app) {
             await openSheet(app, ACKNOWLEDGE_ALL);
@@ -86,41 +81,36 @@ export const scenes = [
             await app.waitForText(/Stop \(\d\d/);
         },
     }),
-    defineScene('empty-filter', {
+    createAlarmsScene('empty-filter', {
         controller: BOILER_ROOM,
         run: (app) => app.pressControl('Acked, 0', 'tab'),
     }),
-    defineScene('system', { controller: BOILER_ROOM }),
-    defineScene('empty', { controller: ROOFTOP_UNIT }),
-    defineScene('not-supported', { controller: VAV_BOX }),
-    defineScene('summary-only', {
+    createAlarmsScene('system', { controller: BOILER_ROOM }),
+    createAlarmsScene('empty', { controller: ROOFTOP_UNIT }),
+    createAlarmsScene('not-supported', { controller: VAV_BOX }),
+    createAlarmsScene('summary-only', {
         prepare: (app) =>
-            app.changeDevice(AHU_PANEL, (device) =>
+            app.runOnDevice(AHU_PANEL, (device) =>
                 device.alarms.setOptions({ hasEventInformation: false }),
             ),
     }),
-    defineScene('clock-off', {
+    createAlarmsScene('clock-off', {
         prepare: (app) =>
-            app.changeDevice(AHU_PANEL, (device) =>
-                device.setOptions({ clockOffsetMs: 3_600_000 }),
-            ),
+            app.runOnDevice(AHU_PANEL, (device) => device.setOptions({ clockOffsetMs: 3_600_000 })),
     }),
-    defineScene('view-only', { controller: { ...AHU_PANEL, isViewOnly: true } }),
-    defineScene('reconnecting', {
-        async run(app) {
-            await app.setSwitches({ isOffline: true });
-            await app.advanceTime(15_000);
-        },
+    createAlarmsScene('view-only', { controller: { ...AHU_PANEL, isViewOnly: true } }),
+    createAlarmsScene('reconnecting', {
+        run: (app) => app.loseConnection(),
     }),
-    defineScene('loading', {
+    createAlarmsScene('loading', {
         async prepare(app) {
             await prepareManyAlarms(app);
             await app.setSwitches({ latencyMs: 500 });
         },
     }),
-    defineScene('error', {
+    createAlarmsScene('error', {
         prepare: (app) =>
-            app.changeDevice(
+            app.runOnDevice(
                 AHU_PANEL,
                 (device, serviceChoice) => device.addService(serviceChoice, () => Uint8Array.of(0)),
                 ConfirmedService.GET_EVENT_INFORMATION,

@@ -7,10 +7,7 @@ function createNetworkScene(name, status) {
         name,
         options: { controllers },
         async run(app) {
-            await app.page.evaluate(
-                (nextStatus) => globalThis.plenum.network.setStatus(nextStatus),
-                status,
-            );
+            await app.setNetworkStatus(status);
             await app.pressControl(/^Connect to AHU Panel/);
             await app.findControl('Try again').waitFor();
         },

@@ -59,9 +59,7 @@ export const scenes = [
     {
         name: 'discover-denied',
         async run(app) {
-            await app.page.evaluate(() =>
-                globalThis.plenum.network.setStatus({ isPermissionDenied: true }),
-            );
+            await app.setNetworkStatus({ isPermissionDenied: true });
             await discoverControllers(app);
         },
     },

@@ -1,16 +1,8 @@
 import { BOILER_ROOM, ROOFTOP_UNIT, VAV_BOX } from '../../../e2e/support/sampleControllers.js';
+import { createConnectedScene } from '../createConnectedScene.js';
 
 const ROUTER = { name: 'Router', host: VAV_BOX.host };
 const VAV_COUNT = 90;
-
-/** Runs `editDevice(device, argument)` in the page. It cannot use variables from this file. */
-async function editRooftopUnit(app, editDevice, argument) {
-    const device = await app.page.evaluateHandle(
-        (host) => globalThis.plenum.fakeController.getDevice(host),
-        ROOFTOP_UNIT.host,
-    );
-    await device.evaluate(editDevice, argument);
-}
 
 function addVavBoxes(device, vavCount) {
     const templates = [
@@ -42,20 +34,12 @@ async function saveScreens(app) {
     await app.advanceTime(2000);
 }
 
-function createScene(name, run, { controller = ROOFTOP_UNIT, prepare } = {}) {
-    return {
-        name,
-        options: { controllers: [controller] },
-        async run(app) {
-            await prepare?.(app);
-            await app.connectTo(controller);
-            await run(app);
-        },
-    };
+function createRooftopScene(name, run, options) {
+    return createConnectedScene(name, run, { controller: ROOFTOP_UNIT, ...options });
 }
 
 function createReviewScene(name, run, options) {
-    return createScene(
+    return createRooftopScene(
         name,
         async (app) => {
             await openReview(app);
@@ -66,11 +50,11 @@ function createReviewScene(name, run, options) {
 }
 
 const openUnit = (app) => app.pressControl(/^Air handler, \d+ roles/);
-const withVavBoxes = { prepare: (app) => editRooftopUnit(app, addVavBoxes, VAV_COUNT) };
+const withVavBoxes = { prepare: (app) => app.runOnDevice(ROOFTOP_UNIT, addVavBoxes, VAV_COUNT) };
 
 async function reviewAfterRenaming(app) {
     await saveScreens(app);
-    await editRooftopUnit(app, (device) => {
+    await app.runOnDevice(ROOFTOP_UNIT, (device) => {
         device.getPoint('analog-input:1').name = 'PH-T';
     });
     await app.pressControl('More');
@@ -78,30 +62,29 @@ async function reviewAfterRenaming(app) {
 }
 
 export const scenes = [
-    createScene('scanning', async (app) => {
+    createRooftopScene('scanning', async (app) => {
         await app.setSwitches({ latencyMs: 1500 });
         await app.pressControl(/^Create screens/);
         await app.waitForText(/^Reading descriptions/);
     }),
-    createScene('scan-reconnecting', async (app) => {
+    createRooftopScene('scan-reconnecting', async (app) => {
         await app.setSwitches({ isOffline: true });
         await app.pressControl(/^Create screens/);
         await app.advanceTime(16_000);
     }),
-    createScene('no-points', (app) => app.pressControl(/^Create screens/), {
+    createRooftopScene('no-points', (app) => app.pressControl(/^Create screens/), {
         controller: ROUTER,
     }),
     createReviewScene('review'),
     createReviewScene('review-no-equipment', undefined, {
-        prepare: (app) => editRooftopUnit(app, obscureNames),
+        prepare: (app) => app.runOnDevice(ROOFTOP_UNIT, obscureNames),
     }),
     createReviewScene('review-many', undefined, withVavBoxes),
     createReviewScene('too-large', (app) => app.pressControl('Save screens'), withVavBoxes),
     createReviewScene('unit', openUnit),
     createReviewScene('unit-reconnecting', async (app) => {
         await openUnit(app);
-        await app.setSwitches({ isOffline: true });
-        await app.advanceTime(16_000);
+        await app.loseConnection();
     }),
     createReviewScene('kinds', (app) => app.pressControl('Add equipment')),
     createReviewScene('picker', async (app) => {

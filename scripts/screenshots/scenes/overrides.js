@@ -14,13 +14,16 @@ const WITH_OVERRIDES = {
 };
 
 function writeSlots(app, slots) {
-    return app.page.evaluate((entries) => {
-        const device = globalThis.plenum.fakeController.getDevice('10.0.0.20');
-        for (const { ref, priority, value, name } of entries) {
-            device.getPoint(ref).writeSlot(priority, value);
-            device.getPoint(ref).name = name ?? device.getPoint(ref).name;
-        }
-    }, slots);
+    return app.runOnDevice(
+        AHU_PANEL,
+        (device, entries) => {
+            for (const { ref, priority, value, name } of entries) {
+                device.getPoint(ref).writeSlot(priority, value);
+                device.getPoint(ref).name = name ?? device.getPoint(ref).name;
+            }
+        },
+        slots,
+    );
 }
 
 async function openOverrides(app, switches = {}) {
@@ -61,8 +64,7 @@ export const scenes = [
         options: WITH_OVERRIDES,
         async run(app) {
             await openWithSlots(app);
-            await app.setSwitches({ isOffline: true });
-            await app.advanceTime(15_000);
+            await app.loseConnection();
         },
     },
     {
@@ -71,8 +73,7 @@ export const scenes = [
         async run(app) {
             const name = 'NORTH-TOWER.LEVEL-12.AHU-1.OUTSIDE-AIR-DAMPER-COMMAND';
             await writeSlots(app, [{ ...OWN_SLOTS[1], name }, ...OTHER_SLOTS]);
-            await app.page.evaluate(() => {
-                const device = globalThis.plenum.fakeController.getDevice('10.0.0.20');
+            await app.runOnDevice(AHU_PANEL, (device) => {
                 device.getPoint('analog-input:4').statusFlags.isOutOfService = true;
             });
             await openOverrides(app);

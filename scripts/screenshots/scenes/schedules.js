@@ -9,18 +9,9 @@ const OPTIONS = { controllers: [AHU_PANEL] };
 const LONG_NAME = 'North tower lobby and mezzanine comfort setpoint, heating season';
 const LOSS_DETECTION_MS = 15_000;
 
-/** Calls `change(device, argument)` in the page. It cannot use variables of this module. */
-async function changeDevice(app, change, argument) {
-    const device = await app.page.evaluateHandle(
-        (host) => globalThis.plenum.fakeController.getDevice(host),
-        AHU_PANEL.host,
-    );
-    await device.evaluate(change, argument);
-}
-
 function setHeldFields(app, ref, fields) {
-    return changeDevice(
-        app,
+    return app.runOnDevice(
+        AHU_PANEL,
         (device, args) => void Object.assign(device.getObject(args.ref).schedule, args.fields),
         { ref, fields },
     );
@@ -71,7 +62,7 @@ const SCENE_STEPS = {
     loading: (app) => openList(app, () => app.setSwitches({ latencyMs: 4000 })),
     async empty(app) {
         await openList(app, () =>
-            changeDevice(app, (device) =>
+            app.runOnDevice(AHU_PANEL, (device) =>
                 [1, 2, 3, 4].forEach((instance) => device.removeObject(`schedule:${instance}`)),
             ),
         );
@@ -83,8 +74,7 @@ const SCENE_STEPS = {
     },
     async reconnecting(app) {
         await SCENE_STEPS.list(app);
-        await app.setSwitches({ isOffline: true });
-        await app.advanceTime(LOSS_DETECTION_MS);
+        await app.loseConnection();
     },
     week: (app) => openEditor(app),
     async 'week-analog'(app) {
@@ -95,8 +85,8 @@ const SCENE_STEPS = {
     'week-not-in-effect': (app) => openEditor(app, 'Free cooling'),
     'week-long-name-many-entries': (app) =>
         openEditor(app, 'North tower', async () => {
-            await changeDevice(
-                app,
+            await app.runOnDevice(
+                AHU_PANEL,
                 (device, name) => (device.getObject('schedule:2').name = name),
                 LONG_NAME,
             );
@@ -120,7 +110,7 @@ const SCENE_STEPS = {
     },
     async 'save-unconfirmed'(app) {
         await saveEdit(app, () =>
-            changeDevice(app, (device) =>
+            app.runOnDevice(AHU_PANEL, (device) =>
                 device.addWriteGuard(() =>
                     globalThis.plenum.fakeController.network.setConditions({ lossRate: 1 }),
                 ),
@@ -162,7 +152,7 @@ const SCENE_STEPS = {
             await app.pressControl(/^Exceptions/, 'radio');
             await chooseExceptionDate(app);
             await app.pressControl('Done');
-            await changeDevice(app, (device) =>
+            await app.runOnDevice(AHU_PANEL, (device) =>
                 device.addWriteGuard(() => device.setOptions({ writeHandling: 'ignore' })),
             );
         });

@@ -1,14 +1,8 @@
 import { BOILER_ROOM, ROOFTOP_UNIT, VAV_BOX } from '../../../e2e/support/sampleControllers.js';
+import { createConnectedScene } from '../createConnectedScene.js';
 
-function createScene(name, controller, run) {
-    return {
-        name,
-        options: { controllers: [controller] },
-        async run(app) {
-            await app.connectTo(controller);
-            await run?.(app);
-        },
-    };
+function createSystemScene(name, controller, run) {
+    return createConnectedScene(name, run, { controller });
 }
 
 async function openPointList(app) {
@@ -17,19 +11,18 @@ async function openPointList(app) {
 }
 
 export const scenes = [
-    createScene('menu', BOILER_ROOM),
-    createScene('corrupt-view', ROOFTOP_UNIT),
-    createScene('device-info', BOILER_ROOM, (app) => app.pressControl(/^Device Info/)),
-    createScene('network', VAV_BOX, (app) => app.pressControl(/^Network Status/)),
-    createScene('points', BOILER_ROOM, openPointList),
-    createScene('points-no-match', BOILER_ROOM, async (app) => {
+    createSystemScene('menu', BOILER_ROOM),
+    createSystemScene('corrupt-view', ROOFTOP_UNIT),
+    createSystemScene('device-info', BOILER_ROOM, (app) => app.pressControl(/^Device Info/)),
+    createSystemScene('network', VAV_BOX, (app) => app.pressControl(/^Network Status/)),
+    createSystemScene('points', BOILER_ROOM, openPointList),
+    createSystemScene('points-no-match', BOILER_ROOM, async (app) => {
         await openPointList(app);
         await app.typeText('Search points', 'chiller');
     }),
-    createScene('points-reconnecting', BOILER_ROOM, async (app) => {
+    createSystemScene('points-reconnecting', BOILER_ROOM, async (app) => {
         await openPointList(app);
-        await app.setSwitches({ isOffline: true });
-        await app.advanceTime(16_000);
+        await app.loseConnection();
     }),
-    createScene('disconnect', BOILER_ROOM, (app) => app.pressControl('Disconnect')),
+    createSystemScene('disconnect', BOILER_ROOM, (app) => app.pressControl('Disconnect')),
 ];

@@ -5,15 +5,6 @@ import { AHU_PANEL } from '../../../e2e/support/sampleControllers.js';
 const OPTIONS = { controllers: [AHU_PANEL] };
 const AHU_PANEL_LOG_COUNT = 11;
 
-/** Runs `changeDevice(device, argument)` in the page, on the simulated AHU Panel. */
-async function changePanel(app, changeDevice, argument) {
-    const device = await app.page.evaluateHandle(
-        (host) => globalThis.plenum.fakeController.getDevice(host),
-        AHU_PANEL.host,
-    );
-    await device.evaluate(changeDevice, argument);
-}
-
 async function openTrends(app) {
     await app.connectTo(AHU_PANEL);
     await app.pressControl('Trends', 'tab');
@@ -73,8 +64,8 @@ const SCENES = {
         await app.pressControl('Trends', 'tab');
     },
     async error(app) {
-        await changePanel(
-            app,
+        await app.runOnDevice(
+            AHU_PANEL,
             (device, service) => device.removeService(service),
             ConfirmedService.READ_RANGE,
         );
@@ -82,16 +73,17 @@ const SCENES = {
     },
     async reconnecting(app) {
         await openLog(app);
-        await app.setSwitches({ isOffline: true });
-        await app.advanceTime(16_000);
+        await app.loseConnection();
     },
     async 'clock-drift'(app) {
-        await changePanel(app, (device) => device.setOptions({ clockOffsetMs: -47 * 60_000 }));
+        await app.runOnDevice(AHU_PANEL, (device) =>
+            device.setOptions({ clockOffsetMs: -47 * 60_000 }),
+        );
         await openLog(app, 'Outside air temp');
     },
     async 'long-names'(app) {
-        await changePanel(
-            app,
+        await app.runOnDevice(
+            AHU_PANEL,
             (device, propertyId) => {
                 const name =
                     'North tower level 12 air handler supply air temperature after the cooling coil';
@@ -109,11 +101,15 @@ const SCENES = {
             { length: AHU_PANEL_LOG_COUNT },
             (_, index) => `trend-log:${index + 1}`,
         );
-        await changePanel(app, (device, logRefs) => logRefs.forEach(device.removeObject), refs);
+        await app.runOnDevice(
+            AHU_PANEL,
+            (device, logRefs) => logRefs.forEach(device.removeObject),
+            refs,
+        );
         await openTrends(app);
     },
     async live(app) {
-        await changePanel(app, (device) => device.removeObject('trend-log:1'));
+        await app.runOnDevice(AHU_PANEL, (device) => device.removeObject('trend-log:1'));
         await app.connectTo(AHU_PANEL);
         await app.pressControl('More');
         await app.pressControl(/^Find a point/);
