@@ -125,6 +125,18 @@ describe('write statuses', () => {
         expect(screen.getByText(/at priority 8, but still reads 73.0 °F/)).toBeOnTheScreen();
     });
 
+    test('a second tap on Write does not report that nothing was sent', async () => {
+        const { device } = await openPoint();
+        device.setOptions({ processingMs: 300 });
+        const button = screen.getByRole('button', { name: 'Write 73.0 °F' });
+
+        fireEvent.press(button);
+        fireEvent.press(button);
+        await advanceTime(100);
+
+        expect(screen.queryByText('Nothing was sent')).toBeNull();
+    });
+
     test('a confirmation ends when another writer replaces the value', async () => {
         const { point } = await openPoint();
         await writeSetpoint();
