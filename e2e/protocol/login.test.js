@@ -163,6 +163,25 @@ describe('the client', () => {
         expect(traffic).not.toContain(operator.password);
     });
 
+    test('sends no proof after a cancellation during the key derivation', async () => {
+        await bench.connect(device);
+        const abortController = new AbortController();
+        // The derivation starts by normalizing the password.
+        const password = {
+            normalize() {
+                abortController.abort();
+                return operator.password;
+            },
+        };
+
+        const login = bench.client.authenticate(operator.username, password, {
+            signal: abortController.signal,
+        });
+
+        await expect(runUntilSettled(login)).rejects.toMatchObject({ code: ErrorCode.CANCELLED });
+        expect(device.writes).toHaveLength(1);
+    });
+
     test('logs in at an APDU of 128 without segmentation', async () => {
         device.setOptions({ maxApduLength: 128, segmentation: 'none' });
 

@@ -6,6 +6,7 @@ import {
     computeSignatures,
     decodeBase64,
     encodeBase64,
+    encodePassword,
     GS2_HEADER,
     NONCE_LENGTH_BYTES,
     parseAttributes,
@@ -25,8 +26,7 @@ function parseUsername(clientFirst) {
 
 /** A real controller stores these keys in place of the password. */
 function deriveAccountKeys(password, salt) {
-    const passwordBytes = utf8ToBytes(password.normalize('NFKC'));
-    return computeKeys(pbkdf2(sha256, passwordBytes, salt, { c: ITERATION_COUNT, dkLen: 32 }));
+    return computeKeys(pbkdf2(sha256, encodePassword(password), salt, { c: ITERATION_COUNT }));
 }
 
 /**

@@ -64,10 +64,11 @@ async function runExchange(connection, { username, password, clientNonce }, opti
     if (!serverFirst.startsWith('e=') && !parseAttributes(serverFirst).r?.startsWith(clientNonce)) {
         return null;
     }
-    const { clientFinal, serverSignature } = await createClientFinal(
-        { clientFirst, serverFirst, password },
-        options,
-    );
+    const { clientFinal, serverSignature } = await createClientFinal({
+        clientFirst,
+        serverFirst,
+        password,
+    });
     const serverFinal = await exchangeMessage(connection, clientFinal, options);
     if (!/^[ev]=/.test(serverFinal)) {
         return null;
@@ -76,7 +77,7 @@ async function runExchange(connection, { username, password, clientNonce }, opti
     return parseGrant(serverFirst);
 }
 
-/** @param {{getRandomBytes: (length: number) => Uint8Array}} dependencies A secure source. */
+/** The client's login call. `getRandomBytes(length)` is a secure source of a Uint8Array. */
 export function createLoginCalls(getConnection, { getRandomBytes }) {
     /**
      * Logs in with SCRAM-SHA-256 (see docs/login.md). The password is never sent. Throws

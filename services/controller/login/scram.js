@@ -9,14 +9,22 @@ export const GS2_HEADER = 'n,,';
 /** 24 characters in Base64, which keeps each message within an APDU of 128 bytes. */
 export const NONCE_LENGTH_BYTES = 18;
 
+/** Returns `bytes` in Base64, with padding. */
 export function encodeBase64(bytes) {
     return Buffer.from(bytes).toString('base64');
 }
 
+/** Returns the bytes of Base64 `text`, as a Uint8Array. */
 export function decodeBase64(text) {
     return Uint8Array.from(Buffer.from(text, 'base64'));
 }
 
+/** Returns the input of the key derivation: `password` in NFKC, as UTF-8 bytes. */
+export function encodePassword(password) {
+    return utf8ToBytes(password.normalize('NFKC'));
+}
+
+/** Returns the bytewise exclusive or of two Uint8Arrays of equal length. */
 export function xorBytes(left, right) {
     return left.map((byte, index) => byte ^ right[index]);
 }

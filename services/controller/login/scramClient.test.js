@@ -30,6 +30,18 @@ test('reproduces the example exchange of RFC 7677', async () => {
     expect(() => verifyServerFinal(SERVER_FINAL, serverSignature)).not.toThrow();
 });
 
+test('lets timers run during a slow key derivation', async () => {
+    let now = 0;
+    const clock = jest.spyOn(Date, 'now').mockImplementation(() => now++ / 10);
+    const onTimer = jest.fn();
+    setTimeout(onTimer, 0);
+
+    await answerServerFirst(SERVER_FIRST);
+    clock.mockRestore();
+
+    expect(onTimer).toHaveBeenCalled();
+});
+
 test('escapes commas and equals signs in the username', () => {
     expect(createClientFirst('a,b=c', 'nonce')).toBe('n,,n=a=2Cb=3Dc,r=nonce');
 });

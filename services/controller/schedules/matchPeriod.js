@@ -46,7 +46,11 @@ function matchesWeek(week, date) {
     return matchesField(week, weekFromStart) || week === weekFromEnd;
 }
 
-/** Negative when `date` precedes `bound`. A null field of `bound` equals that field of `date`. */
+/**
+ * Negative when `date` precedes `bound`. A null field of `bound` equals that field of `date`, so a
+ * yearly range does not wrap: 1 November to 28 February matches no date, as in bacnet-stack and
+ * BACpypes3.
+ */
 function compareToBound(date, bound) {
     return (
         date.year - (bound.year ?? date.year) ||

@@ -30,6 +30,16 @@ test.each([
     expect(includesDate({ recurrence }, excludedDate)).toBe(false);
 });
 
+test.each(['2027-12-15', '2028-01-15'])(
+    'a yearly range across the new year excludes %s',
+    (date) => {
+        const from = { year: null, month: 11, day: 1 };
+        const to = { year: null, month: 2, day: 28 };
+
+        expect(includesDate({ recurrence: { type: 'dateRange', from, to } }, date)).toBe(false);
+    },
+);
+
 test('a date range includes both bounds and nothing beyond them', () => {
     const period = { start: '2027-08-01', end: '2027-08-14' };
     const dates = ['2027-07-31', '2027-08-01', '2027-08-14', '2027-08-15'];
