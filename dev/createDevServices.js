@@ -1,3 +1,4 @@
+import { BACNET_PORT } from '../constants/bacnetProtocol.js';
 import { controllerSchema } from '../services/storage/controllerSchema.js';
 import { getDocumentPath } from '../services/storage/createStorage.js';
 import {
@@ -17,7 +18,7 @@ function createInitialFiles({ controllers = [], ownOverrides, auditEntries }) {
     const data = controllers.map((fields, index) =>
         controllerSchema.parse({
             id: `controller-${index + 1}`,
-            port: 47808,
+            port: BACNET_PORT,
             identity: null,
             lastConnectedAt: null,
             lastResult: null,

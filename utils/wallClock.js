@@ -5,7 +5,8 @@
 
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-const MS_PER_HUNDREDTH = 10;
+/** BACnet counts fractions of a second, and log intervals, in hundredths. */
+export const MS_PER_HUNDREDTH = 10;
 const SUNDAY = 7;
 
 /**

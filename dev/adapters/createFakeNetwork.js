@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { ErrorCode } from '../../constants/errorCodes.js';
 import { getBroadcastHost } from '../../utils/getBroadcastHost.js';
 import { PlenumError } from '../../utils/PlenumError.js';
+import { PHONE_HOST } from '../simulator/createSimulatedClient.js';
 
 const SUBNET_MASK = '255.255.255.0';
 
@@ -10,7 +11,7 @@ const SUBNET_MASK = '255.255.255.0';
 export function createFakeNetwork() {
     const status = createStore(() => ({
         connectionType: 'wifi',
-        ipAddress: '10.0.0.57',
+        ipAddress: PHONE_HOST,
         isPermissionDenied: false,
     }));
 

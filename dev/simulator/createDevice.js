@@ -5,11 +5,11 @@ import { addDeviceObject } from './objects/addDeviceObject.js';
 import { addPoint } from './objects/addPoint.js';
 import { createObjectDatabase } from './objects/createObjectDatabase.js';
 import { DEFAULT_OPTIONS, assertKnownOptions } from './options.js';
-import { atomicReadFile } from './services/atomicReadFile.js';
+import { answerAtomicReadFile } from './services/answerAtomicReadFile.js';
 import { createCovService } from './services/createCovService.js';
-import { readProperty } from './services/readProperty.js';
-import { readPropertyMultiple } from './services/readPropertyMultiple.js';
-import { writeProperty } from './services/writeProperty.js';
+import { answerReadProperty } from './services/answerReadProperty.js';
+import { answerReadPropertyMultiple } from './services/answerReadPropertyMultiple.js';
+import { answerWriteProperty } from './services/answerWriteProperty.js';
 import { createApduHandler } from './transport/createApduHandler.js';
 
 /** An identifier that ASHRAE reserves and gives to no vendor. */
@@ -29,7 +29,7 @@ function createServiceTable(options) {
 
     return {
         /**
-         * `handleService({ reader, payload, source, maxReplyLength, maxUnsegmentedLength })` returns
+         * `handleService({ reader, payload, peer, source, maxUnsegmentedLength })` returns
          * the payload of a Complex-ACK, returns nothing for a Simple-ACK, or throws a Refusal.
          */
         addService: (serviceChoice, handleService) => services.set(serviceChoice, handleService),
@@ -69,6 +69,9 @@ export function createDevice({
         /** Each WriteProperty received, refused ones included. */
         writes: [],
 
+        countRequests: (serviceChoice) =>
+            device.requests.filter((request) => request.serviceChoice === serviceChoice).length,
+
         setOptions(patch) {
             assertKnownOptions(patch);
             Object.assign(options, patch);
@@ -98,13 +101,17 @@ export function createDevice({
         onRequestAnswered: covService.sendDueNotifications,
     });
     device.addService(ConfirmedService.SUBSCRIBE_COV, covService.subscribeCov);
-    device.addService(ConfirmedService.READ_PROPERTY, (request) => readProperty(device, request));
-    device.addService(ConfirmedService.READ_PROPERTY_MULTIPLE, (request) =>
-        readPropertyMultiple(device, request),
+    device.addService(ConfirmedService.READ_PROPERTY, (request) =>
+        answerReadProperty(device, request),
     );
-    device.addService(ConfirmedService.WRITE_PROPERTY, (request) => writeProperty(device, request));
+    device.addService(ConfirmedService.READ_PROPERTY_MULTIPLE, (request) =>
+        answerReadPropertyMultiple(device, request),
+    );
+    device.addService(ConfirmedService.WRITE_PROPERTY, (request) =>
+        answerWriteProperty(device, request),
+    );
     device.addService(ConfirmedService.ATOMIC_READ_FILE, (request) =>
-        atomicReadFile(device, request),
+        answerAtomicReadFile(device, request),
     );
     device.setOptions(initialOptions);
     addDeviceObject(device, { name, ...details });

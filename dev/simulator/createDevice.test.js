@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { TagReader } from '../../services/bacnet/codec/TagReader.js';
+import { formatHex, parseHex } from '../hex.js';
 import { createDevice } from './createDevice.js';
 import { addFile } from './objects/addFile.js';
 import { createDatagramHandler } from './transport/createDatagramHandler.js';
@@ -91,7 +92,7 @@ let onDatagram;
 /** Returns the datagrams that the device sends in response, as hex. */
 function sendDatagram(hex) {
     replies = [];
-    onDatagram(new Uint8Array(Buffer.from(hex, 'hex')), SENDER);
+    onDatagram(parseHex(hex), SENDER);
     return replies;
 }
 
@@ -102,7 +103,7 @@ function sendApdu(spacedHex) {
 }
 
 function listReturnedPropertyIds(apduHex) {
-    const reader = new TagReader(Buffer.from(apduHex, 'hex'), 3);
+    const reader = new TagReader(parseHex(apduHex), 3);
     reader.readObjectRef(0);
     return reader.readList(() => {
         const propertyId = reader.readEnumerated(2);
@@ -118,7 +119,7 @@ beforeEach(() => {
     device.addPoint({ ref: 'analog-output:1', name: 'Output', value: 72, max: 85 });
     addFile(device, { ref: 'file:1', name: 'File', getBytes: () => new Uint8Array(6301) });
     onDatagram = createDatagramHandler(device, {
-        sendDatagram: (bytes) => replies.push(Buffer.from(bytes).toString('hex')),
+        sendDatagram: (bytes) => replies.push(formatHex(bytes)),
     });
 });
 
@@ -152,11 +153,9 @@ test('survives any corruption of a request', () => {
             fc.constantFrom(...requests),
             fc.array(corruption, { maxLength: 3 }),
             (request, corruptions) => {
-                const bytes = Buffer.from(request, 'hex');
-                corruptions.forEach(({ offset, byte }) =>
-                    bytes.writeUInt8(byte, offset % bytes.length),
-                );
-                expect(() => sendDatagram(bytes.toString('hex'))).not.toThrow();
+                const bytes = parseHex(request);
+                corruptions.forEach(({ offset, byte }) => bytes.set([byte], offset % bytes.length));
+                expect(() => sendDatagram(formatHex(bytes))).not.toThrow();
             },
         ),
         { seed: 1, numRuns: 500 },

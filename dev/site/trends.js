@@ -3,6 +3,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { LogDatumKind } from '../../services/bacnet/codec/logRecord.js';
 import { createSample } from '../simulator/trends/createTrendLog.js';
 import { installTrendLogs } from '../simulator/trends/installTrendLogs.js';
+import { getWave } from './equipment/physics.js';
 
 const HISTORY_HOURS = 7 * 24;
 /** The equipment's day is placed relative to now, so that each history ends at the live value. */
@@ -11,14 +12,11 @@ const RUNNING_HOURS = 12;
 const CHANGE_OF_VALUE = 0;
 const CHANGE_SCAN_INTERVAL_MS = 15 * millisecondsInMinute;
 
-/** A sine wave that is 0 at the present. */
-function getWave(hoursAgo, periodHours) {
-    return Math.sin((-2 * Math.PI * hoursAgo) / periodHours);
-}
-
 function getRipple(hoursAgo) {
     return (
-        0.6 * getWave(hoursAgo, 4.3) + 0.3 * getWave(hoursAgo, 1.1) + 0.1 * getWave(hoursAgo, 0.37)
+        0.6 * getWave(-hoursAgo, 4.3) +
+        0.3 * getWave(-hoursAgo, 1.1) +
+        0.1 * getWave(-hoursAgo, 0.37)
     );
 }
 
@@ -44,14 +42,15 @@ function followCycle(runningValue, idleValue, ripple) {
     };
 }
 
-function whileRunning(value, ripple) {
-    return (hoursAgo) => (isRunning(hoursAgo) ? value + ripple * getWave(hoursAgo, 5.3) : 0);
+function followRunningState(value, ripple) {
+    return (hoursAgo) => (isRunning(hoursAgo) ? value + ripple * getWave(-hoursAgo, 5.3) : 0);
 }
 
 function followWeather(value, swing) {
     return (hoursAgo) =>
         value +
-        swing * (getWave(hoursAgo, 24) + 0.3 * getWave(hoursAgo, 79) + 0.03 * getRipple(hoursAgo));
+        swing *
+            (getWave(-hoursAgo, 24) + 0.3 * getWave(-hoursAgo, 79) + 0.03 * getRipple(hoursAgo));
 }
 
 function getOperatingState(hoursAgo) {
@@ -95,10 +94,10 @@ const AHU_PANEL_LOGS = [
     ['analog-input:1', 1, followCycle(55.4, 70.9, 0.6), [9.3, 7.7]],
     ['analog-input:5', 5, followWeather(76.4, 1.8)],
     ['analog-input:4', 15, followWeather(84.6, 7)],
-    ['analog-output:1', 5, whileRunning(64, 14)],
-    ['analog-output:4', 5, whileRunning(78, 4)],
-    ['analog-input:6', 5, whileRunning(1.48, 0.04)],
-    ['analog-input:7', 15, whileRunning(1.3, 0.03)],
+    ['analog-output:1', 5, followRunningState(64, 14)],
+    ['analog-output:4', 5, followRunningState(78, 4)],
+    ['analog-input:6', 5, followRunningState(1.48, 0.04)],
+    ['analog-input:7', 15, followRunningState(1.3, 0.03)],
     ['analog-input:8', 15, followWeather(46, -4)],
     ['binary-input:1', CHANGE_OF_VALUE, (hoursAgo) => Number(isRunning(hoursAgo))],
     ['multi-state-input:1', CHANGE_OF_VALUE, getOperatingState],
@@ -107,7 +106,7 @@ const AHU_PANEL_LOGS = [
 ];
 const CHILLER_PLANT_LOGS = [
     ['analog-input:1', 5, followCycle(44.2, 58, 0.4)],
-    ['analog-input:5', 15, whileRunning(68, 12)],
+    ['analog-input:5', 15, followRunningState(68, 12)],
 ];
 
 function installLogs(device, rows) {

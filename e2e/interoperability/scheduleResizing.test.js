@@ -1,4 +1,4 @@
-import { PduType } from '../../constants/bacnetProtocol.js';
+import { ConfirmedService, PduType } from '../../constants/bacnetProtocol.js';
 import { formatHex } from '../../dev/hex.js';
 import { createDevice } from '../../dev/simulator/createDevice.js';
 import { addSchedule } from '../../dev/simulator/schedules/addSchedule.js';
@@ -103,7 +103,9 @@ describe('a device that receives no segments', () => {
 
     test('is asked to resize to its current length, and nothing else', async () => {
         await saveExceptions(WITHOUT_FIRST);
-        const writes = device.requests.filter(({ serviceChoice }) => serviceChoice === 0x0f);
+        const writes = device.requests.filter(
+            ({ serviceChoice }) => serviceChoice === ConfirmedService.WRITE_PROPERTY,
+        );
         expect(writes.map(({ payload }) => formatHex(payload))).toEqual([
             '0c04400001192629003e21133f',
         ]);

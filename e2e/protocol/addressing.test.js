@@ -6,10 +6,10 @@ import { createGeneratedDevice } from '../../dev/simulator/createGeneratedDevice
 import { PHONE_HOST } from '../../dev/simulator/createSimulatedClient.js';
 import {
     createTestBench,
+    expectCompleteList,
     getApdu,
     isFromPhone,
     runUntilSettled,
-    summarizePoints,
 } from './testBench.js';
 
 let bench;
@@ -77,9 +77,8 @@ describe('a device behind a router', () => {
         });
         await bench.connectThroughRouter(device);
 
-        const points = await runUntilSettled(bench.client.listPoints());
+        await expectCompleteList(bench.client, device);
 
-        expect(summarizePoints(points)).toEqual(summarizePoints(device.listPoints()));
         expect(bench.getMaxInFlightCount()).toBe(1);
     });
 

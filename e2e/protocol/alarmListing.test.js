@@ -224,10 +224,7 @@ describe('without GetEventInformation', () => {
         await connectAndList();
         await listAgain();
 
-        const requests = device.requests.filter(
-            (request) => request.serviceChoice === GET_EVENT_INFORMATION,
-        );
-        expect(requests).toHaveLength(1);
+        expect(device.countRequests(GET_EVENT_INFORMATION)).toBe(1);
     });
 
     test('and without GetAlarmSummary, alarms are not supported', async () => {

@@ -1,7 +1,7 @@
 import { PropertyId } from '../../constants/bacnetProperties.js';
 import { ConfirmedService, PduType } from '../../constants/bacnetProtocol.js';
 import { createGeneratedDevice } from '../../dev/simulator/createGeneratedDevice.js';
-import { createTestBench, getApdu, runUntilSettled, summarizePoints } from './testBench.js';
+import { createTestBench, expectCompleteList, getApdu, runUntilSettled } from './testBench.js';
 
 const REQUEST_HEADER_LENGTH = 4;
 
@@ -11,11 +11,6 @@ async function connectToPoints(pointCount, options) {
     const device = createGeneratedDevice({ pointCount, options });
     await bench.connect(device);
     return device;
-}
-
-async function expectCompleteList(device) {
-    const points = await runUntilSettled(bench.client.listPoints());
-    expect(summarizePoints(points)).toEqual(summarizePoints(device.listPoints()));
 }
 
 function getRefs(device) {
@@ -32,7 +27,7 @@ beforeEach(() => {
 
 test('uses only ReadProperty once ReadPropertyMultiple is rejected', async () => {
     const device = await connectToPoints(10, { hasReadPropertyMultiple: false });
-    await expectCompleteList(device);
+    await expectCompleteList(bench.client, device);
     device.requests.length = 0;
 
     await runUntilSettled(bench.client.readPoints(getRefs(device)));
@@ -44,14 +39,17 @@ test('uses only ReadProperty once ReadPropertyMultiple is rejected', async () =>
 test.each(['none', 'advertised'])(
     'lists more objects than one APDU holds when segmentation is "%s"',
     async (segmentation) => {
-        await expectCompleteList(await connectToPoints(120, { segmentation, maxApduLength: 480 }));
+        await expectCompleteList(
+            bench.client,
+            await connectToPoints(120, { segmentation, maxApduLength: 480 }),
+        );
     },
 );
 
 test('keeps the smaller batch after an abort', async () => {
     const device = await connectToPoints(60, { segmentation: 'advertised', maxApduLength: 480 });
     device.listPoints().forEach((point) => (point.name = point.name.repeat(4)));
-    await expectCompleteList(device);
+    await expectCompleteList(bench.client, device);
     const refs = getRefs(device);
     await runUntilSettled(bench.client.readPoints(refs));
     const abortCount = countAborts();
@@ -79,7 +77,7 @@ test.each([50, 128, 206, 480, 1024])(
         const device = await connectToPoints(30, { maxApduLength, segmentation: 'none' });
         device.requests.length = 0;
 
-        await expectCompleteList(device);
+        await expectCompleteList(bench.client, device);
 
         const lengths = device.requests.map(
             ({ payload }) => REQUEST_HEADER_LENGTH + payload.length,
@@ -96,7 +94,7 @@ test("accepts a reply above the device's own limit", async () => {
     });
     device.listPoints().forEach((point) => (point.name = point.name.repeat(4)));
 
-    await expectCompleteList(device);
+    await expectCompleteList(bench.client, device);
 
     expect(Math.max(...bench.datagrams.map(({ bytes }) => bytes.length))).toBeGreaterThan(300);
 });
@@ -142,17 +140,17 @@ test('does not search for a missing optional property again in each object', asy
 
 test('lists a point that was created after the last list', async () => {
     const device = await connectToPoints(10);
-    await expectCompleteList(device);
+    await expectCompleteList(bench.client, device);
 
     device.addPoint({ ref: 'analog-value:900', name: 'New point', value: 1 });
 
-    await expectCompleteList(device);
+    await expectCompleteList(bench.client, device);
 });
 
 test.each([0, 1, 25])(
     'reads the rest of an array that is cut to %i entries',
     async (maxWholeArrayLength) => {
-        await expectCompleteList(await connectToPoints(40, { maxWholeArrayLength }));
+        await expectCompleteList(bench.client, await connectToPoints(40, { maxWholeArrayLength }));
     },
 );
 
@@ -195,5 +193,5 @@ test.each([
     },
     { acceptsWildcardInstance: false, broadcastsIAm: true, iAmCount: 3, failsBatchOnError: true },
 ])('lists every point of a device with %j', async (options) => {
-    await expectCompleteList(await connectToPoints(45, options));
+    await expectCompleteList(bench.client, await connectToPoints(45, options));
 });

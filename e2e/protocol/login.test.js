@@ -1,5 +1,5 @@
 import { PropertyId } from '../../constants/bacnetProperties.js';
-import { BACNET_PORT, ConfirmedService, PduType } from '../../constants/bacnetProtocol.js';
+import { BACNET_PORT } from '../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../constants/errorCodes.js';
 import { addZoneAlarms } from '../../dev/simulator/alarms/addZoneAlarms.js';
 import { installAlarms } from '../../dev/simulator/alarms/installAlarms.js';
@@ -9,7 +9,7 @@ import { createSimulatedClient, PHONE_HOST } from '../../dev/simulator/createSim
 import { installLogin } from '../../dev/simulator/login/installLogin.js';
 import { TEST_LOGINS } from '../../dev/site/testLogins.js';
 import { LOGIN_OBJECT_REF } from '../../services/controller/login/loginObject.js';
-import { createTestBench, getApdu, runUntilSettled } from './testBench.js';
+import { createTestBench, getApdu, isWriteRequest, runUntilSettled } from './testBench.js';
 
 const { operator, viewer } = TEST_LOGINS;
 const SETPOINT_REF = 'analog-value:1';
@@ -205,11 +205,7 @@ describe('the client', () => {
         await bench.connect(device);
         let writeCount = 0;
         bench.network.addFilter((datagram) => {
-            const { pduType, serviceChoice } = getApdu(datagram);
-            const isWrite =
-                pduType === PduType.CONFIRMED_REQUEST &&
-                serviceChoice === ConfirmedService.WRITE_PROPERTY;
-            if (isWrite && ++writeCount === 2) {
+            if (isWriteRequest(getApdu(datagram)) && ++writeCount === 2) {
                 device.restart();
             }
         });

@@ -1,3 +1,4 @@
+import { DEVICE_HOST } from '../../dev/simulator/connectToDevice.js';
 import { createGeneratedDevice } from '../../dev/simulator/createGeneratedDevice.js';
 import { createSite } from '../../dev/site/createSite.js';
 import { ROUND_TRIP_MS, createTestBench, runUntilSettled } from './testBench.js';
@@ -62,7 +63,7 @@ test('shows the first values 3 round trips after connecting with a cached view',
     bench.client.closeConnection();
 
     const roundTripCount = await countRoundTrips(async () => {
-        await bench.client.reach('10.0.0.20', 47808);
+        await bench.client.reach(DEVICE_HOST);
         await bench.client.loadViewFile(jest.fn(), { cachedChecksum: checksum });
         await bench.client.readPoints(refs);
     });

@@ -1,9 +1,8 @@
-import { ConfirmedService, PduType } from '../../constants/bacnetProtocol.js';
 import { createDevice } from '../../dev/simulator/createDevice.js';
 import { PHONE_HOST } from '../../dev/simulator/createSimulatedClient.js';
 import { createRandom } from '../../dev/simulator/network/createRandom.js';
 import { PlenumError } from '../../utils/PlenumError.js';
-import { createTestBench, getApdu, runUntilSettled } from './testBench.js';
+import { createTestBench, getApdu, isWriteRequest, runUntilSettled } from './testBench.js';
 
 const SEED = 7;
 const OPERATION_COUNT = 10_000;
@@ -48,9 +47,7 @@ function recordForbiddenDatagram(datagram) {
     if (datagram.source.host !== PHONE_HOST) {
         return;
     }
-    const { pduType, serviceChoice } = getApdu(datagram);
-    const isWrite =
-        pduType === PduType.CONFIRMED_REQUEST && serviceChoice === ConfirmedService.WRITE_PROPERTY;
+    const isWrite = isWriteRequest(getApdu(datagram));
     if (isSuspended || (isWrite && (activeCommand === null || activeCommand.isInterrupted))) {
         forbiddenDatagrams.push(datagram);
     }

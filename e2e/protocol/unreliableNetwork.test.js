@@ -2,10 +2,10 @@ import { ConfirmedService, PduType } from '../../constants/bacnetProtocol.js';
 import { createGeneratedDevice } from '../../dev/simulator/createGeneratedDevice.js';
 import {
     createTestBench,
+    expectCompleteList,
     getApdu,
     isFromPhone,
     runUntilSettled,
-    summarizePoints,
 } from './testBench.js';
 
 const UNRELIABLE = { lossRate: 0.1, duplicationRate: 0.2, jitterMs: 300 };
@@ -17,11 +17,6 @@ async function connectToPoints(pointCount, options, seed) {
     return { ...bench, device };
 }
 
-async function expectCompleteList({ client, device }) {
-    const points = await runUntilSettled(client.listPoints());
-    expect(summarizePoints(points)).toEqual(summarizePoints(device.listPoints()));
-}
-
 test('keeps one request in flight to a device that drops concurrent requests', async () => {
     const bench = await connectToPoints(100, {
         dropsConcurrentRequests: true,
@@ -29,7 +24,7 @@ test('keeps one request in flight to a device that drops concurrent requests', a
         maxApduLength: 480,
         segmentation: 'none',
     });
-    await expectCompleteList(bench);
+    await expectCompleteList(bench.client, bench.device);
     const startIndex = bench.datagrams.length;
 
     await runUntilSettled(
@@ -52,14 +47,14 @@ test.each([
 
     await bench.connect(device);
 
-    await expectCompleteList({ ...bench, device });
+    await expectCompleteList(bench.client, device);
 });
 
 test.each([1, 2, 3])('keeps concurrent requests under random loss (seed %i)', async (seed) => {
     const bench = await connectToPoints(200, { maxApduLength: 480, segmentation: 'none' }, seed);
     bench.network.setConditions({ lossRate: 0.05 });
 
-    await expectCompleteList(bench);
+    await expectCompleteList(bench.client, bench.device);
 
     expect(bench.client.getNetworkStatus().maxInFlight).toBeGreaterThan(1);
 });
@@ -71,7 +66,7 @@ describe.each(['supported', 'none'])('with segmentation "%s"', (segmentation) =>
             const bench = await connectToPoints(80, { segmentation, maxApduLength: 206 }, seed);
             bench.network.setConditions(UNRELIABLE);
 
-            await expectCompleteList(bench);
+            await expectCompleteList(bench.client, bench.device);
         },
     );
 });
@@ -80,7 +75,7 @@ test.each([0, 1, 2])('completes a reply whose segment %i is lost', async (sequen
     const bench = await connectToPoints(100, { maxApduLength: 206 });
     bench.dropDatagrams((apdu) => apdu.segment?.sequenceNumber === sequenceNumber);
 
-    await expectCompleteList(bench);
+    await expectCompleteList(bench.client, bench.device);
 
     const segments = bench.datagrams.map((datagram) => getApdu(datagram).segment);
     expect(segments).toContainEqual(expect.objectContaining({ sequenceNumber }));
@@ -90,7 +85,7 @@ test('completes a reply whose Segment-ACK is lost', async () => {
     const bench = await connectToPoints(100, { maxApduLength: 206 });
     bench.dropDatagrams((apdu) => apdu.pduType === PduType.SEGMENT_ACK);
 
-    await expectCompleteList(bench);
+    await expectCompleteList(bench.client, bench.device);
 });
 
 test('retransmits a read with the same invoke ID', async () => {
@@ -143,17 +138,11 @@ test('drops malformed datagrams', async () => {
         }
     });
 
-    await expectCompleteList(bench);
+    await expectCompleteList(bench.client, bench.device);
 });
 
 describe('subscriptions', () => {
     const REFS = ['analog-input:1', 'analog-input:2'];
-
-    function countSubscribeRequests(device) {
-        return device.requests.filter(
-            ({ serviceChoice }) => serviceChoice === ConfirmedService.SUBSCRIBE_COV,
-        ).length;
-    }
 
     async function subscribeToPoints(options) {
         const bench = await connectToPoints(2, options);
@@ -185,7 +174,9 @@ describe('subscriptions', () => {
             const points = await runUntilSettled(client.readPoints(REFS));
 
             expect(points).toMatchObject([{ errorCode: null }, { value: 60, errorCode: null }]);
-            expect(countSubscribeRequests(device)).toBeLessThanOrEqual(REFS.length);
+            expect(device.countRequests(ConfirmedService.SUBSCRIBE_COV)).toBeLessThanOrEqual(
+                REFS.length,
+            );
         },
     );
 

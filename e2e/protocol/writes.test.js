@@ -1,7 +1,7 @@
 import { PropertyId } from '../../constants/bacnetProperties.js';
-import { ConfirmedService, PduType } from '../../constants/bacnetProtocol.js';
+import { PduType } from '../../constants/bacnetProtocol.js';
 import { createDevice } from '../../dev/simulator/createDevice.js';
-import { createTestBench, runUntilSettled } from './testBench.js';
+import { createTestBench, isWriteRequest, runUntilSettled } from './testBench.js';
 
 const REF = 'analog-value:1';
 
@@ -15,12 +15,6 @@ function writePoint(value, { ref = REF, priority = 8, signal } = {}) {
 
 function releasePoint() {
     return runUntilSettled(bench.client.release(REF, 8));
-}
-
-function isWriteRequest({ pduType, serviceChoice }) {
-    return (
-        pduType === PduType.CONFIRMED_REQUEST && serviceChoice === ConfirmedService.WRITE_PROPERTY
-    );
 }
 
 function isWriteAck({ pduType }) {

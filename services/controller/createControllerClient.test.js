@@ -103,10 +103,6 @@ describe('with a subscription', () => {
     let onPoints;
     let unsubscribe;
 
-    const countSubscribeRequests = () =>
-        device.requests.filter((each) => each.serviceChoice === ConfirmedService.SUBSCRIBE_COV)
-            .length;
-
     beforeEach(async () => {
         await bench.connect(device);
         onPoints = jest.fn();
@@ -160,6 +156,6 @@ describe('with a subscription', () => {
         await client.resumeConnection();
         await jest.advanceTimersByTimeAsync(100);
 
-        expect(countSubscribeRequests()).toBe(2);
+        expect(device.countRequests(ConfirmedService.SUBSCRIBE_COV)).toBe(2);
     });
 });

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { ConfirmedService } from '../../constants/bacnetProtocol.js';
 import { setUpSessionTests, startConnectedApp } from '../../dev/createSessionHarness.js';
 import { PHONE_HOST } from '../../dev/simulator/createSimulatedClient.js';
+import { getApdu, isWriteRequest } from '../../e2e/protocol/testBench.js';
 import { OWN_OVERRIDES_DOCUMENT } from '../storage/documents.js';
 import { isOwnSlot } from './commandRules.js';
 import { isSessionConnected } from './sessionState.js';
@@ -11,9 +11,6 @@ setUpSessionTests();
 
 const SETPOINT = 'analog-value:1';
 const STEP_COUNT = 250;
-// Of an unsegmented confirmed request to an IP device: BVLC (4), NPDU (2), then the APDU header.
-const PDU_TYPE_INDEX = 6;
-const SERVICE_CHOICE_INDEX = 9;
 
 async function runCommand(app, command) {
     await Promise.allSettled([app.readPoint(SETPOINT).then(command)]);
@@ -34,13 +31,6 @@ const stepArbitrary = fc.record({
     durationMs: fc.constantFrom(0, 25, 45, 500, 2000, 9000),
 });
 
-function isWriteRequest({ bytes }) {
-    return (
-        bytes[PDU_TYPE_INDEX] >> 4 === 0 &&
-        bytes[SERVICE_CHOICE_INDEX] === ConfirmedService.WRITE_PROPERTY
-    );
-}
-
 /** Runs seeded random steps over a link with 10% loss, and lists what the phone sent. */
 async function runRandomSteps(seed) {
     const app = await startConnectedApp();
@@ -50,7 +40,7 @@ async function runRandomSteps(seed) {
     app.fakeController.network.addFilter((datagram) => {
         if (datagram.source.host === PHONE_HOST) {
             sends.push({
-                isWrite: isWriteRequest(datagram),
+                isWrite: isWriteRequest(getApdu(datagram)),
                 isConnected: isSessionConnected(app.getSession()),
                 appState: app.appState.getState(),
             });

@@ -4,6 +4,7 @@ import {
     LOGIN_OBJECT_NAME,
     LOGIN_OBJECT_REF,
 } from '../../../services/controller/login/loginObject.js';
+import { formatHostAndPort } from '../../../utils/addresses.js';
 import { defineValue, readWrittenValue } from '../objects/properties.js';
 import { createErrorReply } from '../refusals.js';
 import { createScramServer } from './createScramServer.js';
@@ -11,19 +12,15 @@ import { createScramServer } from './createScramServer.js';
 const DEFAULT_LIFETIME_SEC = 3600;
 const NORMAL_STATUS_FLAGS = [false, false, false, false];
 
-function formatPeer({ host, port }) {
-    return `${host}:${port}`;
-}
-
 function defineLoginProperties(server) {
     return {
         [PropertyId.PRESENT_VALUE]: {
             encode(writer, { source }) {
-                writer.writeCharacterString(server.getMessage(formatPeer(source)));
+                writer.writeCharacterString(server.getMessage(formatHostAndPort(source)));
             },
             write({ reader, source }) {
                 const message = readWrittenValue(reader, ApplicationTag.CHARACTER_STRING);
-                server.receiveMessage(formatPeer(source), message ?? '');
+                server.receiveMessage(formatHostAndPort(source), message ?? '');
             },
         },
         [PropertyId.STATUS_FLAGS]: defineValue(ApplicationTag.BIT_STRING, NORMAL_STATUS_FLAGS),
@@ -48,7 +45,11 @@ export function installLogin(device, { accounts, lifetimeSec = DEFAULT_LIFETIME_
         const isWrite = serviceChoice === ConfirmedService.WRITE_PROPERTY;
         const isRemoved = device.getObject(LOGIN_OBJECT_REF) !== loginObject;
         const isLoginMessage = isWrite && ref === LOGIN_OBJECT_REF;
-        if (isRemoved || isLoginMessage || server.getRole(formatPeer(source)) === 'operator') {
+        if (
+            isRemoved ||
+            isLoginMessage ||
+            server.getRole(formatHostAndPort(source)) === 'operator'
+        ) {
             return;
         }
         throw isWrite

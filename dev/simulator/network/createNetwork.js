@@ -1,4 +1,4 @@
-import { createLink } from './createLink.js';
+import { createChannel } from './createChannel.js';
 
 const FIRST_EPHEMERAL_PORT = 49152;
 
@@ -20,10 +20,10 @@ function isAddressedTo(socket, { source, destination }) {
 
 /**
  * Creates an in-memory UDP network of /24 subnets. Unicast crosses subnets; a broadcast stays in
- * the subnet of its sender, who receives it too. `conditions` are those of createLink.
+ * the subnet of its sender, who receives it too. `conditions` are those of createChannel.
  */
 export function createNetwork(conditions) {
-    const link = createLink(conditions);
+    const channel = createChannel(conditions);
     const sockets = new Set();
     const filters = new Set();
     const hostsByName = new Map();
@@ -42,7 +42,7 @@ export function createNetwork(conditions) {
         }
         for (const socket of sockets) {
             if (isAddressedTo(socket, datagram)) {
-                link.transmit(() => deliverDatagram(socket, datagram));
+                channel.transmit(() => deliverDatagram(socket, datagram));
             }
         }
     }
@@ -76,7 +76,7 @@ export function createNetwork(conditions) {
 
     return {
         bindSocket,
-        setConditions: link.setConditions,
+        setConditions: channel.setConditions,
 
         /** Returns the `openSocket` function of a machine with the IPv4 address `host`. */
         createSocketOpener(host) {
@@ -92,7 +92,7 @@ export function createNetwork(conditions) {
             return () => filters.delete(filter);
         },
 
-        /** Delivers `{ bytes, source, destination }` at once, past the filters and the link. */
+        /** Delivers `{ bytes, source, destination }` at once, past the filters and the channel. */
         injectDatagram(datagram) {
             [...sockets]
                 .filter((socket) => isAddressedTo(socket, datagram))
@@ -108,7 +108,7 @@ export function createNetwork(conditions) {
         },
 
         stop() {
-            link.stop();
+            channel.stop();
             sockets.clear();
         },
     };

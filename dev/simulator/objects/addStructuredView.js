@@ -1,6 +1,10 @@
-import { PropertyId } from '../../../constants/bacnetProperties.js';
 import { ApplicationTag } from '../../../constants/bacnetProtocol.js';
-import { defineTextArray, defineValue, markOptional } from './properties.js';
+import {
+    defineTextArray,
+    defineValue,
+    DevicePropertyId as Id,
+    markOptional,
+} from './properties.js';
 
 const EQUIPMENT_NODE_TYPE = 6;
 
@@ -9,12 +13,12 @@ export function addStructuredView(device, { ref, name, memberRefs, annotations }
     device.addObject(ref, {
         name,
         properties: {
-            [PropertyId.NODE_TYPE]: defineValue(ApplicationTag.ENUMERATED, EQUIPMENT_NODE_TYPE),
-            [PropertyId.SUBORDINATE_LIST]: {
+            [Id.NODE_TYPE]: defineValue(ApplicationTag.ENUMERATED, EQUIPMENT_NODE_TYPE),
+            [Id.SUBORDINATE_LIST]: {
                 getElements: () => memberRefs,
                 encodeElement: (writer, memberRef) => writer.writeObjectRef(memberRef, 1),
             },
-            [PropertyId.SUBORDINATE_ANNOTATIONS]:
+            [Id.SUBORDINATE_ANNOTATIONS]:
                 annotations && markOptional(defineTextArray(device.options, annotations)),
         },
     });

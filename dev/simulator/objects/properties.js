@@ -18,15 +18,28 @@ import { createErrorReply } from '../refusals.js';
 /** The app's property identifiers, and those that only a device needs. */
 export const DevicePropertyId = Object.freeze({
     ...PropertyId,
+    ALL: 8,
     APDU_SEGMENT_TIMEOUT: 10,
+    APDU_TIMEOUT: 11,
     ARCHIVE: 13,
+    BUFFER_SIZE: 126,
+    COV_INCREMENT: 22,
+    DATABASE_REVISION: 155,
     DEVICE_ADDRESS_BINDING: 30,
+    FILE_ACCESS_METHOD: 41,
+    FILE_TYPE: 43,
     MODIFICATION_DATE: 71,
+    NODE_TYPE: 208,
     NUMBER_OF_APDU_RETRIES: 73,
+    OBJECT_TYPE: 79,
     OPTIONAL: 80,
     POLARITY: 84,
+    PRIORITY_FOR_WRITING: 88,
     PROPERTY_LIST: 371,
     PROTOCOL_OBJECT_TYPES_SUPPORTED: 96,
+    PROTOCOL_VERSION: 98,
+    READ_ONLY: 99,
+    RELIABILITY: 103,
     REQUIRED: 105,
 });
 

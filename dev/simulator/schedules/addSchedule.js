@@ -1,10 +1,9 @@
 import { STATUS_FLAG_NAMES } from '../../../constants/bacnetObjects.js';
-import { PropertyId } from '../../../constants/bacnetProperties.js';
 import { ApplicationTag } from '../../../constants/bacnetProtocol.js';
 import { encodeScheduleValue } from '../../../services/bacnet/codec/schedule.js';
 import { encodeDateRange } from '../../../services/bacnet/codec/schedulePeriod.js';
 import { evaluateSchedule } from '../../../services/controller/schedules/evaluateSchedule.js';
-import { defineValue } from '../objects/properties.js';
+import { defineValue, DevicePropertyId as Id } from '../objects/properties.js';
 import { defineScheduleArrays } from './defineScheduleArrays.js';
 import { buildWeek, UNBOUNDED_PERIOD } from './scheduleBuilders.js';
 
@@ -58,7 +57,7 @@ export function addSchedule(device, definition) {
 
     function encodeReferences(writer) {
         targetRefs.forEach((ref) =>
-            writer.writeObjectRef(ref, 0).writeEnumerated(PropertyId.PRESENT_VALUE, 1),
+            writer.writeObjectRef(ref, 0).writeEnumerated(Id.PRESENT_VALUE, 1),
         );
     }
 
@@ -66,21 +65,21 @@ export function addSchedule(device, definition) {
         name: schedule.name,
         properties: {
             ...defineScheduleArrays(schedule),
-            [PropertyId.PRESENT_VALUE]: { encode: encodePresentValue },
-            [PropertyId.SCHEDULE_DEFAULT]: {
+            [Id.PRESENT_VALUE]: { encode: encodePresentValue },
+            [Id.SCHEDULE_DEFAULT]: {
                 encode: (writer) => encodeScheduleValue(writer, defaultValue, datatype),
             },
-            [PropertyId.EFFECTIVE_PERIOD]: {
+            [Id.EFFECTIVE_PERIOD]: {
                 encode: (writer) => encodeDateRange(writer, schedule.effectivePeriod),
             },
-            [PropertyId.LIST_OF_OBJECT_PROPERTY_REFERENCES]: { encode: encodeReferences },
-            [PropertyId.PRIORITY_FOR_WRITING]: defineValue(UNSIGNED, priorityForWriting),
-            [PropertyId.STATUS_FLAGS]: defineValue(
+            [Id.LIST_OF_OBJECT_PROPERTY_REFERENCES]: { encode: encodeReferences },
+            [Id.PRIORITY_FOR_WRITING]: defineValue(UNSIGNED, priorityForWriting),
+            [Id.STATUS_FLAGS]: defineValue(
                 BIT_STRING,
                 STATUS_FLAG_NAMES.map(() => false),
             ),
-            [PropertyId.RELIABILITY]: defineValue(ENUMERATED, NO_FAULT_DETECTED),
-            [PropertyId.OUT_OF_SERVICE]: defineValue(BOOLEAN, false),
+            [Id.RELIABILITY]: defineValue(ENUMERATED, NO_FAULT_DETECTED),
+            [Id.OUT_OF_SERVICE]: defineValue(BOOLEAN, false),
         },
     });
     device.getObject(schedule.ref).schedule = schedule;

@@ -12,7 +12,7 @@ import { encodePropertyValue, getExistingObject } from './propertyAccess.js';
 
 const INVOKE_ID_COUNT = 256;
 
-function readRequest(reader) {
+function readSubscriptionRequest(reader) {
     const processId = reader.readUnsigned(0);
     const ref = reader.readObjectRef(1);
     const isConfirmed = reader.hasContextTag(2) ? reader.readBoolean(2) : undefined;
@@ -60,7 +60,7 @@ export function createCovService(device) {
     let timer = null;
 
     function subscribeCov({ reader, peer }) {
-        const { processId, ref, isConfirmed, lifetimeSec } = readRequest(reader);
+        const { processId, ref, isConfirmed, lifetimeSec } = readSubscriptionRequest(reader);
         const key = `${peer.key} ${processId} ${ref}`;
         if (isConfirmed === undefined) {
             subscriptions.delete(key);

@@ -1,11 +1,9 @@
-import { WILDCARD_INSTANCE } from '../../../constants/bacnetObjects.js';
+import { WILDCARD_DEVICE_REF } from '../../../services/bacnet/codec/readProperty.js';
 import { TagWriter } from '../../../services/bacnet/codec/TagWriter.js';
 import { createErrorReply } from '../refusals.js';
 
-const WILDCARD_DEVICE_REF = `device:${WILDCARD_INSTANCE}`;
-
 /** Reads a property identifier at `contextTag` and the optional array index that follows it. */
-export function readPropertyReference(reader, contextTag) {
+export function readPropertyAndIndex(reader, contextTag) {
     const propertyId = reader.readEnumerated(contextTag);
     const indexTag = contextTag + 1;
     return {
@@ -14,7 +12,7 @@ export function readPropertyReference(reader, contextTag) {
     };
 }
 
-export function writePropertyReference(writer, { propertyId, arrayIndex }, contextTag) {
+export function writePropertyAndIndex(writer, { propertyId, arrayIndex }, contextTag) {
     writer.writeEnumerated(propertyId, contextTag);
     if (arrayIndex !== undefined) {
         writer.writeUnsigned(arrayIndex, contextTag + 1);

@@ -61,7 +61,6 @@ function executeRequest(
             peer,
             source: peer.source,
             maxUnsegmentedLength,
-            maxReplyLength,
         });
         if (payload === undefined) {
             return { pduType: PduType.SIMPLE_ACK };
@@ -109,13 +108,7 @@ export function createApduHandler(device, { onRequestAnswered }) {
         const now = Date.now();
         if (options.isRecordingRequests) {
             const { serviceChoice, invokeId, payload } = request;
-            device.requests.push({
-                serviceChoice,
-                invokeId,
-                payload,
-                source: peer.source,
-                receivedAt: now,
-            });
+            device.requests.push({ serviceChoice, invokeId, payload, source: peer.source });
         }
         if (options.processingMs === 0) {
             answerRequest(request, peer);

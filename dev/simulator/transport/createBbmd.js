@@ -1,5 +1,6 @@
 import { BvlcFunction, BvlcResult } from '../../../constants/bacnetProtocol.js';
 import { decodeUint16, encodeUint16 } from '../../../services/bacnet/codec/bvlc.js';
+import { formatHostAndPort } from '../../../utils/addresses.js';
 
 /** The standard keeps a foreign device this long after its time-to-live. */
 const GRACE_PERIOD_SEC = 30;
@@ -8,12 +9,11 @@ const GRACE_PERIOD_SEC = 30;
 export function createBbmd(device, { sendBvlc, broadcastAddress }) {
     const foreignDevices = new Map();
 
-    function getKey({ host, port }) {
-        return `${host}:${port}`;
-    }
-
     function isRegistered(address) {
-        return device.options.isBbmd && foreignDevices.get(getKey(address))?.expiresAt > Date.now();
+        return (
+            device.options.isBbmd &&
+            foreignDevices.get(formatHostAndPort(address))?.expiresAt > Date.now()
+        );
     }
 
     function sendResult(resultCode, address) {
@@ -22,7 +22,7 @@ export function createBbmd(device, { sendBvlc, broadcastAddress }) {
 
     function forwardToForeignDevices(payload, origin) {
         for (const { address } of foreignDevices.values()) {
-            if (isRegistered(address) && getKey(address) !== getKey(origin)) {
+            if (isRegistered(address) && formatHostAndPort(address) !== formatHostAndPort(origin)) {
                 sendBvlc({ bvlcFunction: BvlcFunction.FORWARDED_NPDU, payload, origin }, address);
             }
         }
@@ -39,7 +39,7 @@ export function createBbmd(device, { sendBvlc, broadcastAddress }) {
                 return;
             }
             const expiresAt = Date.now() + (decodeUint16(payload) + GRACE_PERIOD_SEC) * 1000;
-            foreignDevices.set(getKey(address), { address, expiresAt });
+            foreignDevices.set(formatHostAndPort(address), { address, expiresAt });
             sendResult(BvlcResult.SUCCESS, address);
         },
 

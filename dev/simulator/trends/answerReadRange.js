@@ -10,7 +10,7 @@ const ACK_OVERHEAD_BYTES = 20;
 /** The standard's INTEGER16. */
 const MAX_COUNT = 32_767;
 
-function readRange(reader) {
+function readRequestedRange(reader) {
     if (reader.isAtEnd()) {
         return { kind: RangeKind.BY_POSITION, reference: 1, count: MAX_COUNT };
     }
@@ -85,7 +85,7 @@ function findLogBuffer(device, logsByRef, ref, propertyId) {
 export function answerReadRange({ device, logsByRef, options }, { reader, maxUnsegmentedLength }) {
     const ref = reader.readObjectRef(ReadRangeTag.OBJECT);
     const propertyId = reader.readEnumerated(ReadRangeTag.PROPERTY);
-    const range = readRange(reader);
+    const range = readRequestedRange(reader);
     assertEndOfRequest(reader);
     if (options.readsOnlyByPosition && range.kind !== RangeKind.BY_POSITION) {
         throw createRejectReply('invalid-tag');

@@ -1,5 +1,3 @@
-import { Buffer } from 'buffer';
-
 import { ConfirmedService } from '../../../constants/bacnetProtocol.js';
 import {
     decodeReadRangeAck,
@@ -7,6 +5,7 @@ import {
     RangeKind,
 } from '../../../services/bacnet/codec/readRange.js';
 import { TagReader } from '../../../services/bacnet/codec/TagReader.js';
+import { formatHex, parseHex } from '../../hex.js';
 import { createDevice } from '../createDevice.js';
 import { LOG_REF, POINT_REF } from './connectToTrendLog.js';
 import { createSample } from './createTrendLog.js';
@@ -59,7 +58,7 @@ test.each([
         '0c0500000119833a050049005e5f',
     ],
 ])('answers a read %s with the bytes recorded from bacnet-stack', (name, request, reply) => {
-    expect(Buffer.from(answerRequest(Buffer.from(request, 'hex'))).toString('hex')).toBe(reply);
+    expect(formatHex(answerRequest(parseHex(request)))).toBe(reply);
 });
 
 test('a read by position returns the 76 records that fit, with moreItems', () => {

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { ConfirmedService } from '../../../constants/bacnetProtocol.js';
 import { connectToDevice } from '../connectToDevice.js';
 import { createDevice } from '../createDevice.js';
@@ -6,12 +7,15 @@ import { installTrendLogs } from './installTrendLogs.js';
 
 export const LOG_REF = 'trend-log:1';
 export const POINT_REF = 'analog-input:1';
-const MINUTE_MS = 60_000;
 
 /** One sample a minute up to `endWallClockMs`, with the values 0, 1, 2 and so on. */
 export function createCountingHistory(recordCount, endWallClockMs) {
     return Array.from({ length: recordCount }, (_, index) =>
-        createSample(POINT_REF, endWallClockMs - (recordCount - 1 - index) * MINUTE_MS, index),
+        createSample(
+            POINT_REF,
+            endWallClockMs - (recordCount - 1 - index) * millisecondsInMinute,
+            index,
+        ),
     );
 }
 
@@ -31,7 +35,7 @@ export async function connectToTrendLog({
         ref: LOG_REF,
         name: 'Zone temp log',
         pointRef: POINT_REF,
-        intervalMs: MINUTE_MS,
+        intervalMs: millisecondsInMinute,
         createHistory: (wallClockMs) => createCountingHistory(recordCount, wallClockMs),
         ...definition,
     };
@@ -40,9 +44,6 @@ export async function connectToTrendLog({
         ...(await connectToDevice(device)),
         device,
         buffer,
-        countRangeRequests: () =>
-            device.requests.filter(
-                ({ serviceChoice }) => serviceChoice === ConfirmedService.READ_RANGE,
-            ).length,
+        countRangeRequests: () => device.countRequests(ConfirmedService.READ_RANGE),
     };
 }

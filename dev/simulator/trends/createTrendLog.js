@@ -1,9 +1,9 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { LogDatumKind } from '../../../services/bacnet/codec/logRecord.js';
 import { getObjectTypeName } from '../../../services/bacnet/codec/objectRef.js';
 import { createLogBuffer } from './createLogBuffer.js';
 
 const DEFAULT_BUFFER_SIZE = 12_000;
-const MS_PER_SECOND = 1000;
 
 /** Returns the record that a log of `pointRef` holds for `value`. */
 export function createSample(pointRef, wallClockMs, value) {
@@ -43,7 +43,7 @@ export function createTrendLog(device, definition) {
         if (changeMs !== 0) {
             clockOffsetMs += changeMs;
             loggedUntilMs = wallClockMs;
-            const value = changeMs / MS_PER_SECOND;
+            const value = changeMs / millisecondsInSecond;
             buffer.appendRecord({ wallClockMs, kind: LogDatumKind.TIME_CHANGE, value });
         }
     }

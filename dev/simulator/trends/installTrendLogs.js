@@ -1,17 +1,16 @@
-import { PropertyId } from '../../../constants/bacnetProperties.js';
 import { ConfirmedService } from '../../../constants/bacnetProtocol.js';
 import { LoggingType } from '../../../services/bacnet/codec/logRecord.js';
 import { PropertyReferenceTag } from '../../../services/bacnet/codec/propertyReference.js';
+import { MS_PER_HUNDREDTH } from '../../../utils/wallClock.js';
+import { DevicePropertyId as Id } from '../objects/properties.js';
 import { createErrorReply } from '../refusals.js';
 import { answerReadRange } from './answerReadRange.js';
 import { createTrendLog } from './createTrendLog.js';
 
-const MS_PER_HUNDREDTH = 10;
-
 function writeLogSource(writer, { pointRef, sourceDeviceRef }) {
     writer
         .writeObjectRef(pointRef, PropertyReferenceTag.OBJECT)
-        .writeEnumerated(PropertyId.PRESENT_VALUE, PropertyReferenceTag.PROPERTY);
+        .writeEnumerated(Id.PRESENT_VALUE, PropertyReferenceTag.PROPERTY);
     if (sourceDeviceRef !== undefined) {
         writer.writeObjectRef(sourceDeviceRef, PropertyReferenceTag.DEVICE);
     }
@@ -25,15 +24,15 @@ function createProperties(log, definition) {
     const { intervalMs } = definition;
     const loggingType = intervalMs === 0 ? LoggingType.COV : LoggingType.POLLED;
     const encoders = {
-        [PropertyId.LOG_DEVICE_OBJECT_PROPERTY]: (writer) => writeLogSource(writer, definition),
-        [PropertyId.ENABLE]: (writer) => writer.writeBoolean(log.isEnabled),
-        [PropertyId.LOGGING_TYPE]: (writer) => writer.writeEnumerated(loggingType),
-        [PropertyId.LOG_INTERVAL]: (writer) => writer.writeUnsigned(intervalMs / MS_PER_HUNDREDTH),
-        [PropertyId.BUFFER_SIZE]: (writer) => writer.writeUnsigned(log.bufferSize),
-        [PropertyId.RECORD_COUNT]: (writer) => writer.writeUnsigned(log.getBuffer().records.length),
-        [PropertyId.TOTAL_RECORD_COUNT]: (writer) =>
+        [Id.LOG_DEVICE_OBJECT_PROPERTY]: (writer) => writeLogSource(writer, definition),
+        [Id.ENABLE]: (writer) => writer.writeBoolean(log.isEnabled),
+        [Id.LOGGING_TYPE]: (writer) => writer.writeEnumerated(loggingType),
+        [Id.LOG_INTERVAL]: (writer) => writer.writeUnsigned(intervalMs / MS_PER_HUNDREDTH),
+        [Id.BUFFER_SIZE]: (writer) => writer.writeUnsigned(log.bufferSize),
+        [Id.RECORD_COUNT]: (writer) => writer.writeUnsigned(log.getBuffer().records.length),
+        [Id.TOTAL_RECORD_COUNT]: (writer) =>
             writer.writeUnsigned(log.getBuffer().getTotalRecordCount()),
-        [PropertyId.LOG_BUFFER]: refuseLogBufferRead,
+        [Id.LOG_BUFFER]: refuseLogBufferRead,
     };
     return Object.fromEntries(
         Object.entries(encoders).map(([propertyId, encode]) => [propertyId, { encode }]),

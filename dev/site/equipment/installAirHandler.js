@@ -1,5 +1,5 @@
 import { AIR_HANDLER_POINTS, AIR_HANDLER_ZONES } from './airHandlerPoints.js';
-import { commandOutput, getWave, moveActuator, moveSensor } from './physics.js';
+import { commandOutput, getWave, moveActuator, moveOutsideTemp, moveSensor } from './physics.js';
 import * as Points from './pointDefinitions.js';
 
 const IDLE_ZONE_TEMP = 80;
@@ -90,7 +90,7 @@ function updateTemperatures(points, tickCount) {
         mixedTemp - 0.338 * points.coolingValve.getValue() + 0.3 * points.heatingValve.getValue();
     const isRunning = points.supplyFanStatus.getValue() === 1;
 
-    moveSensor(points.outsideTemp, 84.6 + 1.2 * getWave(tickCount, 1800), 0.1);
+    moveOutsideTemp(points.outsideTemp, tickCount);
     moveSensor(points.mixedTemp, mixedTemp, 0.2);
     moveSensor(points.supplyTemp, supplyTemp + 0.4 * getWave(tickCount, 30), 0.3);
     moveSensor(points.zoneTemp, isRunning ? supplyTemp + 21 : IDLE_ZONE_TEMP, 0.004);

@@ -1,4 +1,4 @@
-import { commandOutput, getWave, moveActuator, moveSensor } from './physics.js';
+import { commandOutput, getWave, moveActuator, moveOutsideTemp, moveSensor } from './physics.js';
 import * as Points from './pointDefinitions.js';
 import { States, Units } from './unitsAndStates.js';
 
@@ -50,7 +50,7 @@ function updateSensors(points, tickCount) {
     moveSensor(points.flueTemp, IDLE_WATER_TEMP + 2.9 * firingRate, 0.1);
     moveSensor(points.pressure, 11.8 * flowRatio ** 2, 0.4);
     moveSensor(points.flow, flowRatio * (126 + 2 * getWave(tickCount, 33)), 0.4);
-    moveSensor(points.outsideTemp, 84.6 + 1.2 * getWave(tickCount, 1800), 0.1);
+    moveOutsideTemp(points.outsideTemp, tickCount);
 }
 
 /** One modulating boiler and its pump, which supply reheat water. */

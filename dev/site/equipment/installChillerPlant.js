@@ -1,4 +1,4 @@
-import { clampPercent, getWave, moveSensor } from './physics.js';
+import { clampPercent, getWave, moveOutsideTemp, moveSensor } from './physics.js';
 import * as Points from './pointDefinitions.js';
 import { States, Units } from './unitsAndStates.js';
 
@@ -44,6 +44,6 @@ export function installChillerPlant(device) {
             points.supplyTemp.getValue() + 0.145 * points.load.getValue(),
             0.1,
         );
-        moveSensor(points.outsideTemp, 84.6 + 1.2 * getWave(tickCount, 1800), 0.1);
+        moveOutsideTemp(points.outsideTemp, tickCount);
     });
 }

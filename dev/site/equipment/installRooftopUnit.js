@@ -1,4 +1,4 @@
-import { commandOutput, getWave, moveActuator, moveSensor } from './physics.js';
+import { commandOutput, getWave, moveActuator, moveOutsideTemp, moveSensor } from './physics.js';
 import * as Points from './pointDefinitions.js';
 import { States, Units } from './unitsAndStates.js';
 
@@ -43,7 +43,7 @@ function updateSensors(points, tickCount) {
         ((points.outsideTemp.getValue() - returnTemp) * points.outsideDamper.getValue()) / 100;
     const supplyTemp =
         mixedTemp - 0.338 * points.coolingOutput.getValue() + 0.3 * points.heatingOutput.getValue();
-    moveSensor(points.outsideTemp, 84.6 + 1.2 * getWave(tickCount, 1800), 0.1);
+    moveOutsideTemp(points.outsideTemp, tickCount);
     moveSensor(points.mixedTemp, mixedTemp, 0.2);
     moveSensor(points.supplyTemp, supplyTemp + 0.4 * getWave(tickCount, 36), 0.3);
     moveSensor(points.zoneTemp, fanStatus ? supplyTemp + 17 : IDLE_ZONE_TEMP, 0.004);

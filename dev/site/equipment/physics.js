@@ -7,8 +7,8 @@ export function clampPercent(value) {
 }
 
 /** A sine wave of amplitude 1 that starts at 0, for sensor noise and slow load changes. */
-export function getWave(tickCount, periodTicks) {
-    return Math.sin((2 * Math.PI * tickCount) / periodTicks);
+export function getWave(time, period) {
+    return Math.sin((2 * Math.PI * time) / period);
 }
 
 /** Moves a sensor by the fraction `rate` of its distance to `target`: a first-order lag. */
@@ -26,4 +26,9 @@ export function moveActuator(point, targetPercent) {
     const percent = point.priorityArray[PROGRAM_PRIORITY - 1] ?? point.getValue();
     const nextPercent = percent + (clampPercent(targetPercent) - percent) * ACTUATOR_RATE;
     commandOutput(point, Math.round(nextPercent * 10) / 10);
+}
+
+/** Moves a controller's outside air sensor (°F) with the weather that the whole site shares. */
+export function moveOutsideTemp(point, tickCount) {
+    moveSensor(point, 84.6 + 1.2 * getWave(tickCount, 1800), 0.1);
 }

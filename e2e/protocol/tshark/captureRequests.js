@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { EventState } from '../../../constants/bacnetEvents.js';
 import { BACNET_PORT } from '../../../constants/bacnetProtocol.js';
 import { installAlarms } from '../../../dev/simulator/alarms/installAlarms.js';
@@ -8,19 +9,12 @@ import { PHONE_HOST, createSimulatedClient } from '../../../dev/simulator/create
 import { createNetwork } from '../../../dev/simulator/network/createNetwork.js';
 import { addSchedule } from '../../../dev/simulator/schedules/addSchedule.js';
 import { buildWeek } from '../../../dev/simulator/schedules/scheduleBuilders.js';
+import { createCountingHistory } from '../../../dev/simulator/trends/connectToTrendLog.js';
 import { installTrendLogs } from '../../../dev/simulator/trends/installTrendLogs.js';
-import { createSample } from '../../../dev/simulator/trends/createTrendLog.js';
 import { setViewFile } from '../../../dev/site/setViewFile.js';
 import { ahuPanelView } from '../../../dev/site/views/ahuPanelView.js';
 
-const MINUTE_MS = 60_000;
 const RECORD_COUNT = 600;
-
-function createHistory(wallClockMs) {
-    return Array.from({ length: RECORD_COUNT }, (_, index) =>
-        createSample('analog-input:1', wallClockMs - (RECORD_COUNT - 1 - index) * MINUTE_MS, 72),
-    );
-}
 
 /** Has one object of each kind. It is not the sample site, whose data may change freely. */
 function createCheckedDevice(options) {
@@ -43,8 +37,8 @@ function createCheckedDevice(options) {
             ref: 'trend-log:1',
             name: 'Log',
             pointRef: 'analog-input:1',
-            intervalMs: MINUTE_MS,
-            createHistory,
+            intervalMs: millisecondsInMinute,
+            createHistory: (wallClockMs) => createCountingHistory(RECORD_COUNT, wallClockMs),
         },
     ]);
     installAlarms(device, [

@@ -1,7 +1,7 @@
-import { Buffer } from 'buffer';
 import fc from 'fast-check';
 
 import { ErrorCode } from '../../../constants/errorCodes.js';
+import { formatHex, parseHex } from '../../../dev/hex.js';
 import { LogDatumKind } from './logRecord.js';
 import { decodeReadRangeAck, encodeReadRange, RangeKind } from './readRange.js';
 import { TagReader } from './TagReader.js';
@@ -66,7 +66,7 @@ const BACPYPES_TRUNCATED = {
 };
 
 function decodeHex(hex) {
-    return decodeReadRangeAck(new TagReader(Buffer.from(hex, 'hex')));
+    return decodeReadRangeAck(new TagReader(parseHex(hex)));
 }
 
 function listValues({ records }) {
@@ -82,7 +82,7 @@ test.each([
 ])('encodes a request by %s as recorded', (name, { request }, kind, reference, count) => {
     const payload = encodeReadRange(LOG_REF, { kind, reference, count });
 
-    expect(Buffer.from(payload).toString('hex')).toBe(request);
+    expect(formatHex(payload)).toBe(request);
 });
 
 test.each([
@@ -150,7 +150,7 @@ test('refuses a reply whose itemCount differs from its records', () => {
 });
 
 test('any corruption of a reply gives a value or MALFORMED_MESSAGE', () => {
-    const replyBytes = Buffer.from(BACPYPES_BY_POSITION.reply, 'hex');
+    const replyBytes = parseHex(BACPYPES_BY_POSITION.reply);
     const byteIndex = fc.nat(replyBytes.length - 1);
     const edits = fc.array(fc.tuple(byteIndex, fc.nat(255)), { maxLength: 4 });
     fc.assert(

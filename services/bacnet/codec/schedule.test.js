@@ -1,6 +1,6 @@
-import { Buffer } from 'buffer';
 import fc from 'fast-check';
 
+import { formatHex, parseHex } from '../../../dev/hex.js';
 import { decodeDay, decodeException, encodeDay, encodeException } from './schedule.js';
 import { decodeCalendarEntry } from './schedulePeriod.js';
 import { TagReader } from './TagReader.js';
@@ -16,13 +16,13 @@ const BACPYPES_EXCEPTIONS =
 const BACPYPES_DATE_LIST = '0c7f0c1906';
 
 function decodeAll(hex, decodeElement) {
-    return new TagReader(Uint8Array.from(Buffer.from(hex, 'hex'))).readList(decodeElement);
+    return new TagReader(parseHex(hex)).readList(decodeElement);
 }
 
 function encodeAll(elements, encodeElement, datatype = 'real') {
     const writer = new TagWriter();
     elements.forEach((element) => encodeElement(writer, element, datatype));
-    return Buffer.from(writer.toBytes()).toString('hex');
+    return formatHex(writer.toBytes());
 }
 
 function removeSources(model) {
@@ -105,15 +105,15 @@ test('rejects a day without its closing tag', () => {
 });
 
 describe('any valid encoding', () => {
-    const toHex = (octets) => Buffer.from(octets).toString('hex');
     const joinAll = (...parts) =>
         fc
             .tuple(...parts.map((part) => (typeof part === 'string' ? fc.constant(part) : part)))
             .map((texts) => texts.join(''));
     const joinMany = (part, maxLength) => fc.array(part, { maxLength }).map((all) => all.join(''));
-    const octets = (length) => fc.uint8Array({ minLength: length, maxLength: length }).map(toHex);
+    const octets = (length) =>
+        fc.uint8Array({ minLength: length, maxLength: length }).map(formatHex);
     const field = (min, max) =>
-        fc.oneof(fc.integer({ min, max }), fc.constant(0xff)).map((octet) => toHex([octet]));
+        fc.oneof(fc.integer({ min, max }), fc.constant(0xff)).map((octet) => formatHex([octet]));
 
     const value = fc.oneof(
         fc.constantFrom('00', '10', '11', '447fc00001', '4480000000', '7403004869', '750304005a'),

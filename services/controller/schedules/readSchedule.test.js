@@ -1,6 +1,5 @@
-import { Buffer } from 'buffer';
-
 import { PropertyId } from '../../../constants/bacnetProperties.js';
+import { parseHex } from '../../../dev/hex.js';
 import { createErrorReply } from '../../../dev/simulator/refusals.js';
 import { addCalendar } from '../../../dev/simulator/schedules/addCalendar.js';
 import { addSchedule } from '../../../dev/simulator/schedules/addSchedule.js';
@@ -98,7 +97,7 @@ test('lists the other schedules beside one that is garbled', async () => {
     const { client, device } = await connectToSchedule();
     addSchedule(device, { ref: 'schedule:2', name: 'Garbled' });
     device.setProperty('schedule:2', PropertyId.WEEKLY_SCHEDULE, {
-        getElements: () => Array(7).fill(Buffer.from('0e21010f', 'hex')),
+        getElements: () => Array(7).fill(parseHex('0e21010f')),
         encodeElement: (writer, bytes) => writer.writeRawBytes(bytes),
     });
     const schedules = await client.listSchedules();

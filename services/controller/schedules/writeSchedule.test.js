@@ -1,6 +1,5 @@
-import { Buffer } from 'buffer';
-
 import { PropertyId } from '../../../constants/bacnetProperties.js';
+import { formatHex, parseHex } from '../../../dev/hex.js';
 import { createErrorReply } from '../../../dev/simulator/refusals.js';
 import {
     buildEntries,
@@ -31,7 +30,7 @@ function appendException(schedule, exception = NEW_EXCEPTION) {
 }
 
 function listWrittenHex(device) {
-    return device.writes.map(({ valueBytes }) => Buffer.from(valueBytes).toString('hex'));
+    return device.writes.map(({ valueBytes }) => formatHex(valueBytes));
 }
 
 function listWrittenIndexes(device) {
@@ -80,7 +79,7 @@ describe('a successful save', () => {
 
     test('keeps a NULL entry and a wildcard time on another day', async () => {
         const tuesdayHex = '0eb40c00000000b40d00ffff44429000000f';
-        const entries = decodeDay(new TagReader(Buffer.from(tuesdayHex, 'hex')));
+        const entries = decodeDay(new TagReader(parseHex(tuesdayHex)));
         const weekly = buildWeek().with(1, { day: 1, entries });
         const { client, device, original } = await connectToSchedule({ weekly });
         await client.writeSchedule(setMonday(original, { '08:00': 72 }), original);
@@ -92,7 +91,7 @@ describe('a successful save', () => {
         ['the fourth Thursday of November', '0e2b0b04040f2eb40000000091002f3910'],
         ['a calendar reference', '1c018000012eb40000000091002f3910'],
     ])('keeps the bytes of %s', async (_, hex) => {
-        const exceptions = [decodeException(new TagReader(Buffer.from(hex, 'hex')))];
+        const exceptions = [decodeException(new TagReader(parseHex(hex)))];
         const { client, device, original } = await connectToSchedule({
             exceptions,
             datatype: 'enumerated',

@@ -1,12 +1,12 @@
 import { WILDCARD_INSTANCE } from '../../../constants/bacnetObjects.js';
 import { PropertyId } from '../../../constants/bacnetProperties.js';
+import { MS_PER_HUNDREDTH } from '../../../utils/wallClock.js';
 import { LoggingType } from '../../bacnet/codec/logRecord.js';
 import { getObjectInstance, getObjectTypeName } from '../../bacnet/codec/objectRef.js';
 import { readPropertyReference } from '../../bacnet/codec/propertyReference.js';
 import { readText } from '../device/readText.js';
 import { getPointType } from '../points/pointTypes.js';
 
-const MS_PER_HUNDREDTH = 10;
 const LOG_SOURCE_LENGTH_BYTES = 12;
 const LOG_PROPERTIES = [
     { propertyId: PropertyId.OBJECT_NAME, decode: readText },

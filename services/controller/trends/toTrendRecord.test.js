@@ -1,5 +1,4 @@
-import { Buffer } from 'buffer';
-
+import { parseHex } from '../../../dev/hex.js';
 import { readLogRecord } from '../../bacnet/codec/logRecord.js';
 import { TagReader } from '../../bacnet/codec/TagReader.js';
 import { toTrendRecord } from './toTrendRecord.js';
@@ -7,7 +6,7 @@ import { toTrendRecord } from './toTrendRecord.js';
 const TIMESTAMP = '0E A4 7F 01 0B 01 B4 08 00 00 00 0F';
 
 function decodeRecord(hex) {
-    const bytes = Buffer.from(hex.replaceAll(' ', ''), 'hex');
+    const bytes = parseHex(hex);
     return toTrendRecord(readLogRecord(new TagReader(bytes)), 7);
 }
 

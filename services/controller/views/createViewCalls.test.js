@@ -25,10 +25,7 @@ async function connect(fileBytes, options) {
         addFile(device, { ref: VIEW_FILE_REF, name: VIEW_FILE_NAME, getBytes: () => fileBytes });
     }
     connection = await connectToDevice(device);
-    const countReads = () =>
-        device.requests.filter(
-            ({ serviceChoice }) => serviceChoice === ConfirmedService.ATOMIC_READ_FILE,
-        ).length;
+    const countReads = () => device.countRequests(ConfirmedService.ATOMIC_READ_FILE);
     return { client: connection.client, device, countReads };
 }
 

@@ -5,7 +5,7 @@ import { getExistingObject } from './propertyAccess.js';
 const STREAM_ACCESS_TAG = 0;
 const RECORD_ACCESS_TAG = 1;
 
-export function atomicReadFile(device, { reader }) {
+export function answerAtomicReadFile(device, { reader }) {
     const file = getExistingObject(device, reader.readObjectRef());
     if (file.getBytes === undefined) {
         throw createErrorReply('services', 'inconsistent-object-type');

@@ -3,11 +3,11 @@ import { ConfirmedService } from '../../../constants/bacnetProtocol.js';
 import { TagReader } from '../../../services/bacnet/codec/TagReader.js';
 import { LOGIN_OBJECT_REF } from '../../../services/controller/login/loginObject.js';
 import { assertEndOfRequest, createErrorReply, createRejectReply } from '../refusals.js';
-import { getExistingProperty, readPropertyReference } from './propertyAccess.js';
+import { getExistingProperty, readPropertyAndIndex } from './propertyAccess.js';
 
-export function writeProperty(device, { reader, source }) {
+export function answerWriteProperty(device, { reader, source }) {
     const ref = reader.readObjectRef(0);
-    const { propertyId, arrayIndex } = readPropertyReference(reader, 1);
+    const { propertyId, arrayIndex } = readPropertyAndIndex(reader, 1);
     const valueBytes = reader.readEnclosedBytes(3);
     const priority = reader.hasContextTag(4) ? reader.readUnsigned(4) : undefined;
     assertEndOfRequest(reader);

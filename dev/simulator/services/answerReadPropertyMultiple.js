@@ -4,9 +4,9 @@ import { DevicePropertyId } from '../objects/properties.js';
 import { Refusal, assertEndOfRequest, createRejectReply } from '../refusals.js';
 import {
     encodePropertyValue,
-    readPropertyReference,
+    readPropertyAndIndex,
     resolveWildcardRef,
-    writePropertyReference,
+    writePropertyAndIndex,
 } from './propertyAccess.js';
 
 const PROPERTY_GROUP_FILTERS = {
@@ -17,7 +17,7 @@ const PROPERTY_GROUP_FILTERS = {
 
 function readSpecification(reader) {
     const ref = reader.readObjectRef(0);
-    return { ref, references: reader.readList(() => readPropertyReference(reader, 0), 1) };
+    return { ref, references: reader.readList(() => readPropertyAndIndex(reader, 0), 1) };
 }
 
 /** Replaces ALL, REQUIRED or OPTIONAL with its properties, which never include Property_List. */
@@ -36,7 +36,7 @@ function expandReference(device, ref, reference) {
 }
 
 function writeResult(writer, device, ref, reference, source) {
-    writePropertyReference(writer, reference, 2);
+    writePropertyAndIndex(writer, reference, 2);
     try {
         writer.writeEnclosedBytes(encodePropertyValue(device, ref, reference, source), 4);
     } catch (thrown) {
@@ -48,7 +48,7 @@ function writeResult(writer, device, ref, reference, source) {
     }
 }
 
-export function readPropertyMultiple(device, { reader, source }) {
+export function answerReadPropertyMultiple(device, { reader, source }) {
     const specifications = reader.readList(readSpecification);
     assertEndOfRequest(reader);
     if (

@@ -2,18 +2,18 @@ import { TagWriter } from '../../../services/bacnet/codec/TagWriter.js';
 import { assertEndOfRequest } from '../refusals.js';
 import {
     encodePropertyValue,
-    readPropertyReference,
+    readPropertyAndIndex,
     resolveWildcardRef,
-    writePropertyReference,
+    writePropertyAndIndex,
 } from './propertyAccess.js';
 
-export function readProperty(device, { reader, source }) {
+export function answerReadProperty(device, { reader, source }) {
     const ref = resolveWildcardRef(device, reader.readObjectRef(0));
-    const reference = readPropertyReference(reader, 1);
+    const reference = readPropertyAndIndex(reader, 1);
     assertEndOfRequest(reader);
 
     const writer = new TagWriter().writeObjectRef(ref, 0);
-    writePropertyReference(writer, reference, 1);
+    writePropertyAndIndex(writer, reference, 1);
     return writer
         .writeEnclosedBytes(encodePropertyValue(device, ref, reference, source), 3)
         .toBytes();

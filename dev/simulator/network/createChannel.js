@@ -12,10 +12,10 @@ const PERFECT_CONDITIONS = {
 };
 
 /**
- * Models an unreliable link. `transmit(deliver)` calls `deliver` zero, one or two times, always
+ * Models an unreliable channel. `transmit(deliver)` calls `deliver` zero, one or two times, always
  * asynchronously. Without delay it uses a microtask, so a test need not advance its fake timers.
  */
-export function createLink({ seed = 1, ...initialConditions } = {}) {
+export function createChannel({ seed = 1, ...initialConditions } = {}) {
     const getRandom = createRandom(seed);
     const conditions = { ...PERFECT_CONDITIONS, ...initialConditions };
     const timers = new Set();
