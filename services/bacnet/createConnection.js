@@ -22,6 +22,8 @@ const MIN_APDU_LENGTH = 50;
 const REQUEST_HEADER_LENGTH = 4;
 const SEGMENT_HEADER_LENGTH = 5;
 const OBJECT_IDENTIFIER_LENGTH = 5;
+/** The reply for this many Object_List entries, read by index, is 450 bytes. */
+const OBJECT_READ_AHEAD = { count: 40, minApduLength: 480 };
 const OBJECT_LIMIT = { subject: 'objects', limit: 20_000 };
 
 /**
@@ -138,6 +140,10 @@ export function createConnection({ link, invokeIds }, address) {
                         decodeElement: (reader) => reader.readObjectRef(),
                         elementLength: OBJECT_IDENTIFIER_LENGTH,
                         elementLimit: OBJECT_LIMIT,
+                        readAheadCount:
+                            connection.maxApduLength >= OBJECT_READ_AHEAD.minApduLength
+                                ? OBJECT_READ_AHEAD.count
+                                : 0,
                         onProgress,
                         signal,
                     },

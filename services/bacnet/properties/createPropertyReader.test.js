@@ -131,5 +131,31 @@ test('refuses a device with too many objects without reading them by index', asy
         code: ErrorCode.LIMIT_EXCEEDED,
         details: { subject: 'objects', limit: 20_000 },
     });
-    expect(device.requests).toHaveLength(2);
+    // The identity, the length, and the entries that are read beside the length.
+    expect(device.requests).toHaveLength(3);
+});
+
+test.each([3, 39, 40, 200])(
+    'lists %i points of a device without segmentation',
+    async (pointCount) => {
+        device = createGeneratedDevice({
+            pointCount,
+            options: { maxApduLength: 480, segmentation: 'none' },
+        });
+        await bench.connect(device);
+
+        await expectEveryPoint();
+    },
+);
+
+test('lists every point when the device refuses a read past the end of Object_List', async () => {
+    device = createGeneratedDevice({
+        pointCount: 5,
+        options: { segmentation: 'none', failsBatchOnError: true },
+    });
+    await bench.connect(device);
+
+    await expectEveryPoint();
+
+    expect(getFallbacks()).toEqual([]);
 });

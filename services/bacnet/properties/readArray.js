@@ -2,10 +2,12 @@ import { Fallback } from '../../../constants/bacnetFallbacks.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
 import { hasDeviceReason, isTransientFailure, isUnknownObject } from '../codec/deviceErrors.js';
+import { isRefusal } from './createPropertyReader.js';
 
 const DEFAULT_LIMIT = { subject: 'entries in one list', limit: 20_000 };
 /** The Complex-ACK header, the object and property identifiers, and the tags around the value. */
 const READ_PROPERTY_ACK_OVERHEAD = 13;
+const READ_AHEAD_TIMEOUT_MS = 2000;
 
 function assertWithinLimit(ref, propertyId, elementCount, { subject, limit }) {
     if (elementCount > limit) {
@@ -25,6 +27,8 @@ function assertWithinLimit(ref, propertyId, elementCount, { subject, limit }) {
  * @param {(reader: TagReader) => unknown} [options.decodeElement] Consumes one element.
  * @param {number} [options.elementLength] Expected size of one encoded element in bytes.
  * @param {number} [options.knownLength] That many elements are read by index at once.
+ * @param {number} [options.readAheadCount] That many elements are read beside index 0, where the
+ *     whole array is not. It saves a round trip.
  * @param {{subject: string, limit: number}} [options.elementLimit] Details of LIMIT_EXCEEDED.
  * @param {(progress: {loadedCount: number, totalCount: number}) => void} [options.onProgress]
  * @returns {Promise<unknown[]>} Rejects with the device's error when the property is absent.
@@ -34,6 +38,7 @@ export async function readArray(connection, ref, propertyId, options = {}) {
         decodeElement = (reader) => reader.readAnyValue(),
         elementLength,
         knownLength,
+        readAheadCount = 0,
         elementLimit = DEFAULT_LIMIT,
         onProgress,
         signal,
@@ -64,14 +69,36 @@ export async function readArray(connection, ref, propertyId, options = {}) {
         }
     }
 
-    async function readByIndex(firstElements, totalCount) {
-        const reads = Array.from({ length: totalCount - firstElements.length }, (_, offset) => ({
+    function createIndexReads(skippedCount, lastIndex) {
+        return Array.from({ length: lastIndex - skippedCount }, (_, offset) => ({
             ref,
             propertyId,
-            arrayIndex: firstElements.length + offset + 1,
+            arrayIndex: skippedCount + offset + 1,
             decode: decodeElement,
             valueLength: elementLength,
         }));
+    }
+
+    /** Returns the elements before the first that fails. The array may be shorter than the read. */
+    async function readAhead() {
+        try {
+            const results = await connection.readBatch(createIndexReads(0, readAheadCount), {
+                ...requestOptions,
+                timeoutMs: READ_AHEAD_TIMEOUT_MS,
+            });
+            const failureIndex = results.findIndex((result) => result.error);
+            const leadingResults = failureIndex === -1 ? results : results.slice(0, failureIndex);
+            return leadingResults.map((result) => result.value);
+        } catch (error) {
+            if (!isRefusal(error) && error.code !== ErrorCode.TIMEOUT) {
+                throw error;
+            }
+            return [];
+        }
+    }
+
+    async function readByIndex(firstElements, totalCount) {
+        const reads = createIndexReads(firstElements.length, totalCount);
         let loadedCount = firstElements.length;
         const results = await connection.readProperties(reads, {
             ...requestOptions,
@@ -97,13 +124,17 @@ export async function readArray(connection, ref, propertyId, options = {}) {
 
     // With segmentation the whole array is likely to arrive, so it does not wait for the length.
     const isBatchingUsed = !connection.hasFallback(Fallback.SINGLE_READS);
+    const isConcurrent = connection.getStatus().maxInFlight > 1;
     const isWholeReadFirst =
         connection.maxReplyLength > connection.maxUnsegmentedReplyLength &&
         !connection.hasFallback(Fallback.ARRAYS_BY_INDEX) &&
-        connection.getStatus().maxInFlight > 1;
-    const [length, earlyWhole] = await Promise.all([
+        isConcurrent;
+    const isReadingAhead =
+        readAheadCount > 0 && isBatchingUsed && isConcurrent && !isWholeReadFirst;
+    const [length, earlyWhole, earlyElements] = await Promise.all([
         readLength(),
         isWholeReadFirst ? readWhole(isBatchingUsed) : null,
+        isReadingAhead ? readAhead() : [],
     ]);
     if (
         isUnknownObject(length.error) ||
@@ -127,9 +158,9 @@ export async function readArray(connection, ref, propertyId, options = {}) {
     const wholeLimit = connection.hasFallback(Fallback.ARRAYS_BY_INDEX)
         ? connection.maxUnsegmentedReplyLength
         : connection.maxReplyLength;
-    const isWholeWorthReading = totalCount > 0 && wholeLength <= wholeLimit;
+    const isWholeWorthReading = totalCount > earlyElements.length && wholeLength <= wholeLimit;
     const whole = earlyWhole ?? (isWholeWorthReading ? await readWhole(isBatchingUsed) : null);
-    const elements = whole?.value ?? [];
+    const elements = whole?.value ?? earlyElements.slice(0, totalCount);
     if (elements.length >= totalCount) {
         assertWithinLimit(ref, propertyId, elements.length, elementLimit);
         return elements;

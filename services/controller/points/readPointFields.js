@@ -8,6 +8,8 @@ import { readText } from '../device/readText.js';
 
 /** Sixteen NULLs, with room for three of them to be Reals. */
 const PRIORITY_ARRAY_LENGTH = 28;
+/** The value of a binary or multi-state point. */
+const STATE_VALUE_LENGTH = 2;
 /** Property errors of devices that give an array only by index. */
 const WHOLE_ARRAY_REASONS = ['invalid-array-index', 'read-access-denied', 'value-too-long'];
 
@@ -92,6 +94,11 @@ async function completeArray(connection, record, fieldName, expectedLength, opti
     }
 }
 
+function getValueLength(ref, fieldName) {
+    const isStateValue = fieldName === 'value' && !ref.startsWith('analog-');
+    return isStateValue ? STATE_VALUE_LENGTH : FIELDS[fieldName].valueLength;
+}
+
 /**
  * Reads the named fields of each point, in shared batches.
  *
@@ -102,8 +109,8 @@ async function completeArray(connection, record, fieldName, expectedLength, opti
 export async function readPointFields(connection, requests, { onRecords, ...options }) {
     const reads = requests.flatMap(({ ref, fieldNames }) =>
         fieldNames.map((fieldName) => {
-            const { propertyId, decode, valueLength } = FIELDS[fieldName];
-            return { ref, propertyId, decode, valueLength };
+            const { propertyId, decode } = FIELDS[fieldName];
+            return { ref, propertyId, decode, valueLength: getValueLength(ref, fieldName) };
         }),
     );
     const records = [];
