@@ -36,17 +36,24 @@ export function createLivePoints({ pointCache, preferencesStore, reportError }) 
         let isReading = false;
         let isSubscribed = false;
 
-        async function pollPoints() {
-            const revision = pointCache.getRevision();
-            const points = await client.readPoints(refs, { signal });
-            if (signal.aborted) {
-                return;
-            }
-            // An unanswered point keeps its last value, which then becomes stale.
+        /** An unanswered point keeps its last value, which then becomes stale. */
+        function storeAnswered(points, revision) {
             const answered = points.filter(
                 ({ errorCode }) => !isNoAnswerError({ code: errorCode }),
             );
-            pointCache.storePoints(answered, revision);
+            if (answered.length > 0) {
+                pointCache.storePoints(answered, revision);
+            }
+        }
+
+        async function pollPoints() {
+            const revision = pointCache.getRevision();
+            const onNewPoints = (newPoints) => storeAnswered(newPoints, revision);
+            const points = await client.readPoints(refs, { signal, onNewPoints });
+            if (signal.aborted) {
+                return;
+            }
+            storeAnswered(points, revision);
             if (!isSubscribed) {
                 isSubscribed = true;
                 subscribeToChanges(client, refs, signal);

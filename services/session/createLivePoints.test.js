@@ -39,6 +39,21 @@ test('a poll is one store update, in which an unchanged point keeps its object',
     expect(app.getPoint(DEADBAND)).toBe(deadband);
 });
 
+test('the first read of a long page shows each batch as it arrives', async () => {
+    const app = await startConnectedApp();
+    const refs = app
+        .getDevice()
+        .listPoints()
+        .map(({ ref }) => ref);
+    const listener = jest.fn();
+    app.stores.points.subscribe(listener);
+    app.session.watchPoints(refs);
+    await app.advanceTime();
+    const [{ pointsByRef: firstPoints }] = listener.mock.calls[0];
+    expect(Object.keys(firstPoints).length).toBeLessThan(refs.length);
+    expect(firstPoints[refs[0]]).toEqual(app.getPoint(refs[0]));
+});
+
 test('a value is stale 15 s after its last read, whatever the refresh interval', async () => {
     const app = await startWatching([DEADBAND]);
     await app.stores.preferences.getState().updatePreferences({ refreshSec: 30 });

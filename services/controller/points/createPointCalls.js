@@ -13,7 +13,10 @@ export function createPointCalls(getDevice) {
          */
         listPoints: async (options) => getDevice().pointReader.listPoints(options),
 
-        /** Resolves with a Point for each ref. One that cannot be read has an `errorCode`. */
+        /**
+         * Resolves with a Point for each ref. One that cannot be read has an `errorCode`.
+         * `onNewPoints(points)` gets those read for the first time, as each batch arrives.
+         */
         readPoints: async (refs, options) => getDevice().pointReader.readPoints(refs, options),
 
         /** Like readPoints, with nothing cached. `onProgress` gets `{ loadedCount, totalCount }`. */

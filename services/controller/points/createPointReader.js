@@ -36,6 +36,15 @@ function isHeld(statusFlags, priorityArray) {
     );
 }
 
+/** A record with state texts is excluded, because they may still need a read by index. */
+function isSelfContained({ fields }) {
+    return Boolean(fields.name) && !fields.stateTexts;
+}
+
+function toPoint(record) {
+    return applyReading(createPoint(record.ref, record.fields), record);
+}
+
 /** Returns an `onRecords` callback that reports `{ loadedCount, totalCount }`. */
 function countRecords(totalCount, onProgress) {
     let loadedCount = 0;
@@ -102,8 +111,11 @@ export function createPointReader(connection) {
         return readPointFields(connection, requests, { onRecords, ...options });
     }
 
-    async function readPoints(refs, options) {
-        const records = await readRecords(refs, listRefreshFields, options);
+    async function readPoints(refs, { onNewPoints, ...options } = {}) {
+        const records = await readRecords(refs, listRefreshFields, {
+            ...options,
+            onRecords: (batch) => onNewPoints?.(batch.filter(isSelfContained).map(toPoint)),
+        });
         const points = new Map(records.map((record) => [record.ref, storeRecord(record).point]));
         const restoredRefs = records
             .filter(({ fields }) => !fields.statusFlags && !fields.value.error)
@@ -197,9 +209,7 @@ export function createPointReader(connection) {
             await readRecords(refs, listFields, {
                 signal,
                 onRecords(records) {
-                    const newPoints = records.map((record) =>
-                        applyReading(createPoint(record.ref, record.fields), record),
-                    );
+                    const newPoints = records.map(toPoint);
                     newPoints.forEach((point) => points.push(point));
                     onProgress?.({
                         points: newPoints,
