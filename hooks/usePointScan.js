@@ -2,6 +2,7 @@ import { useRef } from 'react';
 
 import { createLinkedAbortController } from '../utils/abortSignals.js';
 import { indexPoints } from '../utils/search.js';
+import { throttleProgress } from '../utils/throttleProgress.js';
 import { useControllerQuery } from './useControllerQuery.js';
 
 /**
@@ -16,22 +17,29 @@ export function usePointScan() {
         scanRef.current = scan;
         let partialData = { entries: [], totalCount: 0, isComplete: false };
 
+        // A refresh keeps the complete list on screen until it has a new one.
+        const showPartialData = () =>
+            setData((shownData) => (shownData?.isComplete ? shownData : partialData));
+        const showProgress = throttleProgress(showPartialData);
+
         function addBatch({ points, totalCount }) {
             partialData = {
                 entries: partialData.entries.concat(indexPoints(points)),
                 totalCount,
                 isComplete: false,
             };
-            // A refresh keeps the complete list on screen until it has a new one.
-            setData((shownData) => (shownData?.isComplete ? shownData : partialData));
+            showProgress();
         }
 
         try {
-            const points = await client.listPoints({ onProgress: addBatch, signal: scan.signal });
-            return { entries: indexPoints(points), totalCount: points.length, isComplete: true };
+            await client.listPoints({ onProgress: addBatch, signal: scan.signal });
+            return { ...partialData, isComplete: true };
         } catch (error) {
             if (scan.signal.aborted) {
                 return partialData;
+            }
+            if (partialData.entries.length > 0) {
+                showPartialData();
             }
             throw error;
         }

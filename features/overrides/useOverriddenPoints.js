@@ -6,6 +6,7 @@ import { useOwnOverrides } from '../../hooks/useOwnOverrides.js';
 import { usePreferencesStore, useServices, useSessionStore } from '../../hooks/useStores.js';
 import { isOwnSlot } from '../../services/session/commandRules.js';
 import { AUDIT_LOG_DOCUMENT } from '../../services/storage/documents.js';
+import { throttleProgress } from '../../utils/throttleProgress.js';
 import { listOverriddenPoints, mergeLatestPoints } from './overrideRules.js';
 
 /**
@@ -21,8 +22,9 @@ export function useOverriddenPoints() {
     const [scanFraction, setScanFraction] = useState(0);
 
     const scan = useControllerQuery((client, { signal }) => {
-        const onProgress = ({ loadedCount, totalCount }) =>
-            setScanFraction(loadedCount / Math.max(totalCount, 1));
+        const onProgress = throttleProgress(({ loadedCount, totalCount }) =>
+            setScanFraction(loadedCount / Math.max(totalCount, 1)),
+        );
         return client.listHeldPoints({ onProgress, signal });
     });
     const update = useControllerQuery(async (client, { signal }) => {

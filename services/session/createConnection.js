@@ -1,5 +1,6 @@
 import { ErrorCode } from '../../constants/errorCodes.js';
 import { createLinkedAbortController, throwIfAborted } from '../../utils/abortSignals.js';
+import { throttleProgress } from '../../utils/throttleProgress.js';
 import { createLogin } from './createLogin.js';
 import { runHeartbeat, waitForReconnection } from './heartbeat.js';
 import { assertControllerIdentity, getIdentityMismatch } from './identity.js';
@@ -123,7 +124,9 @@ export function createConnection(dependencies, { controller, skipNetworkCheck })
             return;
         }
 
-        const onProgress = (fraction) => dispatch({ type: 'viewProgressed', fraction });
+        const onProgress = throttleProgress((fraction) =>
+            dispatch({ type: 'viewProgressed', fraction }),
+        );
         onProgress(0);
         const views = await loadViews(
             { ...dependencies, controllerId: controller.id },

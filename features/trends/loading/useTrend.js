@@ -2,11 +2,9 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { useControllerClock } from '../../../hooks/useControllerClock.js';
 import { useRepeatedQuery } from '../../../hooks/useRepeatedQuery.js';
+import { throttleProgress } from '../../../utils/throttleProgress.js';
 import { createRange, UPDATE_INTERVAL_MS } from '../trendRanges.js';
 import { readNewestRecords, readOlderRecords } from './readTrendPages.js';
-
-/** A fast controller sends pages more often than a phone should redraw the chart. */
-const MIN_REDRAW_INTERVAL_MS = 200;
 
 /** Reads the last `durationMs` of a log, shows it page by page, and keeps it up to date. */
 export function useTrend(ref, durationMs) {
@@ -19,12 +17,9 @@ export function useTrend(ref, durationMs) {
             data,
             createRange(getWallClockMs(), durationMs),
         );
-        let drawnAt = -Infinity;
+        const showProgress = throttleProgress(setData);
         while (!trend.isComplete) {
-            if (Date.now() - drawnAt >= MIN_REDRAW_INTERVAL_MS) {
-                drawnAt = Date.now();
-                setData(trend);
-            }
+            showProgress(trend);
             trend = await readOlderRecords(source, trend);
         }
         return trend;
