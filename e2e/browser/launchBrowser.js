@@ -20,9 +20,9 @@ function findChromium() {
     return executablePath;
 }
 
-export function launchBrowser() {
+export function launchBrowser(extraArguments = []) {
     return chromium.launch({
         executablePath: findChromium(),
-        args: ['--disable-gpu', '--disable-quic'],
+        args: ['--disable-gpu', '--disable-quic', ...extraArguments],
     });
 }

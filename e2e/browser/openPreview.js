@@ -33,7 +33,7 @@ function serveBuildFile(route) {
  */
 export async function openPreview(
     browser,
-    { viewport = VIEWPORTS.phone, deviceScaleFactor, options },
+    { viewport = VIEWPORTS.phone, deviceScaleFactor, options, hasFakeClock = true },
 ) {
     const { insets, ...size } = viewport;
     const page = await browser.newPage({
@@ -54,7 +54,9 @@ export async function openPreview(
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.route('**/*', serveBuildFile);
-    await page.clock.install({ time: START_TIME });
+    if (hasFakeClock) {
+        await page.clock.install({ time: START_TIME });
+    }
     await page.addInitScript(
         (plenumOptions) => Object.assign(globalThis, { plenumOptions }),
         options,
