@@ -102,8 +102,8 @@ const styles = StyleSheet.create({
         marginHorizontal: spacing.md,
         pointerEvents: 'none',
     },
-    tick: { width: 1, height: 4, backgroundColor: colors.strongBorder },
-    majorTick: { height: 8, backgroundColor: colors.mutedText },
+    tick: { width: 1, height: spacing.xs, backgroundColor: colors.strongBorder },
+    majorTick: { height: spacing.sm, backgroundColor: colors.mutedText },
     scale: { flexDirection: 'row', gap: spacing.sm },
     note: { flex: 1 },
 });

@@ -3,11 +3,11 @@ import { StyleSheet, Text } from 'react-native';
 import { tones, typography } from '../constants/theme.js';
 
 const MAX_FONT_SCALE = 2;
-const MAX_SCALED_FONT_SIZE = 44;
+const MAX_SCALED_FONT_SIZE_PT = 44;
 
 /** Body text doubles with the system setting; text that is already large grows less. */
 export function getMaxFontScale(variant) {
-    const scale = MAX_SCALED_FONT_SIZE / typography[variant].fontSize;
+    const scale = MAX_SCALED_FONT_SIZE_PT / typography[variant].fontSize;
     return Math.min(MAX_FONT_SCALE, Math.max(1, scale));
 }
 

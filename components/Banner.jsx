@@ -5,6 +5,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import AppText from './AppText';
 import Icon from './Icon';
 
+const ICON_SIZE_PT = 20;
 const DEFAULT_ICONS = {
     normal: 'check-circle-outline',
     warning: 'alert-outline',
@@ -23,7 +24,7 @@ export default function Banner({
     useAnnouncement([title, message].filter(Boolean).join('. '));
     return (
         <View style={[styles.banner, getTintStyle(tone), style]}>
-            <Icon name={icon} tone={tone} size={20} />
+            <Icon name={icon} tone={tone} size={ICON_SIZE_PT} />
             <View style={styles.content}>
                 <View role="alert" aria-live="polite" accessible>
                     {Boolean(title) && (

@@ -5,13 +5,19 @@ import { LOGO_PATH, LOGO_STROKE_WIDTH, LOGO_VIEW_BOX } from '../constants/logo.j
 import { colors, gradients, radii, shadows } from '../constants/theme.js';
 import GradientFill from './GradientFill';
 
+const LOGO_SIZE_RATIO = 0.54;
+
 /** Plenum's mark on the brand gradient. */
 export default function BrandDisc({ size }) {
     return (
         <View style={[styles.disc, { width: size, height: size }]} aria-hidden>
             <GradientFill colors={gradients.brand} borderRadius={radii.pill} />
             <View>
-                <Svg width={size * 0.54} height={size * 0.54} viewBox={LOGO_VIEW_BOX}>
+                <Svg
+                    width={size * LOGO_SIZE_RATIO}
+                    height={size * LOGO_SIZE_RATIO}
+                    viewBox={LOGO_VIEW_BOX}
+                >
                     <Path
                         d={LOGO_PATH}
                         fill="none"

@@ -50,7 +50,7 @@ export default function Button({
             )}
             {isBusy && <ActivityIndicator color={color} aria-hidden />}
             {icon && !isBusy && (
-                <Icon name={icon} color={color} size={isCompact ? 18 : sizes.icon} />
+                <Icon name={icon} color={color} size={isCompact ? sizes.compactIcon : sizes.icon} />
             )}
             <AppText
                 variant={isCompact ? 'captionStrong' : 'bodyStrong'}

@@ -5,6 +5,8 @@ import { useServices } from '../hooks/useStores.js';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
+const MAX_WIDTH_PT = 280;
+
 /** A selectable pill. `role` is tab, radio or checkbox. */
 export default function Chip({
     label,
@@ -54,11 +56,11 @@ const styles = StyleSheet.create({
     chip: {
         minHeight: sizes.touchTarget,
         minWidth: sizes.touchTarget,
-        maxWidth: 280,
+        maxWidth: MAX_WIDTH_PT,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        gap: 6,
+        gap: spacing.tight,
         paddingHorizontal: spacing.md,
         borderRadius: radii.pill,
         borderWidth: 1,

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../constants/theme.js';
 import Chip from './Chip';
 
-const PREVIOUS_CHIP_VISIBLE_WIDTH = 120;
+const PREVIOUS_CHIP_VISIBLE_WIDTH_PT = 120;
 
 /**
  * One choice from `options` ({ value, label, count? }). It scrolls sideways under the screen's
@@ -16,7 +16,7 @@ export default function ChipRow({ options, value, onChange }) {
 
     const scrollToSelection = useCallback(() => {
         const offset = offsetsByValue.current.get(value) ?? 0;
-        scrollViewRef.current.scrollTo({ x: Math.max(0, offset - PREVIOUS_CHIP_VISIBLE_WIDTH) });
+        scrollViewRef.current.scrollTo({ x: Math.max(0, offset - PREVIOUS_CHIP_VISIBLE_WIDTH_PT) });
     }, [value]);
     useEffect(scrollToSelection, [scrollToSelection]);
 

@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { radii, spacing, tones } from '../constants/theme.js';
 import { useController, useIsConnected, useSessionStore } from '../hooks/useStores.js';
-import AppText from './AppText';
+import StatusLabel from './StatusLabel';
 
 function getStatus({ isConnected, canWrite, state, hasIdentityMismatch }) {
     if (isConnected) {
@@ -32,27 +31,14 @@ export default function ConnectionStatus({ showsName = false }) {
         text = isConnected && canWrite ? controller?.name : `${controller?.name} · ${exception}`;
     }
     return (
-        <View
-            accessible
-            aria-label={showsName ? `${controller?.name}, ${label}` : label}
-            style={styles.status}
-        >
-            <View style={[styles.dot, { backgroundColor: tones[tone] }]} />
-            <AppText
-                variant="caption"
-                tone="neutral"
+        <View accessible aria-label={showsName ? `${controller?.name}, ${label}` : label}>
+            <StatusLabel
+                tone={tone}
+                label={text}
+                isPlain
                 numberOfLines={1}
                 ellipsizeMode="middle"
-                style={styles.label}
-            >
-                {text}
-            </AppText>
+            />
         </View>
     );
 }
-
-const styles = StyleSheet.create({
-    status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    dot: { width: 8, height: 8, borderRadius: radii.pill },
-    label: { flexShrink: 1 },
-});

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '../constants/theme.js';
+import { colors, MAX_CONSTRAINED_FONT_SCALE, radii, spacing } from '../constants/theme.js';
 import AppText from './AppText';
 
 const MAX_SHOWN_COUNT = 99;
-const BADGE_HEIGHT = 20;
-const CHARACTER_WIDTH = 7;
+const BADGE_HEIGHT_PT = 20;
+const CHARACTER_WIDTH_PT = 7;
 
 /** A count on the top right corner of its parent. The parent's label states the count. */
 export default function CountBadge({ count, style }) {
@@ -14,12 +14,12 @@ export default function CountBadge({ count, style }) {
     }
     const label = count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
     // An absolute child grows no wider than its parent, which may be a small icon.
-    const minWidth = BADGE_HEIGHT + (label.length - 1) * CHARACTER_WIDTH;
+    const minWidth = BADGE_HEIGHT_PT + (label.length - 1) * CHARACTER_WIDTH_PT;
     return (
         <View style={[styles.badge, { minWidth }, style]} aria-hidden>
             <AppText
                 variant="micro"
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
                 numberOfLines={1}
                 style={styles.count}
             >
@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
         position: 'absolute',
         top: -spacing.xs,
         right: -spacing.xs,
-        height: BADGE_HEIGHT,
+        height: BADGE_HEIGHT_PT,
         paddingHorizontal: spacing.xs,
         alignItems: 'center',
         justifyContent: 'center',

@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme.js';
 import { useIsTablet } from '../hooks/useIsTablet.js';
 
+const MIN_LIST_WIDTH_PT = 220;
+const MAX_LIST_WIDTH_PT = 360;
+
 /**
  * `list` beside `detail` on a tablet; `list` alone on a phone, where a row opens a route. When a
  * tablet's window narrows, a `detail` that `hasDraft` stays mounted, and takes the list's position.
@@ -21,6 +24,11 @@ export default function ListDetail({ list, detail, hasDraft = false }) {
 
 const styles = StyleSheet.create({
     panes: { flex: 1, flexDirection: 'row', gap: spacing.lg },
-    sideList: { width: '34%', minWidth: 220, maxWidth: 360, gap: spacing.md },
+    sideList: {
+        width: '34%',
+        minWidth: MIN_LIST_WIDTH_PT,
+        maxWidth: MAX_LIST_WIDTH_PT,
+        gap: spacing.md,
+    },
     mainPane: { flex: 1, gap: spacing.md },
 });

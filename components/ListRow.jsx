@@ -23,7 +23,12 @@ export default function ListRow({
         <>
             {icon && (
                 <View>
-                    <IconDisc icon={icon} tone={tone} size={40} isHighlighted={isSelected} />
+                    <IconDisc
+                        icon={icon}
+                        tone={tone}
+                        size={sizes.rowDisc}
+                        isHighlighted={isSelected}
+                    />
                     <CountBadge count={badgeCount} />
                 </View>
             )}

@@ -4,6 +4,8 @@ import { colors, sizes, spacing } from '../constants/theme.js';
 import AppText from './AppText';
 import IconDisc from './IconDisc';
 
+const DISC_SIZE_PT = 72;
+
 /** The loading, empty or error state of a screen. `children` are the next actions. */
 export default function Placeholder({
     isLoading = false,
@@ -18,7 +20,7 @@ export default function Placeholder({
             {isLoading ? (
                 <ActivityIndicator size="large" color={colors.accentText} aria-hidden />
             ) : (
-                <IconDisc icon={icon} tone={tone} size={72} />
+                <IconDisc icon={icon} tone={tone} size={DISC_SIZE_PT} />
             )}
             <View style={styles.text} aria-live="polite">
                 <AppText variant={isLoading ? 'headline' : 'title'} role="heading" isCentered>

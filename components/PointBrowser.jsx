@@ -18,7 +18,6 @@ import SearchField from './SearchField';
 import SectionLabel from './SectionLabel';
 import VirtualList from './VirtualList';
 
-const AGE_REFRESH_MS = 1000;
 // Rows that only scroll past are not polled.
 const VIEWABILITY = { itemVisiblePercentThreshold: 1, minimumViewTime: 300 };
 
@@ -52,7 +51,7 @@ function EmptyList({ scan, filterQuery }) {
 export default function PointBrowser({ isMatch, filterQuery, onOpenPoint, children }) {
     const scan = usePointScan();
     const isConnected = useIsConnected();
-    const nowMs = useCurrentTime(AGE_REFRESH_MS);
+    const nowMs = useCurrentTime();
     const [query, setQuery] = useState('');
     const [visibleRefs, setVisibleRefs] = useState([]);
     useLivePoints(visibleRefs);

@@ -9,6 +9,7 @@ import { listPointStatuses } from '../utils/pointStatus.js';
 import AppText from './AppText';
 import Card from './Card';
 import Icon from './Icon';
+import StatusLabel from './StatusLabel';
 
 /** A listed point, with its live value once it has one. `isListedValueStale` applies until then. */
 function PointRow({ listedPoint, isListedValueStale, onOpen }) {
@@ -41,17 +42,8 @@ function PointRow({ listedPoint, isListedValueStale, onOpen }) {
                 <AppText variant="caption" tone="muted">
                     {point.ref}
                 </AppText>
-                {statuses.map((status) => (
-                    <View key={status.id} style={styles.status}>
-                        <Icon name={status.icon} tone={status.tone} size={sizes.smallIcon} />
-                        <AppText
-                            variant="captionStrong"
-                            tone={status.tone}
-                            style={styles.statusLabel}
-                        >
-                            {status.label}
-                        </AppText>
-                    </View>
+                {statuses.map(({ id, ...status }) => (
+                    <StatusLabel key={id} {...status} style={styles.status} />
                 ))}
             </View>
             {isStale && <Icon name="clock-outline" tone="muted" size={sizes.smallIcon} />}
@@ -76,7 +68,6 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.md,
     },
     names: { flex: 1 },
-    status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xs },
-    statusLabel: { flexShrink: 1 },
+    status: { paddingTop: spacing.xs },
     value: { maxWidth: '45%', textAlign: 'right' },
 });

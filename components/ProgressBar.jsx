@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { colors, gradients, radii } from '../constants/theme.js';
 import GradientFill from './GradientFill';
 
+const HEIGHT_PT = 6;
+
 /** `fraction` is between 0 and 1. */
 export default function ProgressBar({ label, fraction }) {
     const percentage = Math.round(fraction * 100);
@@ -26,7 +28,7 @@ export default function ProgressBar({ label, fraction }) {
 const styles = StyleSheet.create({
     track: {
         alignSelf: 'stretch',
-        height: 6,
+        height: HEIGHT_PT,
         borderRadius: radii.pill,
         backgroundColor: colors.strongFill,
     },

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../constants/theme.js';
+import { MAX_CONSTRAINED_FONT_SCALE, spacing } from '../constants/theme.js';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
@@ -31,7 +31,7 @@ export default function ScreenHeader({
                     variant={onBack ? 'title' : 'largeTitle'}
                     role="heading"
                     numberOfLines={2}
-                    maxFontSizeMultiplier={1.3}
+                    maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
                 >
                     {title}
                 </AppText>

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '../constants/theme.js';
+import { MAX_CONSTRAINED_FONT_SCALE, sizes, spacing } from '../constants/theme.js';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight.js';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -43,7 +43,7 @@ export default function SheetContent({
                         variant="title"
                         role="heading"
                         numberOfLines={2}
-                        maxFontSizeMultiplier={1.3}
+                        maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
                     >
                         {title}
                     </AppText>

@@ -4,8 +4,9 @@ import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'reac
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, motion, radii, sizes } from '../constants/theme.js';
+import { colors, motion, radii, sizes, spacing } from '../constants/theme.js';
 
+const HANDLE_WIDTH_PT = 36;
 const ANIMATION = { duration: motion.durationMs };
 
 // A screen reader announces the library's own background and handle as sliders that do nothing.
@@ -73,8 +74,8 @@ const styles = StyleSheet.create({
     },
     handle: { height: sizes.sheetHandleHeight, alignItems: 'center', justifyContent: 'center' },
     handleBar: {
-        width: 36,
-        height: 4,
+        width: HANDLE_WIDTH_PT,
+        height: spacing.xs,
         borderRadius: radii.pill,
         backgroundColor: colors.strongBorder,
     },

@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.xs,
-        paddingHorizontal: 10,
+        paddingHorizontal: spacing.sm + spacing.xxs,
         paddingVertical: spacing.xs,
         borderRadius: radii.pill,
         borderWidth: 1,

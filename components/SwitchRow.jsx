@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii } from '../constants/theme.js';
+import { colors, radii, spacing } from '../constants/theme.js';
 import ListRow from './ListRow';
 
-const THUMB_SIZE = 24;
+const THUMB_INSET_PT = 3;
+const THUMB_SIZE_PT = 24;
 
 /** An on/off setting. The whole row is the target, because a bare switch is too small for a glove. */
 export default function SwitchRow({ title, subtitle, isOn, isDisabled, onChange }) {
@@ -28,15 +29,15 @@ export default function SwitchRow({ title, subtitle, isOn, isDisabled, onChange 
 
 const styles = StyleSheet.create({
     track: {
-        width: THUMB_SIZE * 2 + 4,
-        padding: 3,
+        width: THUMB_SIZE_PT * 2 + spacing.xs,
+        padding: THUMB_INSET_PT,
         borderRadius: radii.pill,
         backgroundColor: colors.strongBorder,
     },
     onTrack: { alignItems: 'flex-end', backgroundColor: colors.accent },
     thumb: {
-        width: THUMB_SIZE,
-        height: THUMB_SIZE,
+        width: THUMB_SIZE_PT,
+        height: THUMB_SIZE_PT,
         borderRadius: radii.pill,
         backgroundColor: colors.text,
     },

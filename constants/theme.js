@@ -81,15 +81,30 @@ export const shadows = {
     floating: `0 8px 24px ${withAlpha(BLACK, 0.45)}`,
 };
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24 };
+export const spacing = {
+    xxs: 2,
+    xs: 4,
+    tight: 6,
+    sm: 8,
+    md: 12,
+    tile: 14,
+    lg: 16,
+    gutter: 20,
+    xl: 24,
+};
 
 export const radii = { row: 12, smallCard: 16, card: 20, input: 22, sheet: 30, pill: 999 };
 
 export const sizes = {
     touchTarget: 44,
     largeTouchTarget: 56,
+    dot: 8,
+    tinyIcon: 13,
     smallIcon: 16,
+    compactIcon: 18,
     icon: 22,
+    largeIcon: 24,
+    rowDisc: 40,
     tabBarHeight: 62,
     tabBarDisc: 74,
     sidebarWidth: 80,
@@ -99,6 +114,9 @@ export const sizes = {
     readableWidth: 640,
     dialogWidth: 420,
 };
+
+/** The largest system font scale for text whose room is fixed, such as a title or an axis label. */
+export const MAX_CONSTRAINED_FONT_SCALE = 1.3;
 
 export const opacities = { pressed: 0.65, disabled: 0.45, glow: 0.37 };
 

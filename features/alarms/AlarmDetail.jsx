@@ -16,7 +16,7 @@ import { isAcknowledgeable } from './alarmListRules.js';
 import AlarmStatus from './AlarmStatus';
 import SourceReading from './SourceReading';
 
-const MIN_HEADING_WIDTH = 320;
+const MIN_HEADING_WIDTH_PT = 320;
 
 function listDetails(alarm, nowWallClockMs) {
     const formatInstant = (wallClockMs) =>
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     heading: {
         flexGrow: 100,
         flexShrink: 1,
-        flexBasis: MIN_HEADING_WIDTH,
+        flexBasis: MIN_HEADING_WIDTH_PT,
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.lg,

@@ -1,9 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Icon from '../../components/Icon';
+import StatusLabel from '../../components/StatusLabel';
 import Touchable from '../../components/Touchable';
 import { AlarmState } from '../../constants/alarms.js';
 import { sizes, spacing } from '../../constants/theme.js';
@@ -13,7 +12,7 @@ import AlarmStatus from './AlarmStatus';
 import AlarmSummary from './AlarmSummary';
 
 /** The state wraps onto two lines down to this width. Below it, the button takes its own line. */
-const MIN_STATUS_WIDTH = 140;
+const MIN_STATUS_WIDTH_PT = 140;
 
 /** An alarm on a phone. `onOpenPoint` and `onAcknowledge` are null where they are not allowed. */
 export default function AlarmRow({ alarm, isConnected, onOpenPoint, onAcknowledge }) {
@@ -41,7 +40,7 @@ export default function AlarmRow({ alarm, isConnected, onOpenPoint, onAcknowledg
                     alarm={alarm}
                     style={[
                         styles.status,
-                        hasButton && { flexBasis: MIN_STATUS_WIDTH * fontScale },
+                        hasButton && { flexBasis: MIN_STATUS_WIDTH_PT * fontScale },
                     ]}
                 />
                 {hasButton && (
@@ -56,12 +55,7 @@ export default function AlarmRow({ alarm, isConnected, onOpenPoint, onAcknowledg
                     />
                 )}
                 {alarm.state === AlarmState.ACTIVE_ACKED && alarm.ackNote !== null && (
-                    <View style={styles.note}>
-                        <Icon name="check" tone="normal" size={sizes.smallIcon} />
-                        <AppText variant="caption" tone="neutral" style={styles.noteText}>
-                            “{alarm.ackNote}”
-                        </AppText>
-                    </View>
+                    <StatusLabel icon="check" tone="normal" label={`“${alarm.ackNote}”`} isPlain />
                 )}
             </View>
         </Card>
@@ -84,6 +78,4 @@ const styles = StyleSheet.create({
     },
     status: { flexGrow: 1 },
     button: { marginLeft: 'auto', paddingHorizontal: spacing.md },
-    note: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-    noteText: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import IconDisc from '../../components/IconDisc';
-import { spacing } from '../../constants/theme.js';
+import { MAX_CONSTRAINED_FONT_SCALE, sizes, spacing } from '../../constants/theme.js';
 import {
     describeAlarmSource,
     formatAlarmTime,
@@ -10,7 +10,6 @@ import {
     getAlarmTone,
 } from './alarmAppearance.js';
 
-const ICON_SIZE = 40;
 const MAX_MESSAGE_LINES = 4;
 
 /** The icon, message, time, source and priority of an alarm. */
@@ -19,7 +18,11 @@ export default function AlarmSummary({ alarm, showsIcon = true }) {
     return (
         <View style={styles.summary}>
             {showsIcon && (
-                <IconDisc icon={getAlarmIcon(alarm)} tone={getAlarmTone(alarm)} size={ICON_SIZE} />
+                <IconDisc
+                    icon={getAlarmIcon(alarm)}
+                    tone={getAlarmTone(alarm)}
+                    size={sizes.rowDisc}
+                />
             )}
             <View style={styles.text}>
                 <View style={styles.titleLine}>
@@ -31,7 +34,11 @@ export default function AlarmSummary({ alarm, showsIcon = true }) {
                         {alarm.message}
                     </AppText>
                     {time !== null && (
-                        <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+                        <AppText
+                            variant="caption"
+                            tone="muted"
+                            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+                        >
                             {time}
                         </AppText>
                     )}

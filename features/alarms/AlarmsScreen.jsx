@@ -22,7 +22,7 @@ import {
 import AlarmsPlaceholder from './AlarmsPlaceholder';
 import NoAlarmsPlaceholder from './NoAlarmsPlaceholder';
 
-const MIN_WIDTH_WITH_BUTTON_ICON = 385;
+const MIN_WIDTH_WITH_BUTTON_ICON_PT = 385;
 
 /** The Alarms tab. With `isSystemScreen` it has a back button, and nothing opens a point. */
 export default function AlarmsScreen({ isSystemScreen = false }) {
@@ -53,7 +53,9 @@ export default function AlarmsScreen({ isSystemScreen = false }) {
     const acknowledgeAllButton = canWrite && acknowledgeableAlarms.length > 0 && (
         <Button
             label="Acknowledge all visible"
-            icon={isButtonInFooter || width >= MIN_WIDTH_WITH_BUTTON_ICON ? 'check-all' : undefined}
+            icon={
+                isButtonInFooter || width >= MIN_WIDTH_WITH_BUTTON_ICON_PT ? 'check-all' : undefined
+            }
             variant="secondary"
             isCompact
             isDisabled={!isConnected}

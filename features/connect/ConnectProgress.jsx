@@ -8,6 +8,7 @@ import ProgressBar from '../../components/ProgressBar';
 import { colors, sizes, spacing } from '../../constants/theme.js';
 import { listConnectSteps } from './connectSteps.js';
 
+const DISC_SIZE_PT = 88;
 const STATUS_WORDS = { done: 'done', active: 'in progress', pending: 'waiting' };
 
 function Step({ title, detail, status }) {
@@ -19,8 +20,12 @@ function Step({ title, detail, status }) {
         >
             <View style={styles.marker}>
                 {status === 'active' && <ActivityIndicator color={colors.accentText} aria-hidden />}
-                {status === 'done' && <Icon name="check-circle" tone="normal" size={24} />}
-                {status === 'pending' && <Icon name="circle-outline" tone="muted" size={24} />}
+                {status === 'done' && (
+                    <Icon name="check-circle" tone="normal" size={sizes.largeIcon} />
+                )}
+                {status === 'pending' && (
+                    <Icon name="circle-outline" tone="muted" size={sizes.largeIcon} />
+                )}
             </View>
             <View style={styles.stepText}>
                 <AppText variant="bodyStrong" tone={status === 'pending' ? 'muted' : 'primary'}>
@@ -43,7 +48,7 @@ export default function ConnectProgress({ session }) {
     return (
         <View style={styles.progress}>
             <View style={styles.hero}>
-                <IconDisc icon="lan-connect" size={88} isHighlighted />
+                <IconDisc icon="lan-connect" size={DISC_SIZE_PT} isHighlighted />
             </View>
             <Card style={styles.card}>
                 <View aria-live="polite">
@@ -70,6 +75,6 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: spacing.md,
     },
-    marker: { width: 24, alignItems: 'center' },
+    marker: { width: sizes.largeIcon, alignItems: 'center' },
     stepText: { flex: 1 },
 });

@@ -12,6 +12,7 @@ import { formatControllerAddress } from '../../utils/addresses.js';
 import { formatPastTime } from '../../utils/formatTime.js';
 import { formatCount } from '../../utils/numbers.js';
 
+const PILL_HEIGHT_PT = 28;
 const RESULT_PILLS = {
     ok: { icon: 'check', tone: 'normal', label: 'OK' },
     noViewFile: { icon: 'information-outline', tone: 'information', label: 'No custom screens' },
@@ -93,7 +94,7 @@ const styles = StyleSheet.create({
     card: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.md },
     heading: { flexGrow: 1, paddingRight: sizes.touchTarget - spacing.sm },
     statuses: {
-        minHeight: 28,
+        minHeight: PILL_HEIGHT_PT,
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',

@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
-import { sizes, spacing } from '../../constants/theme.js';
+import StatusLabel from '../../components/StatusLabel';
+import { spacing } from '../../constants/theme.js';
 import { useNetworkStore } from '../../hooks/useStores.js';
 
 const NO_LOCAL_NETWORK = { icon: 'wifi-off', tone: 'warning', label: 'Not on a local network' };
@@ -16,21 +15,16 @@ export default function NetworkSummary() {
     const { icon, tone, label } = LOCAL_NETWORKS[connectionType] ?? NO_LOCAL_NETWORK;
     const showsAddress = connectionType in LOCAL_NETWORKS && Boolean(ipAddress);
     return (
-        <View style={styles.summary}>
-            <Icon name={icon} tone={tone} size={sizes.smallIcon} />
-            <AppText variant="caption" tone="neutral" style={styles.label}>
-                {showsAddress ? `${label} · ${ipAddress}` : label}
-            </AppText>
-        </View>
+        <StatusLabel
+            icon={icon}
+            tone={tone}
+            label={showsAddress ? `${label} · ${ipAddress}` : label}
+            isPlain
+            style={styles.summary}
+        />
     );
 }
 
 const styles = StyleSheet.create({
-    summary: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.sm,
-        paddingTop: spacing.xs,
-    },
-    label: { flexShrink: 1 },
+    summary: { paddingTop: spacing.xs },
 });

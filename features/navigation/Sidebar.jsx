@@ -6,6 +6,9 @@ import { useDisconnect } from '../../hooks/useDisconnect.js';
 import TabItem from './TabItem';
 import { useTabs } from './useTabs.js';
 
+const LOGO_SIZE_PT = 52;
+const ITEM_HEIGHT_PT = 64;
+
 function SidebarItem(tabProps) {
     return (
         <TabItem {...tabProps} style={[styles.item, tabProps.isSelected && styles.selectedItem]} />
@@ -24,7 +27,7 @@ export default function Sidebar({ state, navigation, insets }) {
     };
     return (
         <View role="tablist" style={[styles.sidebar, safeAreaStyle]}>
-            <BrandDisc size={52} />
+            <BrandDisc size={LOGO_SIZE_PT} />
             <View style={styles.mainItems}>
                 <SidebarItem {...equipment} />
                 <SidebarItem {...schedules} />
@@ -51,6 +54,10 @@ const styles = StyleSheet.create({
         backgroundColor: colors.surface,
     },
     mainItems: { flex: 1, gap: spacing.sm, paddingTop: spacing.lg },
-    item: { width: sizes.sidebarWidth - spacing.sm, height: 64, borderRadius: radii.smallCard },
+    item: {
+        width: sizes.sidebarWidth - spacing.sm,
+        height: ITEM_HEIGHT_PT,
+        borderRadius: radii.smallCard,
+    },
     selectedItem: { backgroundColor: withAlpha(colors.accent, 0.25) },
 });

@@ -4,7 +4,9 @@ import AppText from '../../components/AppText';
 import CountBadge from '../../components/CountBadge';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
-import { spacing } from '../../constants/theme.js';
+import { sizes, spacing } from '../../constants/theme.js';
+
+const MAX_LABEL_FONT_SCALE = 1.1;
 
 export default function TabItem({
     title,
@@ -27,10 +29,15 @@ export default function TabItem({
             style={[styles.item, style]}
         >
             <View>
-                <Icon name={icon} tone={tone} size={24} />
+                <Icon name={icon} tone={tone} size={sizes.largeIcon} />
                 <CountBadge count={badgeCount} style={styles.badge} />
             </View>
-            <AppText variant="micro" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+            <AppText
+                variant="micro"
+                tone={tone}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            >
                 {title}
             </AppText>
         </Touchable>
@@ -38,6 +45,6 @@ export default function TabItem({
 }
 
 const styles = StyleSheet.create({
-    item: { alignItems: 'center', justifyContent: 'center', gap: 2 },
-    badge: { top: -spacing.xs - 2, right: undefined, left: spacing.lg },
+    item: { alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
+    badge: { top: -spacing.tight, right: undefined, left: spacing.lg },
 });

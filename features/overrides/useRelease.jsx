@@ -2,9 +2,8 @@ import { useState } from 'react';
 
 import { useConfirm } from '../../hooks/useConfirm.js';
 import { useServices } from '../../hooks/useStores.js';
-import { useToast } from '../../hooks/useToast.js';
+import { useShowError, useToast } from '../../hooks/useToast.js';
 import { getSlotValue, isOwnSlot } from '../../services/session/commandRules.js';
-import { describeError } from '../../utils/describeError.js';
 import { formatCount } from '../../utils/numbers.js';
 import { listOwnReleases } from './overrideRules.js';
 import ReleasePreview from './ReleasePreview';
@@ -15,6 +14,7 @@ export function useRelease({ ownOverrides, onFinished }) {
     const { session, haptics } = useServices();
     const confirm = useConfirm();
     const showToast = useToast();
+    const showError = useShowError();
     const [isReleasing, setIsReleasing] = useState(false);
     const [problems, setProblems] = useState([]);
 
@@ -45,7 +45,7 @@ export function useRelease({ ownOverrides, onFinished }) {
                 await session.runQuery((client, options) => client.readPointDetails(refs, options)),
             );
         } catch (error) {
-            showToast({ message: describeError(error), tone: 'alarm' });
+            showError(error);
         }
         setIsReleasing(false);
         onFinished();

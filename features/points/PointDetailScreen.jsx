@@ -1,7 +1,6 @@
 import { useIsFocused, useLocalSearchParams, useRouter } from 'expo-router';
 
-import ErrorPlaceholder from '../../components/ErrorPlaceholder';
-import Placeholder from '../../components/Placeholder';
+import QueryPlaceholder from '../../components/QueryPlaceholder';
 import SheetContent from '../../components/SheetContent';
 import SheetFrame from '../../components/SheetFrame';
 import PointPanel from './PointPanel';
@@ -41,15 +40,7 @@ export default function PointDetailScreen() {
                     subtitle={label ? ref : undefined}
                     onClose={closeSheet}
                 >
-                    {error ? (
-                        <ErrorPlaceholder
-                            title="Could not read this point"
-                            error={error}
-                            onRetry={reload}
-                        />
-                    ) : (
-                        <Placeholder isLoading title="Reading the point…" />
-                    )}
+                    <QueryPlaceholder subject="the point" error={error} onRetry={reload} />
                 </SheetContent>
             )}
         </SheetFrame>

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import ConnectionBanner from '../../components/ConnectionBanner';
-import Reading from '../../components/Reading';
 import SheetContent from '../../components/SheetContent';
+import ValueReading from '../../components/ValueReading';
 import { ErrorCode } from '../../constants/errorCodes.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { usePointSettings } from '../../hooks/usePointSettings.js';
@@ -21,8 +21,6 @@ import PointStatusRow from './PointStatusRow';
 import PriorityTable from './PriorityTable';
 import { usePointCommands } from './usePointCommands.js';
 import { usePointDraft } from './usePointDraft.js';
-
-const AGE_REFRESH_MS = 1000;
 
 function describeReadOnlyReason({ point, canWrite }) {
     if (!point.writable) {
@@ -44,7 +42,7 @@ export default function PointPanel({ point, initialValue, onPointRead, onClose }
         initialValue: initialValue ?? point.value,
     });
     const commands = usePointCommands({ point, format, onPointRead });
-    const ageMs = useCurrentTime(AGE_REFRESH_MS) - point.readAt;
+    const ageMs = useCurrentTime() - point.readAt;
     const isStale = !isConnected || isStaleAge(ageMs);
     const isRenamed = isPointRenamed(point, settings);
     const readOnlyReason = describeReadOnlyReason({ point, canWrite });
@@ -102,14 +100,14 @@ export default function PointPanel({ point, initialValue, onPointRead, onClose }
                     onChange={changeDraft}
                 />
             ) : (
-                <Reading
+                <ValueReading
                     variant={
                         point.type === 'analog' && point.value !== null
                             ? 'heroReading'
                             : 'largeReading'
                     }
-                    text={format.formatReading(point.value)}
-                    unitSymbol={point.value === null ? '' : format.unitSymbol}
+                    value={point.value}
+                    format={format}
                     tone={isStale ? 'muted' : 'primary'}
                     style={styles.reading}
                 />

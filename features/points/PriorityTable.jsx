@@ -5,6 +5,10 @@ import SectionLabel from '../../components/SectionLabel';
 import { colors, radii, spacing } from '../../constants/theme.js';
 import { getPriorityName, listOccupiedSlots } from '../../utils/priorities.js';
 
+const LEVEL_HEIGHT_PT = 22;
+const LEVEL_RADIUS_PT = 6;
+const NUMBER_WIDTH_PT = 20;
+
 function listRows(point) {
     const slotRows = listOccupiedSlots(point).map((slot, index) => ({
         ...slot,
@@ -91,13 +95,13 @@ const styles = StyleSheet.create({
         backgroundColor: colors.background,
     },
     inset: { paddingHorizontal: spacing.xs },
-    levels: { flexDirection: 'row', gap: 2, paddingVertical: spacing.sm },
+    levels: { flexDirection: 'row', gap: spacing.xxs, paddingVertical: spacing.sm },
     level: {
         flex: 1,
-        height: 22,
+        height: LEVEL_HEIGHT_PT,
         alignItems: 'center',
         justifyContent: 'center',
-        borderRadius: 6,
+        borderRadius: LEVEL_RADIUS_PT,
         backgroundColor: colors.fill,
     },
     occupiedLevel: { backgroundColor: colors.strongBorder },
@@ -111,7 +115,7 @@ const styles = StyleSheet.create({
         borderRadius: radii.row,
     },
     activeRow: { backgroundColor: colors.accentSurface },
-    rowNumber: { minWidth: 20 },
+    rowNumber: { minWidth: NUMBER_WIDTH_PT },
     rowName: { flexGrow: 1, flexShrink: 1 },
     rowValue: { flexShrink: 1 },
 });

@@ -1,5 +1,1 @@
-import AlarmsScreen from '../../../features/alarms/AlarmsScreen';
-
-export default function AlarmsRoute() {
-    return <AlarmsScreen />;
-}
+export { default } from '../../../features/alarms/AlarmsScreen';

@@ -2,13 +2,16 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import { colors, spacing } from '../../../constants/theme.js';
+import { colors, radii, spacing } from '../../../constants/theme.js';
 import { useLayoutSize } from '../../../hooks/useLayoutSize.js';
 import { formatShortTime } from '../wording/describeTimes.js';
 
-const CORNER_RADIUS = 8;
-const LABEL_CHARACTER_WIDTH = 6.2;
-const THIN_HEIGHT = 10;
+const HEIGHT_PT = 30;
+const MIN_INTERVAL_WIDTH_PT = 3;
+const MARKER_WIDTH_PT = 4;
+const CORNER_RADIUS_PT = 8;
+const LABEL_CHARACTER_WIDTH_PT = 6.2;
+const THIN_HEIGHT_PT = 10;
 
 function toPercent(durationMs) {
     return `${(100 * durationMs) / millisecondsInDay}%`;
@@ -42,7 +45,7 @@ export default function DayBar({ intervals, display, markerMs, isThin = false, s
     function findLabel(interval) {
         const intervalWidth = (width * (interval.endMs - interval.startMs)) / millisecondsInDay;
         return listLabels(interval, display).find(
-            (label) => label.length * LABEL_CHARACTER_WIDTH + spacing.xs <= intervalWidth,
+            (label) => label.length * LABEL_CHARACTER_WIDTH_PT + spacing.xs <= intervalWidth,
         );
     }
 
@@ -91,27 +94,33 @@ export default function DayBar({ intervals, display, markerMs, isThin = false, s
 }
 
 const styles = StyleSheet.create({
-    track: { height: 30, borderRadius: CORNER_RADIUS, backgroundColor: colors.fill },
-    thinTrack: { height: THIN_HEIGHT },
-    interval: { position: 'absolute', top: 0, bottom: 0, minWidth: 3, paddingHorizontal: 0.5 },
+    track: { height: HEIGHT_PT, borderRadius: CORNER_RADIUS_PT, backgroundColor: colors.fill },
+    thinTrack: { height: THIN_HEIGHT_PT },
+    interval: {
+        position: 'absolute',
+        top: 0,
+        bottom: 0,
+        minWidth: MIN_INTERVAL_WIDTH_PT,
+        paddingHorizontal: 0.5,
+    },
     fill: {
         flex: 1,
         alignItems: 'center',
         justifyContent: 'center',
-        borderRadius: CORNER_RADIUS - 2,
+        borderRadius: CORNER_RADIUS_PT - spacing.xxs,
     },
     labelOnColor: { color: colors.textOnStatus },
     marker: {
         position: 'absolute',
         // It stops below the labels of a full-height bar.
-        height: THIN_HEIGHT + spacing.xs,
-        bottom: -6,
-        width: 4,
-        marginLeft: -2,
-        borderRadius: 2,
+        height: THIN_HEIGHT_PT + spacing.xs,
+        bottom: -spacing.tight,
+        width: MARKER_WIDTH_PT,
+        marginLeft: -MARKER_WIDTH_PT / 2,
+        borderRadius: radii.pill,
         borderWidth: 1,
         borderColor: colors.surface,
         backgroundColor: colors.text,
     },
-    thinMarker: { height: THIN_HEIGHT + 2 * spacing.xs, bottom: -spacing.xs },
+    thinMarker: { height: THIN_HEIGHT_PT + 2 * spacing.xs, bottom: -spacing.xs },
 });

@@ -5,7 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import Touchable from '../../../components/Touchable';
-import { colors, radii, sizes, spacing } from '../../../constants/theme.js';
+import {
+    colors,
+    MAX_CONSTRAINED_FONT_SCALE,
+    radii,
+    sizes,
+    spacing,
+} from '../../../constants/theme.js';
 import {
     DAYS_PER_WEEK,
     getDayIndex,
@@ -51,7 +57,7 @@ function DateCell({ wallClockMs, start, end, todayIsoDate, onSelect }) {
                 <AppText
                     variant={isBound ? 'bodyStrong' : 'body'}
                     tone={isoDate < todayIsoDate && !isSelected ? 'muted' : 'primary'}
-                    maxFontSizeMultiplier={1.3}
+                    maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
                 >
                     {new Date(wallClockMs).getUTCDate()}
                 </AppText>
@@ -101,7 +107,7 @@ export default function MonthCalendar(cellProps) {
                         variant="micro"
                         tone="muted"
                         isCentered
-                        maxFontSizeMultiplier={1.3}
+                        maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
                         style={styles.dayName}
                     >
                         {name.slice(0, 3)}
@@ -127,8 +133,8 @@ const styles = StyleSheet.create({
     firstCell: { borderTopLeftRadius: radii.pill, borderBottomLeftRadius: radii.pill },
     lastCell: { borderTopRightRadius: radii.pill, borderBottomRightRadius: radii.pill },
     disc: {
-        width: 40,
-        height: 40,
+        width: sizes.rowDisc,
+        height: sizes.rowDisc,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: radii.pill,

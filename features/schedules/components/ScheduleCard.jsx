@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import Card from '../../../components/Card';
 import CardHeading from '../../../components/CardHeading';
-import { spacing } from '../../../constants/theme.js';
+import { sizes, spacing } from '../../../constants/theme.js';
 import { listIntervalsOn } from '../../../services/controller/schedules/evaluateSchedule.js';
 import { useScheduleDisplay } from '../hooks/useScheduleDisplay.js';
 import { useScheduleStatus } from '../hooks/useScheduleStatus.js';
@@ -37,7 +37,7 @@ export default function ScheduleCard({ schedule, reading, nowWallClockMs, isSele
         >
             <CardHeading
                 icon={ICON_NAMES[schedule.valueFormat.type]}
-                size={40}
+                size={sizes.rowDisc}
                 isHighlighted={isSelected}
                 title={schedule.name}
                 subtitle={describeTargets(schedule)}

@@ -19,6 +19,8 @@ import {
 import { USES_12_HOUR_CLOCK } from '../wording/describeTimes.js';
 import TimeAxis from './TimeAxis';
 
+const FIELD_WIDTH_PT = 60;
+const FIELD_HEIGHT_PT = 68;
 const MERIDIEMS = ['AM', 'PM'];
 
 function TimeField(inputProps) {
@@ -99,14 +101,14 @@ export default function TimePicker({ fields, onChange }) {
 }
 
 const styles = StyleSheet.create({
-    time: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+    time: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
     field: {
-        width: 60,
-        height: 68,
+        width: FIELD_WIDTH_PT,
+        height: FIELD_HEIGHT_PT,
         padding: 0,
         borderRadius: radii.smallCard,
         backgroundColor: colors.fill,
         textAlign: 'center',
     },
-    meridiems: { gap: spacing.xs, marginLeft: 2 },
+    meridiems: { gap: spacing.xs, marginLeft: spacing.xxs },
 });

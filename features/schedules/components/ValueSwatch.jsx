@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../../constants/theme.js';
 
+const SIZE_PT = 12;
+
 /** The colour of a value in a DayBar. `color` is null for the resting value. */
 export default function ValueSwatch({ color }) {
     return (
@@ -11,9 +13,9 @@ export default function ValueSwatch({ color }) {
 
 const styles = StyleSheet.create({
     swatch: {
-        width: 12,
-        height: 12,
-        borderRadius: 4,
+        width: SIZE_PT,
+        height: SIZE_PT,
+        borderRadius: SIZE_PT / 3,
         borderWidth: 1,
         borderColor: colors.mutedText,
         backgroundColor: colors.fill,

@@ -16,7 +16,8 @@ import DayBar from './DayBar';
 import TimeAxis from './TimeAxis';
 import ValueSwatch from './ValueSwatch';
 
-const DAY_LABEL_WIDTH = 46;
+const MAX_DAY_FONT_SCALE = 1.2;
+const DAY_LABEL_WIDTH_PT = 46;
 const MAX_LEGEND_VALUES = 8;
 
 function Legend({ schedule, display }) {
@@ -79,12 +80,14 @@ export default function WeekGrid({
                     <AppText
                         variant="captionStrong"
                         tone={day === selectedDay ? 'primary' : 'neutral'}
-                        maxFontSizeMultiplier={1.2}
+                        maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
                     >
                         {DAY_NAMES[day].slice(0, 3)}
                     </AppText>
-                    {isInvalid && <Icon name="alert-circle" tone="alarm" size={13} />}
-                    {isChanged && !isInvalid && <Icon name="pencil" tone="accent" size={12} />}
+                    {isInvalid && <Icon name="alert-circle" tone="alarm" size={sizes.tinyIcon} />}
+                    {isChanged && !isInvalid && (
+                        <Icon name="pencil" tone="accent" size={sizes.tinyIcon} />
+                    )}
                 </View>
                 <DayBar
                     intervals={intervals}
@@ -107,7 +110,7 @@ export default function WeekGrid({
 
 const styles = StyleSheet.create({
     card: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md, gap: spacing.xs },
-    axis: { marginLeft: DAY_LABEL_WIDTH + spacing.sm, marginRight: spacing.sm },
+    axis: { marginLeft: DAY_LABEL_WIDTH_PT + spacing.sm, marginRight: spacing.sm },
     row: {
         height: sizes.touchTarget,
         flexDirection: 'row',
@@ -121,7 +124,12 @@ const styles = StyleSheet.create({
         backgroundColor: colors.accentSurface,
         borderColor: withAlpha(colors.accentText, 0.4),
     },
-    dayLabel: { width: DAY_LABEL_WIDTH, flexDirection: 'row', alignItems: 'center', gap: 2 },
+    dayLabel: {
+        width: DAY_LABEL_WIDTH_PT,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.xxs,
+    },
     bar: { flex: 1 },
     legend: {
         flexDirection: 'row',

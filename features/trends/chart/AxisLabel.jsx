@@ -1,7 +1,5 @@
 import AppText from '../../../components/AppText';
-
-/** Axis labels have a fixed place, so they grow less than other text. */
-export const MAX_AXIS_FONT_SCALE = 1.3;
+import { MAX_CONSTRAINED_FONT_SCALE } from '../../../constants/theme.js';
 
 export default function AxisLabel(textProps) {
     return (
@@ -9,7 +7,7 @@ export default function AxisLabel(textProps) {
             variant="micro"
             tone="muted"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
             {...textProps}
         />
     );

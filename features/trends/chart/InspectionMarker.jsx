@@ -2,9 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import AppText from '../../../components/AppText';
-import { colors, radii, shadows, spacing, withAlpha } from '../../../constants/theme.js';
+import {
+    colors,
+    MAX_CONSTRAINED_FONT_SCALE,
+    radii,
+    shadows,
+    spacing,
+    withAlpha,
+} from '../../../constants/theme.js';
 import { useLayoutSize } from '../../../hooks/useLayoutSize.js';
-import { MAX_AXIS_FONT_SCALE } from './AxisLabel';
 
 const HALO_SIZE_PT = 28;
 const DOT_SIZE_PT = 14;
@@ -28,7 +34,7 @@ function getTooltipPosition({ x, y, plotWidth }, tooltip) {
 /** The cursor, dot and tooltip at (`x`, `y`) in the plot. In a gap `y` is null. */
 export default function InspectionMarker({ x, y, plotWidth, plotHeight, description, color }) {
     const [tooltipSize, onTooltipLayout] = useLayoutSize();
-    const textProps = { maxFontSizeMultiplier: MAX_AXIS_FONT_SCALE };
+    const textProps = { maxFontSizeMultiplier: MAX_CONSTRAINED_FONT_SCALE };
     return (
         <>
             <Svg

@@ -2,9 +2,8 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { spacing } from '../../../constants/theme.js';
+import { MAX_CONSTRAINED_FONT_SCALE, spacing } from '../../../constants/theme.js';
 import { createChartGeometry, listValueTicks } from '../series/createChartGeometry.js';
-import { MAX_AXIS_FONT_SCALE } from './AxisLabel';
 import { LABEL_HEIGHT_PT } from './ChartAxes';
 import { formatValueTicks } from './chartLabels.js';
 
@@ -31,7 +30,7 @@ function getTimeLabelWidthPt(stepMs) {
  * @returns {?{plot: {left, top, width, height}, geometry: object, valueLabels: string[]}}
  */
 export function useChartLayout({ chartData, pointType, format, size }) {
-    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
+    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CONSTRAINED_FONT_SCALE);
     return useMemo(() => {
         if (size.width === 0) {
             return null;

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
-import { colors, getTintStyle, radii, spacing } from '../../../constants/theme.js';
+import { colors, getTintStyle, radii, sizes, spacing } from '../../../constants/theme.js';
 import { useOpenPoint } from '../../../hooks/useOpenPoint.js';
 import { useSessionStore } from '../../../hooks/useStores.js';
 import PageText, { countTextLines } from './PageText';
@@ -31,7 +31,7 @@ export default function ActionElement({ element, height, onOpenPage, style, ...t
             style={[styles.action, opensPoint ? styles.button : styles.link, style]}
             {...touchableProps}
         >
-            {opensPoint && <Icon name="gesture-tap" tone="accent" size={18} />}
+            {opensPoint && <Icon name="gesture-tap" tone="accent" size={sizes.compactIcon} />}
             <PageText
                 variant="captionStrong"
                 tone={opensPoint ? 'accent' : 'primary'}
@@ -40,7 +40,7 @@ export default function ActionElement({ element, height, onOpenPage, style, ...t
             >
                 {label}
             </PageText>
-            {!opensPoint && <Icon name="chevron-right" tone="muted" size={18} />}
+            {!opensPoint && <Icon name="chevron-right" tone="muted" size={sizes.compactIcon} />}
         </Touchable>
     );
 }
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.sm,
-        paddingHorizontal: 14,
+        paddingHorizontal: spacing.tile,
         borderWidth: 1,
     },
     button: { ...getTintStyle('accent'), justifyContent: 'center', borderRadius: radii.pill },

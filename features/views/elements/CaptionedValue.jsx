@@ -59,7 +59,7 @@ export default function CaptionedValue({ element, display, styleName, width }) {
 
 const styles = StyleSheet.create({
     value: { flex: 1, justifyContent: 'center' },
-    captionLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
+    captionLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
     inlineLine: { gap: spacing.xs },
     reading: { maxWidth: '100%' },
     // Keeps the smaller text of a state level with the numbers beside it.

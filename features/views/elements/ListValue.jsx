@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
         columnGap: spacing.md,
         paddingVertical: spacing.md,
     },
-    labels: { maxWidth: '100%', gap: 2 },
+    labels: { maxWidth: '100%', gap: spacing.xxs },
 });

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../../constants/theme.js';
 import PageText from './PageText';
 
+const UNIT_GAP_PT = 3;
 const UNIT_VARIANTS = { largeReading: 'headline', reading: 'caption' };
 
 /** A reading and its unit. It is grey unless live, and shrinks to fit so that no digit is cut off. */
@@ -36,8 +38,8 @@ export default function PageReading({
 }
 
 const styles = StyleSheet.create({
-    reading: { maxWidth: '100%', flexShrink: 1, flexDirection: 'row', gap: 3 },
+    reading: { maxWidth: '100%', flexShrink: 1, flexDirection: 'row', gap: UNIT_GAP_PT },
     baseline: { alignItems: 'baseline' },
     text: { flexShrink: 1 },
-    raised: { paddingTop: 6 },
+    raised: { paddingTop: spacing.tight },
 });

@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 import AppText from '../../../components/AppText';
 import { typography } from '../../../constants/theme.js';
 
-const MIN_FONT_SIZE = typography.micro.fontSize;
+const MIN_FONT_SIZE_PT = typography.micro.fontSize;
 /** A frame has a fixed size. With larger system text, a page opens as a list. */
 const MAX_FRAME_FONT_SCALE = 1.1;
 
@@ -22,7 +22,7 @@ export default function PageText({ variant = 'body', style, ...textProps }) {
         return <AppText variant={variant} style={style} {...textProps} />;
     }
     const { fontSize, lineHeight } = typography[variant];
-    const scale = Math.max(textScale, MIN_FONT_SIZE / fontSize);
+    const scale = Math.max(textScale, MIN_FONT_SIZE_PT / fontSize);
     return (
         <AppText
             variant={variant}

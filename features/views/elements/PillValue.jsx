@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import Icon from '../../../components/Icon';
-import { getTintStyle, radii, spacing } from '../../../constants/theme.js';
+import { getTintStyle, radii, sizes, spacing } from '../../../constants/theme.js';
 import PageText from './PageText';
 import PointName from './PointName';
 
@@ -26,7 +26,7 @@ export default function PillValue({ element, display }) {
     return (
         <View style={styles.value}>
             <View style={[styles.pill, getTintStyle(tone)]}>
-                <Icon name={icon} tone={tone} size={14} />
+                <Icon name={icon} tone={tone} size={sizes.tinyIcon} />
                 <PageText variant="label" tone={tone} adjustsFontSizeToFit style={styles.text}>
                     {`${display.text} ${display.unitSymbol}`.trim()}
                 </PageText>

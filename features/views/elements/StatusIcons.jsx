@@ -1,9 +1,8 @@
 import Icon from '../../../components/Icon';
-
-const ICON_SIZE = 13;
+import { sizes } from '../../../constants/theme.js';
 
 export default function StatusIcons({ statuses }) {
     return statuses.map(({ id, icon, tone }) => (
-        <Icon key={id} name={icon} tone={tone} size={ICON_SIZE} />
+        <Icon key={id} name={icon} tone={tone} size={sizes.tinyIcon} />
     ));
 }

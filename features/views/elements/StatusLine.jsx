@@ -6,11 +6,10 @@ import { formatDuration } from '../../../utils/formatTime.js';
 import PageText from './PageText';
 import StatusIcons from './StatusIcons';
 
-const AGE_REFRESH_MS = 1000;
 const NORMAL = { id: 'normal', label: 'Normal', icon: 'check', tone: 'normal' };
 
 function ReadingAge({ readAt }) {
-    return `Read ${formatDuration(useCurrentTime(AGE_REFRESH_MS) - readAt)} ago`;
+    return `Read ${formatDuration(useCurrentTime() - readAt)} ago`;
 }
 
 /** The most urgent status in words, after the icon of every status. */

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import Icon from '../../../components/Icon';
-import { spacing } from '../../../constants/theme.js';
+import { sizes, spacing } from '../../../constants/theme.js';
 import { getPointIcon } from '../../../utils/pointStatus.js';
 import PageReading from './PageReading';
 import PageText from './PageText';
@@ -32,7 +32,7 @@ export default function TileValue({ element, display, width }) {
                         <Icon
                             name={getPointIcon(point)}
                             tone={point.writable ? 'accent' : 'muted'}
-                            size={18}
+                            size={sizes.compactIcon}
                         />
                     )}
                 </View>
@@ -45,7 +45,12 @@ export default function TileValue({ element, display, width }) {
 }
 
 const styles = StyleSheet.create({
-    tile: { justifyContent: 'space-evenly', paddingVertical: 6 },
-    header: { minHeight: 18, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    tile: { justifyContent: 'space-evenly', paddingVertical: spacing.tight },
+    header: {
+        minHeight: sizes.compactIcon,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.xs,
+    },
     label: { flex: 1 },
 });

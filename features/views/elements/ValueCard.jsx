@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import Card from '../../../components/Card';
+import { spacing } from '../../../constants/theme.js';
 
 /** The card behind a tile or row. It is tinted while the live value is overridden. */
 export default function ValueCard({ display, style, children }) {
@@ -13,5 +14,5 @@ export default function ValueCard({ display, style, children }) {
 }
 
 const styles = StyleSheet.create({
-    card: { flexGrow: 1, paddingHorizontal: 14 },
+    card: { flexGrow: 1, paddingHorizontal: spacing.tile },
 });

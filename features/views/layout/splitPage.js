@@ -8,7 +8,9 @@ function isCard({ kind, style }) {
 /** Groups elements into horizontal bands that no element crosses, from top to bottom. */
 function listBands(elements) {
     const bands = [];
-    for (const element of [...elements].sort((a, b) => a.y - b.y || a.x - b.x)) {
+    for (const element of [...elements].sort(
+        (first, second) => first.y - second.y || first.x - second.x,
+    )) {
         const band = bands[bands.length - 1];
         if (band && element.y < band.bottom) {
             band.elements.push(element);

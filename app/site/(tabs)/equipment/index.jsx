@@ -1,5 +1,1 @@
-import ViewHostScreen from '../../../../features/views/ViewHostScreen';
-
-export default function EquipmentRoute() {
-    return <ViewHostScreen />;
-}
+export { default } from '../../../../features/views/ViewHostScreen';
