@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { useControllerClock } from '../hooks/useControllerClock.js';
-import { formatDuration } from '../utils/formatTime.js';
+import { formatClockDrift } from '../utils/formatTime.js';
 import Banner from './Banner';
 
 const MAX_UNREPORTED_DRIFT_MS = 5 * millisecondsInMinute;
@@ -12,13 +12,11 @@ export default function ClockDriftBanner() {
     if (Math.abs(driftMs) <= MAX_UNREPORTED_DRIFT_MS) {
         return null;
     }
-    const roundedDriftMs =
-        Math.round(Math.abs(driftMs) / millisecondsInMinute) * millisecondsInMinute;
     return (
         <Banner
             tone="warning"
             icon="clock-alert-outline"
-            title={`Controller clock is ${formatDuration(roundedDriftMs)} ${driftMs > 0 ? 'ahead' : 'behind'}`}
+            title={`Controller clock is ${formatClockDrift(driftMs)} ${driftMs > 0 ? 'ahead' : 'behind'}`}
             message="Times here are the controller’s own, not this device’s."
         />
     );

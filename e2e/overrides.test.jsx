@@ -106,12 +106,23 @@ describe('Activity', () => {
         expect(screen.getByText('No activity yet')).toBeVisible();
     });
 
-    test('shows a write without a connection, and shares it as text', async () => {
+    async function openActivityOfWrite() {
         await writePoint(await renderConnectedApp(), SETPOINT, 70);
-        const { recorded } = await restartApp();
+        const app = await restartApp();
         await openRoute('/activity?controllerId=controller-1');
+        return app;
+    }
+
+    test('shows a write without a connection, above its size limit', async () => {
+        await openActivityOfWrite();
+
         expect(screen.getByText('73.0 °F → 70.0 °F')).toBeVisible();
         expect(screen.getByText(/latest 500 entries/)).toBeVisible();
+    });
+
+    test('is shared as text', async () => {
+        const { recorded } = await openActivityOfWrite();
+
         await pressControl('Share activity');
         expect(recorded.sharedTexts).toEqual([expect.stringContaining('"Zone setpoint"')]);
     });

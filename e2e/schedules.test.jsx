@@ -53,9 +53,14 @@ async function addException(dateLabel) {
 }
 
 describe('the list', () => {
-    test('shows the value now, the next change, and a schedule that is not in effect', async () => {
+    test('shows the value now and the next change', async () => {
         await openSchedules();
         expect(getButton(/^Office hours, Occupied, Unoccupied at 6:00.PM$/)).toBeOnTheScreen();
+    });
+
+    test('says when a schedule is outside its effective period', async () => {
+        await openSchedules();
+
         expect(getButton(/^Free cooling season, .*Outside its effective period/)).toBeOnTheScreen();
     });
 
@@ -129,13 +134,19 @@ describe('editing', () => {
         expect(getButton('Done')).toBeDisabled();
     });
 
-    test('stops additions at the limits', async () => {
-        const heldFields = {
-            weekly: buildWeek(buildHourlyValues(6, 70)),
-            exceptions: buildYearlyExceptions(20),
-        };
-        await openSchedules(LOBBY_COMFORT, { heldFields });
+    test('stops additions at 6 entries a day', async () => {
+        await openSchedules(LOBBY_COMFORT, {
+            heldFields: { weekly: buildWeek(buildHourlyValues(6, 70)) },
+        });
+
         expect(getButton('Add entry')).toBeDisabled();
+    });
+
+    test('stops additions at 20 exceptions', async () => {
+        await openSchedules(LOBBY_COMFORT, {
+            heldFields: { exceptions: buildYearlyExceptions(20) },
+        });
+
         await pressControl(/^Exceptions/, 'radio');
         expect(getButton('Add exception')).toBeDisabled();
     });

@@ -16,12 +16,21 @@ const CREATED_SCREENS = {
 };
 const getControllers = (app) => app.stores.controllers.getState();
 
-test('a saved controller and a preference survive a restart', async () => {
+test('a saved controller survives a restart', async () => {
     const app = await startApp();
     await getControllers(app).saveController(BOILER_FIELDS);
-    await app.stores.preferences.getState().updatePreferences({ writePriority: 10 });
+
     const restarted = await app.restartApp();
+
     expect(getControllers(restarted).controllers[1]).toMatchObject(BOILER_FIELDS);
+});
+
+test('a preference survives a restart', async () => {
+    const app = await startApp();
+    await app.stores.preferences.getState().updatePreferences({ writePriority: 10 });
+
+    const restarted = await app.restartApp();
+
     expect(restarted.stores.preferences.getState().writePriority).toBe(10);
 });
 

@@ -8,6 +8,7 @@ import {
 import { countDaysBetween, getPhoneWallClockMs } from './wallClock.js';
 
 // Every function takes wall-clock times. Convert a phone time with getPhoneWallClockMs first.
+const MAX_DURATION_IN_HOURS_MS = 2 * millisecondsInDay;
 const formatters = new Map();
 
 /** Formats a wall-clock time in the phone's locale, with Intl.DateTimeFormat `options`. */
@@ -57,10 +58,20 @@ export function formatDuration(durationMs) {
     if (durationMs < millisecondsInHour) {
         return `${Math.floor(durationMs / millisecondsInMinute)} min`;
     }
-    if (durationMs < 2 * millisecondsInDay) {
+    if (durationMs < MAX_DURATION_IN_HOURS_MS) {
         return `${Math.floor(durationMs / millisecondsInHour)} h`;
     }
     return `${Math.floor(durationMs / millisecondsInDay)} days`;
+}
+
+/** "47 min", "1 h 30 min" or "5 days": as formatDuration, but to the nearest minute below 2 days. */
+export function formatClockDrift(driftMs) {
+    const durationMs = Math.round(Math.abs(driftMs) / millisecondsInMinute) * millisecondsInMinute;
+    const minutesMs = durationMs % millisecondsInHour;
+    const isInHours = durationMs > millisecondsInHour && durationMs < MAX_DURATION_IN_HOURS_MS;
+    return isInHours && minutesMs > 0
+        ? `${formatDuration(durationMs)} ${formatDuration(minutesMs)}`
+        : formatDuration(durationMs);
 }
 
 /** "just now", "12 min ago", "yesterday" or "Jan 6". Both arguments are epoch times. */

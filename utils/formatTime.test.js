@@ -1,4 +1,10 @@
-import { formatDay, formatDuration, formatPastTime, formatTimeOfDay } from './formatTime.js';
+import {
+    formatClockDrift,
+    formatDay,
+    formatDuration,
+    formatPastTime,
+    formatTimeOfDay,
+} from './formatTime.js';
 
 const NOW = new Date(2027, 0, 11, 9, 41).getTime();
 
@@ -20,4 +26,12 @@ test.each([
 
 test('a negative duration reads as 0 s', () => {
     expect(formatDuration(-400)).toBe('0 s');
+});
+
+test.each([
+    [-47 * 60_000, '47 min'],
+    [3_599_000, '1 h'],
+    [119 * 60_000, '1 h 59 min'],
+])('a clock drift of %i ms reads %j', (driftMs, expected) => {
+    expect(formatClockDrift(driftMs)).toBe(expected);
 });

@@ -1,5 +1,6 @@
 import { useNavigation, useRouter } from 'expo-router';
 import { useCallback, useState } from 'react';
+
 import { useConfirm } from '../../hooks/useConfirm.js';
 import { useServices } from '../../hooks/useStores.js';
 import { useUnsavedChanges } from '../../hooks/useUnsavedChanges.js';
@@ -7,7 +8,7 @@ import { formatCount } from '../../utils/numbers.js';
 import { createDraft, getAssignments } from './draft/createDraft.js';
 import { buildView } from './pages/buildView.js';
 
-function listShortfalls({ undrawnUnitCount, omittedPointCount }) {
+function listOmissions({ undrawnUnitCount, omittedPointCount }) {
     return [
         undrawnUnitCount > 0 &&
             `${formatCount(undrawnUnitCount, 'unit')} at the end of the list will have tiles but no drawing.`,
@@ -74,12 +75,12 @@ export function useReviewState() {
         setSaveError(null);
         try {
             const { view, ...counts } = buildView(review.draft);
-            const shortfalls = listShortfalls(counts);
+            const omissions = listOmissions(counts);
             const isConfirmed =
-                shortfalls.length === 0 ||
+                omissions.length === 0 ||
                 (await confirm({
                     title: 'This controller is too large to show in full',
-                    message: shortfalls.join(' '),
+                    message: omissions.join(' '),
                     confirmLabel: 'Save anyway',
                     cancelLabel: 'Keep editing',
                 }));

@@ -25,16 +25,16 @@ export function listValues(entryHolders) {
 }
 
 /**
- * Returns `getColor(value)` for a schedule. It gives null for the resting value (off, or the
+ * Returns `getColor(value)` for a schedule. It gives null for the inactive value (off, or the
  * default), which is drawn as an empty track so that the active periods stand out.
  */
 export function createColorScale({ weekly, exceptions, defaultValue, valueFormat }) {
-    const restingValue = valueFormat.type === 'binary' ? 0 : defaultValue;
+    const inactiveValue = valueFormat.type === 'binary' ? 0 : defaultValue;
     const activeValues = listValues([...(weekly ?? []), ...(exceptions ?? [])]).filter(
-        (value) => value !== restingValue,
+        (value) => value !== inactiveValue,
     );
     return function getColor(value) {
-        if (value === null || value === restingValue) {
+        if (value === null || value === inactiveValue) {
             return null;
         }
         if (valueFormat.type === 'binary') {

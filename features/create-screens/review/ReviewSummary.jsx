@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import Card from '../../../components/Card';
@@ -7,9 +8,9 @@ import { useSessionStore } from '../../../hooks/useStores.js';
 import { formatCount, formatInteger } from '../../../utils/numbers.js';
 import { indexRoles } from '../draft/readDraft.js';
 
-function Figure({ count, label }) {
+function Statistic({ count, label }) {
     return (
-        <View accessible aria-label={`${label}: ${count}`} style={styles.figure}>
+        <View accessible aria-label={`${label}: ${count}`} style={styles.statistic}>
             <AppText variant="reading">{formatInteger(count)}</AppText>
             <AppText variant="caption" tone="neutral">
                 {label}
@@ -43,10 +44,10 @@ export default function ReviewSummary({ draft }) {
                 />
             )}
             <Card style={styles.card}>
-                <View style={styles.figures}>
-                    <Figure count={draft.units.length} label="Equipment" />
-                    <Figure count={assignedCount} label="With a role" />
-                    <Figure count={draft.points.length - assignedCount} label="Other points" />
+                <View style={styles.statistics}>
+                    <Statistic count={draft.units.length} label="Equipment" />
+                    <Statistic count={assignedCount} label="With a role" />
+                    <Statistic count={draft.points.length - assignedCount} label="Other points" />
                 </View>
                 <AppText variant="caption" tone="neutral">
                     {draft.units.length > 0
@@ -60,6 +61,6 @@ export default function ReviewSummary({ draft }) {
 
 const styles = StyleSheet.create({
     card: { gap: spacing.md },
-    figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-    figure: { flexGrow: 1 },
+    statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+    statistic: { flexGrow: 1 },
 });

@@ -3,25 +3,25 @@ import { useMemo } from 'react';
 import Banner from '../../../components/Banner';
 import { toIsoDate } from '../../../services/controller/schedules/scheduleModel.js';
 import { formatDate } from '../../../utils/formatTime.js';
-import { findStrongerException } from '../editing/editSchedule.js';
+import { findPrevailingException } from '../editing/editSchedule.js';
 import { describePeriod } from '../wording/describePeriod.js';
 
 /** Warns when another exception wins on a date of the exception at `index`. */
 export default function OutrankedNotice({ schedule, index, nowWallClockMs }) {
     const todayIsoDate = toIsoDate(nowWallClockMs);
-    const stronger = useMemo(
-        () => findStrongerException(schedule, index, todayIsoDate),
+    const prevailing = useMemo(
+        () => findPrevailingException(schedule, index, todayIsoDate),
         [schedule, index, todayIsoDate],
     );
-    if (!stronger) {
+    if (!prevailing) {
         return null;
     }
-    const name = describePeriod(stronger.exception, schedule.calendars, nowWallClockMs);
-    const date = formatDate(stronger.wallClockMs, nowWallClockMs);
+    const name = describePeriod(prevailing.exception, schedule.calendars, nowWallClockMs);
+    const date = formatDate(prevailing.wallClockMs, nowWallClockMs);
     return (
         <Banner
             tone="warning"
-            message={`Another exception wins on ${date}: ${name} (priority ${stronger.exception.priority}).`}
+            message={`Another exception wins on ${date}: ${name} (priority ${prevailing.exception.priority}).`}
         />
     );
 }

@@ -4,7 +4,7 @@ import { colors } from '../../../constants/theme.js';
 
 const SIZE_PT = 12;
 
-/** The colour of a value in a DayBar. `color` is null for the resting value. */
+/** The colour of a value in a DayBar. `color` is null for the inactive value. */
 export default function ValueSwatch({ color }) {
     return (
         <View style={[styles.swatch, color && { backgroundColor: color, borderColor: color }]} />

@@ -44,7 +44,7 @@ export function canCopyTo(entries, targetEntries) {
  * Finds the first date, from today, on which another exception outranks the one at `index`.
  * @returns {{exception: object, wallClockMs: number}|null} Always null for a recurring exception.
  */
-export function findStrongerException(schedule, index, todayIsoDate) {
+export function findPrevailingException(schedule, index, todayIsoDate) {
     const exception = schedule.exceptions[index];
     if (!hasFixedDates(exception)) {
         return null;
@@ -55,11 +55,11 @@ export function findStrongerException(schedule, index, todayIsoDate) {
         firstMs + MAX_SEARCHED_DAYS * millisecondsInDay,
     );
     for (let wallClockMs = firstMs; wallClockMs <= lastMs; wallClockMs += millisecondsInDay) {
-        const strongest = listExceptionsOn(schedule, wallClockMs).find(
+        const prevailing = listExceptionsOn(schedule, wallClockMs).find(
             (other) => other === exception || other.entries.some(({ value }) => value !== null),
         );
-        if (strongest !== exception) {
-            return { exception: strongest, wallClockMs };
+        if (prevailing !== exception) {
+            return { exception: prevailing, wallClockMs };
         }
     }
     return null;

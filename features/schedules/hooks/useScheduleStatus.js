@@ -28,7 +28,7 @@ function getNotice(schedule, isInEffect, nowWallClockMs) {
         : null;
 }
 
-function describeOutlook(schedule, nowWallClockMs, formatValue) {
+function describeStatus(schedule, nowWallClockMs, formatValue) {
     const { isInEffect } = evaluateSchedule(schedule, nowWallClockMs);
     return {
         isInEffect,
@@ -42,22 +42,22 @@ function describeOutlook(schedule, nowWallClockMs, formatValue) {
 /** Returns the `status` of ScheduleStatus. `presentValue` is the controller's own. */
 export function useScheduleStatus(schedule, presentValue, display, nowWallClockMs) {
     const { format, formatValue } = display;
-    const outlook = useMemo(
-        () => describeOutlook(schedule, nowWallClockMs, formatValue),
+    const status = useMemo(
+        () => describeStatus(schedule, nowWallClockMs, formatValue),
         [schedule, nowWallClockMs, formatValue],
     );
-    if (!outlook.isInEffect) {
-        return { ...outlook, valueText: 'Not in effect', unitSymbol: '' };
+    if (!status.isInEffect) {
+        return { ...status, valueText: 'Not in effect', unitSymbol: '' };
     }
     const isNumber = typeof presentValue === 'number';
     return isNumber
         ? {
-              ...outlook,
+              ...status,
               valueText: format.formatExactReading(presentValue),
               unitSymbol: format.unitSymbol,
           }
         : {
-              ...outlook,
+              ...status,
               valueText: presentValue === undefined ? NO_READING_TEXT : formatValue(presentValue),
               unitSymbol: '',
           };

@@ -62,8 +62,9 @@ function listUnexpectedContent({ original, draft, held }, nowWallClockMs, format
     const keys = (held.exceptions ?? [])
         .filter((each) => hasException(known, each))
         .map(getExceptionKey);
-    const hasLeftovers = !areExceptionsEqual(held, original) && !areExceptionsEqual(held, draft);
-    const duplicateCount = hasLeftovers ? keys.length - new Set(keys).size : 0;
+    const isIntermediateArray =
+        !areExceptionsEqual(held, original) && !areExceptionsEqual(held, draft);
+    const duplicateCount = isIntermediateArray ? keys.length - new Set(keys).size : 0;
     return [
         ...days.map(
             (day) =>

@@ -1,5 +1,5 @@
-/** Calls visit(value, durationMs) for each stretch of line, with the line's mean over it. */
-function forEachStretch({ segments, isStepped }, visit) {
+/** Calls visit(value, durationMs) for each interval of the line, with the line's mean over it. */
+function forEachInterval({ segments, isStepped }, visit) {
     for (const { samples, endMs } of segments) {
         const lastIndex = samples.length - 1;
         for (let index = 0; index < lastIndex; index++) {
@@ -33,7 +33,7 @@ export function summarizeSeries(series) {
     }
     let weightedSum = 0;
     let totalDurationMs = 0;
-    forEachStretch(series, (value, durationMs) => {
+    forEachInterval(series, (value, durationMs) => {
         weightedSum += value * durationMs;
         totalDurationMs += durationMs;
     });
@@ -49,7 +49,7 @@ export function summarizeSeries(series) {
 export function findLongestState(series) {
     const durationMsByValue = new Map();
     let totalDurationMs = 0;
-    forEachStretch(series, (value, durationMs) => {
+    forEachInterval(series, (value, durationMs) => {
         durationMsByValue.set(value, (durationMsByValue.get(value) ?? 0) + durationMs);
         totalDurationMs += durationMs;
     });

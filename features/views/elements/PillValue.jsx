@@ -5,7 +5,7 @@ import { getTintStyle, radii, sizes, spacing } from '../../../constants/theme.js
 import PageText from './PageText';
 import PointName from './PointName';
 
-const STATE_LOOKS = [
+const STATE_APPEARANCES = [
     { pattern: /^cool/i, icon: 'snowflake', tone: 'cooling' },
     { pattern: /^heat/i, icon: 'fire', tone: 'heating' },
     { pattern: /^econ/i, icon: 'leaf', tone: 'normal' },
@@ -15,14 +15,14 @@ const STATE_LOOKS = [
     { pattern: /^(on|run|running)$/i, icon: 'play-circle', tone: 'normal' },
     { pattern: /^(off|stop|stopped)$/i, icon: 'stop-circle', tone: 'neutral' },
 ];
-const DEFAULT_LOOK = { icon: 'circle-medium', tone: 'neutral' };
+const DEFAULT_APPEARANCE = { icon: 'circle-medium', tone: 'neutral' };
 
 /** The state of a point as a word. An abnormal status replaces the state's icon and colour. */
 export default function PillValue({ element, display }) {
     const { icon, tone } =
         display.statuses[0] ??
-        STATE_LOOKS.find(({ pattern }) => pattern.test(display.text)) ??
-        DEFAULT_LOOK;
+        STATE_APPEARANCES.find(({ pattern }) => pattern.test(display.text)) ??
+        DEFAULT_APPEARANCE;
     return (
         <View style={styles.value}>
             <View style={[styles.pill, getTintStyle(tone)]}>

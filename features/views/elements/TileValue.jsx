@@ -15,7 +15,7 @@ const ICON_AND_PADDING_WIDTH_PT = 52;
 
 export default function TileValue({ element, display, width }) {
     const { point, label } = display;
-    const hasRoomForIcon = label.length * CHARACTER_WIDTH_PT <= width - ICON_AND_PADDING_WIDTH_PT;
+    const showsIcon = label.length * CHARACTER_WIDTH_PT <= width - ICON_AND_PADDING_WIDTH_PT;
     return (
         <ValueCard display={display} style={styles.tile}>
             <View>
@@ -28,7 +28,7 @@ export default function TileValue({ element, display, width }) {
                     >
                         {label}
                     </PageText>
-                    {hasRoomForIcon && point && point.value !== null && (
+                    {showsIcon && point && point.value !== null && (
                         <Icon
                             name={getPointIcon(point)}
                             tone={point.writable ? 'accent' : 'muted'}

@@ -51,7 +51,7 @@ function getRowsHeight(rows, stretch = 1) {
 }
 
 /** The cards of a short row widen to fill it, up to twice their normal width. */
-function placeRows(rows, { left = 0, top, width, stretch = 1 }) {
+function positionRows(rows, { left = 0, top, width, stretch = 1 }) {
     let nextTop = top;
     return rows.flatMap(({ cells, height, columnCount, usedColumnCount }) => {
         const rowTop = nextTop;
@@ -67,8 +67,8 @@ function placeRows(rows, { left = 0, top, width, stretch = 1 }) {
     });
 }
 
-/** Places as many of `cards` as fit in `area`, in one column if that holds them all. */
-function placeCardsInArea(cards, page, area) {
+/** Positions as many of `cards` as fit in `area`, in one column if that holds them all. */
+function positionCardsInArea(cards, page, area) {
     const singleColumnRows = packRows(cards, { page, columnCount: 1 });
     const hasTwoColumns =
         area.width >= 2 * MIN_COLUMN_WIDTH_PT + CARD_GAP &&
@@ -84,11 +84,11 @@ function placeCardsInArea(cards, page, area) {
     }
     const gapsHeight = getRowsHeight(rows, 0);
     const fullStretch = (area.height - gapsHeight) / (getRowsHeight(rows) - gapsHeight);
-    return placeRows(rows, { ...area, stretch: Math.min(fullStretch, MAX_ROW_STRETCH) });
+    return positionRows(rows, { ...area, stretch: Math.min(fullStretch, MAX_ROW_STRETCH) });
 }
 
 /** `sideArea` is the space to the right of the block above, if that is a drawing. */
-function placeBlock(block, { page, top, width, drawingWidth, sideArea }) {
+function positionBlock(block, { page, top, width, drawingWidth, sideArea }) {
     if (block.type === 'drawing') {
         const scale = drawingWidth / page.width;
         return scaleElements(block.elements, { scale, top, originY: block.top });
@@ -98,12 +98,12 @@ function placeBlock(block, { page, top, width, drawingWidth, sideArea }) {
             { element: block.elements[0], left: 0, top, width, height: ELEMENT_HEIGHTS.heading },
         ];
     }
-    const sideFrames = sideArea ? placeCardsInArea(block.elements, page, sideArea) : [];
+    const sideFrames = sideArea ? positionCardsInArea(block.elements, page, sideArea) : [];
     const rows = packRows(block.elements.slice(sideFrames.length), {
         page,
         columnCount: GRID_COLUMN_COUNT,
     });
-    return [...sideFrames, ...placeRows(rows, { top, width })];
+    return [...sideFrames, ...positionRows(rows, { top, width })];
 }
 
 function layoutOnGrid(page, width) {
@@ -116,7 +116,7 @@ function layoutOnGrid(page, width) {
     let top = 0;
     let sideArea = null;
     for (const block of splitPage(page)) {
-        const frames = placeBlock(block, { page, top, width, drawingWidth, sideArea });
+        const frames = positionBlock(block, { page, top, width, drawingWidth, sideArea });
         frames.forEach((frame) => frameByElement.set(frame.element, frame));
         const bottom = getBottom(frames);
         sideArea = block.type === 'drawing' && {

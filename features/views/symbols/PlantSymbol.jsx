@@ -13,8 +13,8 @@ const BAR_WIDTH = 64;
 /** A boiler or a chiller, with its load as a bar. */
 export default function PlantSymbol({ element, width, height, state }) {
     const isBoiler = element.symbol === 'boiler';
-    const litColor = isBoiler ? colors.heating : colors.cooling;
-    const color = state.isActive ? litColor : schematicColors.symbolOutline;
+    const activeColor = isBoiler ? colors.heating : colors.cooling;
+    const color = state.isActive ? activeColor : schematicColors.symbolOutline;
     const barProps = { x1: BAR_LEFT, y1: 104, y2: 104, strokeWidth: 5 };
     return (
         <Housing
@@ -22,8 +22,8 @@ export default function PlantSymbol({ element, width, height, state }) {
             height={height}
             viewWidth={100}
             viewHeight={124}
-            color={state.isActive ? litColor : undefined}
-            isLit
+            color={state.isActive ? activeColor : undefined}
+            isActive
         >
             <G transform="translate(50 50)" stroke={color}>
                 <Circle r={33} fill={colors.surface} strokeWidth={1} strokeOpacity={0.5} />
