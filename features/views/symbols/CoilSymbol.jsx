@@ -15,7 +15,7 @@ export default function CoilSymbol({ element, width, height, state }) {
             viewWidth={31}
             viewHeight={70}
             color={color}
-            isActive={state.isActive}
+            isBright={state.isActive}
         >
             <Path
                 d={TUBE_PATH}

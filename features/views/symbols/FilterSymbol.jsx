@@ -16,7 +16,7 @@ export default function FilterSymbol({ width, height, state }) {
             viewWidth={26}
             viewHeight={70}
             color={color}
-            isActive
+            isBright
             hasGlow={false}
         >
             <Path d={PLEATS_PATH} stroke={color ?? cleanColor} />

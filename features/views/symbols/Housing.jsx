@@ -8,7 +8,7 @@ const MAX_CORNER_RADIUS = 18;
 
 /**
  * The rounded case of a symbol. `children` are SVG shapes in a view box of `viewWidth` by
- * `viewHeight`. `color` tints the case, and `isActive` brightens it.
+ * `viewHeight`. `color` tints the case, and `isBright` strengthens the tint.
  */
 export default function Housing({
     width,
@@ -16,14 +16,14 @@ export default function Housing({
     viewWidth,
     viewHeight,
     color,
-    isActive,
-    hasGlow = isActive,
+    isBright,
+    hasGlow = isBright,
     children,
 }) {
     const borderRadius = Math.min(Math.min(width, height) * CORNER_RATIO, MAX_CORNER_RADIUS);
     const tint = color && {
-        borderColor: withAlpha(color, isActive ? 1 : 0.45),
-        backgroundColor: withAlpha(color, isActive ? 0.13 : 0.06),
+        borderColor: withAlpha(color, isBright ? 1 : 0.45),
+        backgroundColor: withAlpha(color, isBright ? 0.13 : 0.06),
     };
     const glow = color && hasGlow && { boxShadow: `0 0 16px ${withAlpha(color, 0.35)}` };
     return (

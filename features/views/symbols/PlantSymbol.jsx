@@ -23,7 +23,7 @@ export default function PlantSymbol({ element, width, height, state }) {
             viewWidth={100}
             viewHeight={124}
             color={state.isActive ? activeColor : undefined}
-            isActive
+            isBright
         >
             <G transform="translate(50 50)" stroke={color}>
                 <Circle r={33} fill={colors.surface} strokeWidth={1} strokeOpacity={0.5} />
