@@ -26,7 +26,7 @@ export default function Banner({
         <View style={[styles.banner, getTintStyle(tone), style]}>
             <Icon name={icon} tone={tone} size={ICON_SIZE_PT} />
             <View style={styles.content}>
-                <View role="alert" aria-live="polite" accessible>
+                <View role="alert" accessible>
                     {Boolean(title) && (
                         <AppText variant="bodyStrong" tone={tone}>
                             {title}

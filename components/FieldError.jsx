@@ -9,7 +9,7 @@ import Icon from './Icon';
 export default function FieldError({ message, style }) {
     useAnnouncement(message);
     return (
-        <View accessible role="alert" aria-live="polite" style={[styles.row, style]}>
+        <View accessible role="alert" style={[styles.row, style]}>
             <Icon name="alert-circle" tone="alarm" size={sizes.smallIcon} style={styles.icon} />
             <AppText variant="caption" tone="alarm" style={styles.message}>
                 {message}

@@ -1,11 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-/** Has VoiceOver read `text` when it appears or changes, as `aria-live` does on Android. */
+/** Has the screen reader speak `text` when it appears or changes. iOS ignores `aria-live`. */
 export function useAnnouncement(text) {
     useEffect(() => {
-        if (Platform.OS === 'ios') {
-            AccessibilityInfo.announceForAccessibility(text);
-        }
+        AccessibilityInfo.announceForAccessibility(text);
     }, [text]);
 }
