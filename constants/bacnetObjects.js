@@ -70,6 +70,9 @@ export const OBJECT_TYPE_NAMES = Object.freeze([
 /** The Device object instance that means "the device that receives this request". */
 export const WILDCARD_INSTANCE = 4194303;
 
+/** The highest instance of an object. */
+export const MAX_INSTANCE = WILDCARD_INSTANCE - 1;
+
 /** Number of slots in a Priority_Array. */
 export const PRIORITY_COUNT = 16;
 

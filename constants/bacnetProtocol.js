@@ -1,11 +1,16 @@
 /** The standard UDP port of BACnet/IP (0xBAC0). */
 export const BACNET_PORT = 47808;
 
+export const MAX_PORT = 65_535;
+
 /** The largest APDU that BACnet/IP carries, in bytes. */
 export const MAX_APDU_LENGTH = 1476;
 
 /** The network number that addresses every network behind every router. */
 export const GLOBAL_BROADCAST_NETWORK = 0xffff;
+
+/** The highest number of one network. */
+export const MAX_NETWORK_NUMBER = GLOBAL_BROADCAST_NETWORK - 1;
 
 export const BvlcFunction = Object.freeze({
     RESULT: 0x00,

@@ -47,3 +47,10 @@ export const ErrorCode = Object.freeze({
     INVALID_ARGUMENT: 'invalidArgument',
     UNEXPECTED: 'unexpected',
 });
+
+/** The codes of a device's own answer: an Error, Reject or Abort PDU. */
+export const DEVICE_FAILURE_CODES = Object.freeze([
+    ErrorCode.DEVICE_ERROR,
+    ErrorCode.DEVICE_REJECTED,
+    ErrorCode.DEVICE_ABORTED,
+]);

@@ -1,8 +1,9 @@
 import { ErrorCode } from '../constants/errorCodes.js';
 import { PlenumError } from './PlenumError.js';
 
-function createCancelledError() {
-    return new PlenumError(ErrorCode.CANCELLED, 'The signal was aborted');
+/** Returns the error of an operation that was stopped on purpose; `trigger` says by what. */
+export function createCancelledError(trigger = 'the signal aborted') {
+    return new PlenumError(ErrorCode.CANCELLED, `Operation cancelled: ${trigger}`);
 }
 
 /** Throws CANCELLED when `signal` is aborted. Hermes has no `signal.throwIfAborted`. */

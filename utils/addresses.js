@@ -1,5 +1,12 @@
 import { Buffer } from 'buffer';
 
+const IPV4_PATTERN = /^\d{1,3}(\.\d{1,3}){3}$/;
+
+/** Returns whether `host` has the form of an IPv4 address, and is not a hostname. */
+export function isIpv4Address(host) {
+    return IPV4_PATTERN.test(host);
+}
+
 /** A one-byte (MS/TP) MAC address prints in decimal, a longer one as "0A:00:00:14". */
 export function formatMacAddress(macAddress) {
     if (macAddress.length === 1) {

@@ -1,4 +1,4 @@
-import { ErrorCode } from '../constants/errorCodes.js';
+import { DEVICE_FAILURE_CODES, ErrorCode } from '../constants/errorCodes.js';
 import { formatInteger } from './numbers.js';
 
 const MESSAGES = {
@@ -43,8 +43,6 @@ const MESSAGES = {
         'Some saved data could not be read. The file was set aside, not deleted.',
 };
 
-const REFUSAL_CODES = [ErrorCode.DEVICE_ERROR, ErrorCode.DEVICE_REJECTED, ErrorCode.DEVICE_ABORTED];
-
 /** The standard's reason names that do not explain themselves. */
 const REFUSAL_REASONS = {
     'invalid-tag': 'wrong data type',
@@ -63,7 +61,7 @@ function describeRefusal(reason) {
 
 /** Returns one or two sentences for the user about any thrown value. */
 export function describeError(error) {
-    if (REFUSAL_CODES.includes(error?.code)) {
+    if (DEVICE_FAILURE_CODES.includes(error?.code)) {
         return describeRefusal(error.details?.reason);
     }
     if (error?.code === ErrorCode.LIMIT_EXCEEDED) {

@@ -1,6 +1,6 @@
-export const PRIORITY_COUNT = 16;
+import { PRIORITY_COUNT, RESERVED_PRIORITY } from '../constants/bacnetObjects.js';
+
 export const MANUAL_OPERATOR_PRIORITY = 8;
-export const RESERVED_PRIORITY = 6;
 
 /** The levels to which the standard assigns a use. */
 const PRIORITY_NAMES = {

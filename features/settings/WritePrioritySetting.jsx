@@ -4,13 +4,9 @@ import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import Icon from '../../components/Icon';
 import Sheet from '../../components/Sheet';
+import { PRIORITY_COUNT, RESERVED_PRIORITY } from '../../constants/bacnetObjects.js';
 import { useConfirm } from '../../hooks/useConfirm.js';
-import {
-    getPriorityName,
-    MANUAL_OPERATOR_PRIORITY,
-    PRIORITY_COUNT,
-    RESERVED_PRIORITY,
-} from '../../utils/priorities.js';
+import { getPriorityName, MANUAL_OPERATOR_PRIORITY } from '../../utils/priorities.js';
 
 const PRIORITIES = Array.from({ length: PRIORITY_COUNT }, (_, index) => index + 1);
 

@@ -1,8 +1,8 @@
 import { ErrorCode } from '../../constants/errorCodes.js';
+import { isIpv4Address } from '../../utils/addresses.js';
 import { PlenumError } from '../../utils/PlenumError.js';
 
 const ANDROID_DENIAL_PATTERN = /\bEPERM\b/;
-const IPV4_PATTERN = /^[\d.]+$/;
 
 /**
  * Tells a denied local-network permission from other send failures. Android names it (EPERM).
@@ -22,7 +22,7 @@ export function createSendErrorClassifier({ appState, network, operatingSystem }
             return ANDROID_DENIAL_PATTERN.test(cause?.message ?? '');
         }
         // A send to a hostname also stalls during a slow lookup.
-        if (!isDropped || hasSent || !IPV4_PATTERN.test(host)) {
+        if (!isDropped || hasSent || !isIpv4Address(host)) {
             return false;
         }
         const { connectionType } = await network.readStatus();

@@ -1,4 +1,5 @@
 import { listOccupiedSlots } from '../../utils/priorities.js';
+import { intersectRanges } from '../../utils/ranges.js';
 import { collectPointSettings } from '../controller/views/collectPointSettings.js';
 
 const NO_SETTINGS = Object.freeze({ min: null, max: null, isDifference: false, pointName: null });
@@ -22,12 +23,7 @@ export function isPointRenamed(point, { pointName }) {
 
 /** Returns the controller's limits, narrowed by the view's. An unknown limit is null. */
 export function getWritableRange(point, settings) {
-    const minimums = [point.min, settings.min].filter(Number.isFinite);
-    const maximums = [point.max, settings.max].filter(Number.isFinite);
-    return {
-        min: minimums.length > 0 ? Math.max(...minimums) : null,
-        max: maximums.length > 0 ? Math.min(...maximums) : null,
-    };
+    return intersectRanges([point, settings]);
 }
 
 /** Compares two values, or nulls, as the controller stores them: as float32. */

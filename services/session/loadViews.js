@@ -1,4 +1,4 @@
-import { ErrorCode } from '../../constants/errorCodes.js';
+import { DEVICE_FAILURE_CODES, ErrorCode } from '../../constants/errorCodes.js';
 import { throwIfAborted } from '../../utils/abortSignals.js';
 import { CREATED_SCREENS_DOCUMENT, VIEW_CACHE_DOCUMENT } from '../storage/documents.js';
 import { runAttempts } from './runAttempts.js';
@@ -6,9 +6,7 @@ import { runAttempts } from './runAttempts.js';
 /** Answers that make the view file unusable. Silence is not among them: it fails the connection. */
 const UNREADABLE_FILE_CODES = [
     ErrorCode.VIEW_FILE_INVALID,
-    ErrorCode.DEVICE_ERROR,
-    ErrorCode.DEVICE_REJECTED,
-    ErrorCode.DEVICE_ABORTED,
+    ...DEVICE_FAILURE_CODES,
     ErrorCode.MALFORMED_MESSAGE,
     ErrorCode.NOT_SUPPORTED,
     ErrorCode.LIMIT_EXCEEDED,

@@ -1,10 +1,9 @@
 import { z } from 'zod';
+import { MAX_INSTANCE } from '../../constants/bacnetObjects.js';
+import { MAX_PORT, MAX_NETWORK_NUMBER } from '../../constants/bacnetProtocol.js';
 
 export const MAX_NAME_LENGTH = 40;
 const MAX_HOSTNAME_LENGTH = 253;
-const MAX_PORT = 65_535;
-const MAX_DEVICE_INSTANCE = 4_194_302;
-const MAX_NETWORK_NUMBER = 65_534;
 const MAX_MAC_LENGTH_BYTES = 7;
 const HOSTNAME_LABEL_PATTERN = /^[a-z0-9_]([a-z0-9_-]{0,61}[a-z0-9])?$/i;
 // Resolvers read a host with a numeric last label as an address: 10.0.20 would become 10.0.0.20.
@@ -42,8 +41,8 @@ export const controllerFieldsSchema = z.object({
     port: portSchema,
     deviceInstance: createIntegerSchema(
         0,
-        MAX_DEVICE_INSTANCE,
-        `Enter a device instance from 0 to ${MAX_DEVICE_INSTANCE}.`,
+        MAX_INSTANCE,
+        `Enter a device instance from 0 to ${MAX_INSTANCE}.`,
     )
         .nullable()
         .default(null),

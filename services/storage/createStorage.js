@@ -19,6 +19,7 @@ function getDirectory(scope, controllerId) {
     }[scope];
 }
 
+/** Returns the path of a document's file, relative to the app's document directory. */
 export function getDocumentPath({ scope, name }, controllerId) {
     return `${getDirectory(scope, controllerId)}${name}.json`;
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { PRIORITY_COUNT } from '../../constants/bacnetObjects.js';
+import { MANUAL_OPERATOR_PRIORITY } from '../../utils/priorities.js';
 import { viewSchema } from '../controller/views/viewSchema.js';
 import { controllerSchema } from './controllerSchema.js';
 import { DocumentScope } from './createStorage.js';
@@ -7,7 +9,7 @@ import { DocumentScope } from './createStorage.js';
 export const MIN_REFRESH_SEC = 2;
 export const MAX_REFRESH_SEC = 30;
 
-const prioritySchema = z.int().min(1).max(16);
+const prioritySchema = z.int().min(1).max(PRIORITY_COUNT);
 
 export const CONTROLLERS_DOCUMENT = {
     name: 'controllers',
@@ -28,7 +30,7 @@ export const PREFERENCES_DOCUMENT = {
         diagnosticsOn: z.boolean(),
     }),
     defaultValue: {
-        writePriority: 8,
+        writePriority: MANUAL_OPERATOR_PRIORITY,
         refreshSec: 5,
         tempUnits: 'controller',
         diagnosticsOn: false,

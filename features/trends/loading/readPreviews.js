@@ -1,4 +1,4 @@
-import { ErrorCode } from '../../../constants/errorCodes.js';
+import { DEVICE_FAILURE_CODES, ErrorCode } from '../../../constants/errorCodes.js';
 import { readNewestRecords, readOlderRecords } from './readTrendPages.js';
 
 /** A day of one-minute records is 1,440. A busier log shows only its newest part. */
@@ -7,9 +7,7 @@ const MAX_PREVIEW_RECORD_COUNT = 1600;
 const PREVIEW_MAX_AGE_MS = 30_000;
 /** Failures of one log. Any other failure is the connection's, and ends the whole read. */
 const LOG_ERROR_CODES = [
-    ErrorCode.DEVICE_ERROR,
-    ErrorCode.DEVICE_REJECTED,
-    ErrorCode.DEVICE_ABORTED,
+    ...DEVICE_FAILURE_CODES,
     ErrorCode.MALFORMED_MESSAGE,
     ErrorCode.LIMIT_EXCEEDED,
 ];

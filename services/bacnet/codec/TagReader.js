@@ -134,7 +134,7 @@ export class TagReader {
         return this.readValue(this.tagNumber);
     }
 
-    /** Like readAnyValue, but returns `{ applicationTag, value }`, which TagWriter writes back. */
+    /** Like readAnyValue, but returns `{ applicationTag, value }`. */
     readTypedValue() {
         return { applicationTag: this.tagNumber, value: this.readAnyValue() };
     }
@@ -211,13 +211,6 @@ export class TagReader {
     /** Returns the encoded bytes from index `start`, an earlier `offset`, up to the next tag. */
     getBytesSince(start) {
         return this.bytes.subarray(start, this.offset);
-    }
-
-    /** Skips one value and returns its encoded bytes, tags included. */
-    readRawValue() {
-        const start = this.offset;
-        this.skipValue();
-        return this.getBytesSince(start);
     }
 
     /** Returns the encoded bytes between the opening and closing tag `contextTag`. */

@@ -159,14 +159,6 @@ export class TagWriter {
         return this.writeRawBytes(content);
     }
 
-    writeTypedValue({ applicationTag, value }) {
-        return this.writeValue(applicationTag, value);
-    }
-
-    writeNull(contextTag) {
-        return this.writeValue(ApplicationTag.NULL, null, contextTag);
-    }
-
     writeBoolean(value, contextTag) {
         return this.writeValue(ApplicationTag.BOOLEAN, value, contextTag);
     }

@@ -36,7 +36,7 @@ export function readEventTimestamps(reader, contextTag) {
     return requireEachTransition('timestamps', reader.readList(readTimestamp, contextTag));
 }
 
-function readEventSummary(reader) {
+function decodeEventSummary(reader) {
     const ref = reader.readObjectRef(0);
     const eventState = reader.readEnumerated(1);
     const ackedTransitions = readAckedTransitions(reader, 2);
@@ -61,7 +61,7 @@ export function encodeGetEventInformation(lastReceivedRef) {
 
 /** @returns {{summaries: EventSummary[], hasMoreEvents: boolean}} */
 export function decodeGetEventInformationAck(reader) {
-    const summaries = reader.readList(readEventSummary, 0);
+    const summaries = reader.readList(decodeEventSummary, 0);
     return { summaries, hasMoreEvents: reader.readBoolean(1) };
 }
 

@@ -5,7 +5,7 @@ import {
     REJECT_REASON_NAMES,
 } from '../../../constants/bacnetErrors.js';
 import { PduType } from '../../../constants/bacnetProtocol.js';
-import { ErrorCode } from '../../../constants/errorCodes.js';
+import { DEVICE_FAILURE_CODES, ErrorCode } from '../../../constants/errorCodes.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
 import { TagReader } from './TagReader.js';
 
@@ -59,11 +59,7 @@ export function decodeFailure(apdu) {
 
 /** Returns whether `error` is the device's own answer: an Error, Reject or Abort PDU. */
 export function isDeviceFailure(error) {
-    return (
-        error?.code === ErrorCode.DEVICE_ERROR ||
-        error?.code === ErrorCode.DEVICE_REJECTED ||
-        error?.code === ErrorCode.DEVICE_ABORTED
-    );
+    return DEVICE_FAILURE_CODES.includes(error?.code);
 }
 
 /** Returns whether the device answered with one of `reasons`, such as 'unknown-object'. */

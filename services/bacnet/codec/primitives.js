@@ -86,7 +86,8 @@ function decodeBitString(bytes, start, length) {
     return bits;
 }
 
-function decodeField(byte) {
+/** Returns null for the byte that means "any" in a date or time. */
+export function decodeField(byte) {
     return byte === UNSPECIFIED_FIELD ? null : byte;
 }
 

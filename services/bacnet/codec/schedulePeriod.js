@@ -1,6 +1,6 @@
 import { splitWallClockMs, toWallClockMs } from '../../../utils/wallClock.js';
 import { createMalformedError } from './createMalformedError.js';
-import { UNSPECIFIED_FIELD } from './primitives.js';
+import { decodeField, UNSPECIFIED_FIELD } from './primitives.js';
 
 /** BACnetDateRange and BACnetCalendarEntry, as the Period of the schedule model. */
 
@@ -9,7 +9,7 @@ const WEEK_AND_DAY_LENGTH = 3;
 const UNSPECIFIED_DATE = { year: null, month: null, day: null, weekday: null };
 
 /** Returns 'YYYY-MM-DD', or null unless the fields name one real date. */
-function formatDate(date) {
+function formatIsoDate(date) {
     const wallClockMs = toWallClockMs(date);
     return wallClockMs === null ? null : new Date(wallClockMs).toISOString().slice(0, 10);
 }
@@ -20,7 +20,7 @@ function parseDate(isoDate) {
 
 function isRangeBound(date) {
     const isUnspecified = date.year === null && date.month === null && date.day === null;
-    return isUnspecified || formatDate(date) !== null;
+    return isUnspecified || formatIsoDate(date) !== null;
 }
 
 function createRecurringPeriod(recurrence) {
@@ -36,7 +36,7 @@ export function getPeriodKey({ start, end, recurrence, calendarRef }) {
 export function decodeDateRange(reader) {
     const bounds = [reader.readDate(), reader.readDate()];
     if (bounds.every(isRangeBound)) {
-        return { start: formatDate(bounds[0]), end: formatDate(bounds[1]) };
+        return { start: formatIsoDate(bounds[0]), end: formatIsoDate(bounds[1]) };
     }
     const [from, to] = bounds.map(({ year, month, day }) => ({ year, month, day }));
     return createRecurringPeriod({ type: 'dateRange', from, to });
@@ -50,7 +50,7 @@ export function encodeDateRange(writer, { start, end, recurrence }) {
 
 function decodeDatePattern(reader) {
     const { weekday, ...date } = reader.readDate(CalendarEntryTag.DATE);
-    const isoDate = formatDate(date);
+    const isoDate = formatIsoDate(date);
     // A weekday that contradicts its date matches no day, so that date remains a pattern.
     if (isoDate !== null && (weekday === null || weekday === parseDate(isoDate).weekday)) {
         return { start: isoDate, end: isoDate };
@@ -63,9 +63,7 @@ function decodeWeekAndDay(reader) {
     if (octets.length !== WEEK_AND_DAY_LENGTH) {
         throw createMalformedError(`BACnetWeekNDay has ${octets.length} octets`);
     }
-    const [month, week, dayOfWeek] = Array.from(octets, (octet) =>
-        octet === UNSPECIFIED_FIELD ? null : octet,
-    );
+    const [month, week, dayOfWeek] = Array.from(octets, decodeField);
     return createRecurringPeriod({ type: 'weekAndDay', month, week, dayOfWeek });
 }
 

@@ -81,10 +81,10 @@ test('reads back any integer under any context tag', () => {
     fc.assert(property, { seed: SEED });
 });
 
-test('returns a nested value as its raw bytes', () => {
+test('returns the bytes of a nested value, and continues after it', () => {
     const reader = createReader('0e 1e 11 1f 2901 0f 2105');
 
-    expect(formatHex(reader.readRawValue())).toBe('0e1e111f29010f');
+    expect(formatHex(reader.readEnclosedBytes(0))).toBe('1e111f2901');
     expect(reader.readUnsigned()).toBe(5);
 });
 

@@ -1,8 +1,8 @@
 import { BACNET_PORT } from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
+import { createCancelledError } from '../../../utils/abortSignals.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
 import { decodeFrame } from '../codec/frame.js';
-import { createCancelledError } from '../createCancelledError.js';
 
 const EPHEMERAL_PORT = 0;
 

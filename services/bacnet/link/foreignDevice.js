@@ -2,7 +2,7 @@ import { BvlcFunction, BvlcResult } from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
 import { encodeBvlc, encodeUint16 } from '../codec/bvlc.js';
-import { canMatchHost } from './addresses.js';
+import { canMatchHost } from './deviceAddress.js';
 import { waitForFrame } from './waitForFrame.js';
 
 const REGISTRATION_LIFETIME_SEC = 120;
@@ -15,6 +15,7 @@ export function getBbmdResult(frame, bbmd) {
     return canMatchHost(bbmd.host, frame.source.host) ? (frame.bvlcResult ?? null) : null;
 }
 
+/** Returns BBMD_REFUSED for the code of a BVLC-Result from `bbmd`, `{ host, port }`. */
 export function createBbmdRefusedError(bbmd, bvlcResult) {
     const message = `BBMD ${bbmd.host}:${bbmd.port} answered with BVLC result ${bvlcResult}`;
     return new PlenumError(ErrorCode.BBMD_REFUSED, message);

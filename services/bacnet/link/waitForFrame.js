@@ -1,5 +1,5 @@
 import { ErrorCode } from '../../../constants/errorCodes.js';
-import { createCancelledError } from '../createCancelledError.js';
+import { createCancelledError } from '../../../utils/abortSignals.js';
 
 /**
  * Listens on an open link until `matchFrame(frame)` returns something other than null.
@@ -51,7 +51,7 @@ export function waitForFrame(link, { timeoutMs, matchFrame, send, resendInterval
         }
 
         function handleAbort() {
-            fail(createCancelledError('the signal aborted'));
+            fail(createCancelledError());
         }
 
         async function transmit() {

@@ -1,7 +1,8 @@
 import { PduType } from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
+import { isIpv4Address } from '../../../utils/addresses.js';
 import { encodeFrame } from '../codec/frame.js';
-import { canMatchHost, getRoutedAddressKey, isIpv4Address } from '../link/addresses.js';
+import { canMatchHost, getRoutedAddressKey } from '../link/deviceAddress.js';
 
 /** The address of one device: where its frames go, and which frames come from it. */
 export function createPeer(link, { host, port, routedAddress = null }) {

@@ -1,9 +1,9 @@
 import { PduType } from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
+import { createCancelledError } from '../../../utils/abortSignals.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
 import { decodeUint16 } from '../codec/bvlc.js';
-import { createCancelledError } from '../createCancelledError.js';
-import { canMatchHost } from '../link/addresses.js';
+import { canMatchHost } from '../link/deviceAddress.js';
 import { createInFlightLimit } from './createInFlightLimit.js';
 import { createRoundTripEstimator } from './createRoundTripEstimator.js';
 import { SegmentedCommand } from './SegmentedCommand.js';
@@ -121,7 +121,7 @@ export function createTransport({ link, peer, invokeIds }) {
         // One signal aborts its calls one by one, and each of them frees a slot for the next.
         if (call.request.signal?.aborted) {
             removeCall(call);
-            call.reject(createCancelledError('the signal aborted'));
+            call.reject(createCancelledError());
             return;
         }
         inFlight.add(call);
@@ -227,7 +227,7 @@ export function createTransport({ link, peer, invokeIds }) {
         }
         return new Promise((resolve, reject) => {
             const call = { request, resolve, reject, transaction: null, isSecondAttempt: false };
-            call.handleAbort = () => rejectCall(call, createCancelledError('the signal aborted'));
+            call.handleAbort = () => rejectCall(call, createCancelledError());
             request.signal?.addEventListener('abort', call.handleAbort);
             restartDeadline(call);
             enqueueCall(call);

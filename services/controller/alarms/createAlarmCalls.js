@@ -73,6 +73,7 @@ async function readSummaries(connection, cache, options) {
     );
 }
 
+/** The client's calls for alarms. */
 export function createAlarmCalls(getConnection) {
     const cachesByConnection = new WeakMap();
 

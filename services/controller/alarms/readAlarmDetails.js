@@ -4,6 +4,7 @@ import { getUnitName } from '../../../constants/engineeringUnits.js';
 import { isTransientFailure } from '../../bacnet/codec/deviceErrors.js';
 import { getObjectTypeName } from '../../bacnet/codec/objectRef.js';
 import { readPropertyReference } from '../../bacnet/codec/propertyReference.js';
+import { readNamedProperties } from '../device/readNamedProperties.js';
 import { readText } from '../device/readText.js';
 import { getPointType } from '../points/pointTypes.js';
 import { getRaisingTransition } from './eventRules.js';
@@ -16,33 +17,31 @@ const STATE_TEXTS = {
     [EventState.LIFE_SAFETY_ALARM]: 'life safety alarm',
 };
 
-/** Returns the property requests for one alarm, by the name of the result. */
-function createRequests(summary) {
-    const { ref } = summary;
-    const textRequest = { ref, decode: readText, valueLength: TEXT_LENGTH_BYTES };
-    const requests = {
-        name: { ...textRequest, propertyId: PropertyId.OBJECT_NAME },
-        description: { ...textRequest, propertyId: PropertyId.DESCRIPTION },
+const TEXT_READ = { decode: readText, valueLength: TEXT_LENGTH_BYTES };
+
+function createReads(summary) {
+    const reads = {
+        name: { ...TEXT_READ, propertyId: PropertyId.OBJECT_NAME },
+        description: { ...TEXT_READ, propertyId: PropertyId.DESCRIPTION },
         messageText: {
-            ...textRequest,
+            ...TEXT_READ,
             propertyId: PropertyId.EVENT_MESSAGE_TEXTS,
             arrayIndex: getRaisingTransition(summary) + 1,
         },
     };
-    if (getPointType(ref)?.type === 'analog') {
-        requests.units = { ref, propertyId: PropertyId.UNITS };
-    } else if (getObjectTypeName(ref) === 'event-enrollment') {
-        requests.reference = {
-            ref,
+    if (getPointType(summary.ref)?.type === 'analog') {
+        reads.units = { propertyId: PropertyId.UNITS };
+    } else if (getObjectTypeName(summary.ref) === 'event-enrollment') {
+        reads.reference = {
             propertyId: PropertyId.OBJECT_PROPERTY_REFERENCE,
             decode: readPropertyReference,
             valueLength: REFERENCE_LENGTH_BYTES,
         };
     }
-    return requests;
+    return reads;
 }
 
-function getStateText(summary) {
+function describeEventState(summary) {
     if (getRaisingTransition(summary) === Transition.TO_FAULT) {
         return 'fault';
     }
@@ -56,14 +55,15 @@ function getPointRef(ref, reference, localDeviceRef) {
     return getPointType(monitoredRef) ? monitoredRef : null;
 }
 
-function createDetails(summary, values, localDeviceRef) {
-    const sourceName = values.name?.trim() || summary.ref;
-    const subject = values.description?.trim() || sourceName;
+function createDetails(summary, results, localDeviceRef) {
+    const { name, description, messageText, units, reference } = results;
+    const sourceName = name.value?.trim() || summary.ref;
+    const subject = description.value?.trim() || sourceName;
     return {
         sourceName,
-        message: values.messageText?.trim() || `${subject}: ${getStateText(summary)}`,
-        units: typeof values.units === 'number' ? getUnitName(values.units) : null,
-        pointRef: getPointRef(summary.ref, values.reference, localDeviceRef),
+        message: messageText.value?.trim() || `${subject}: ${describeEventState(summary)}`,
+        units: typeof units?.value === 'number' ? getUnitName(units.value) : null,
+        pointRef: getPointRef(summary.ref, reference?.value, localDeviceRef),
     };
 }
 
@@ -74,20 +74,9 @@ function createDetails(summary, values, localDeviceRef) {
  *     `isComplete` is false when the device was too busy to give a property.
  */
 export async function readAlarmDetails(connection, summaries, options) {
-    const requestsByAlarm = summaries.map(createRequests);
-    const results = await connection.readProperties(
-        requestsByAlarm.flatMap((requests) => Object.values(requests)),
-        options,
-    );
-    let resultIndex = 0;
-    return summaries.map((summary, alarmIndex) => {
-        const values = {};
-        let isComplete = true;
-        for (const name of Object.keys(requestsByAlarm[alarmIndex])) {
-            values[name] = results[resultIndex].value;
-            isComplete &&= !isTransientFailure(results[resultIndex].error);
-            resultIndex += 1;
-        }
-        return { details: createDetails(summary, values, connection.deviceRef), isComplete };
-    });
+    const objects = summaries.map((summary) => ({ ref: summary.ref, reads: createReads(summary) }));
+    return (await readNamedProperties(connection, objects, options)).map((results, index) => ({
+        details: createDetails(summaries[index], results, connection.deviceRef),
+        isComplete: !Object.values(results).some(({ error }) => isTransientFailure(error)),
+    }));
 }

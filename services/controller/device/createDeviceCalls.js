@@ -4,6 +4,7 @@ import { toWallClockMs } from '../../../utils/wallClock.js';
 import { getObjectInstance, getObjectTypeName } from '../../bacnet/codec/objectRef.js';
 import { isRefusal } from '../../bacnet/properties/createPropertyReader.js';
 import { readIdentity } from './identifyDevice.js';
+import { readNamedProperties } from './readNamedProperties.js';
 import { readText } from './readText.js';
 
 const TEXT_LENGTH = 40;
@@ -17,7 +18,7 @@ function readSystemStatus(reader) {
     return SYSTEM_STATUS_NAMES[status] ?? `status ${status}`;
 }
 
-const DEVICE_INFO_READS = Object.entries({
+const DEVICE_INFO_READS = {
     name: defineTextRead(PropertyId.OBJECT_NAME),
     vendorName: defineTextRead(PropertyId.VENDOR_NAME),
     vendorId: { propertyId: PropertyId.VENDOR_IDENTIFIER, decode: readUnsigned },
@@ -29,16 +30,13 @@ const DEVICE_INFO_READS = Object.entries({
     protocolRevision: { propertyId: PropertyId.PROTOCOL_REVISION, decode: readUnsigned },
     systemStatus: { propertyId: PropertyId.SYSTEM_STATUS, decode: readSystemStatus },
     objectCount: { propertyId: PropertyId.OBJECT_LIST, arrayIndex: 0, decode: readUnsigned },
-});
+};
 
 async function readDeviceInfo(connection, { signal } = {}) {
     const ref = connection.deviceRef;
-    const reads = DEVICE_INFO_READS.map(([, read]) => ({ ...read, ref }));
-    const results = await connection.readProperties(reads, { signal });
-    const entries = DEVICE_INFO_READS.map(([field], index) => [
-        field,
-        results[index].value ?? null,
-    ]);
+    const objects = [{ ref, reads: DEVICE_INFO_READS }];
+    const [results] = await readNamedProperties(connection, objects, { signal });
+    const entries = Object.entries(results).map(([field, { value }]) => [field, value ?? null]);
     return { deviceInstance: getObjectInstance(ref), ...Object.fromEntries(entries) };
 }
 

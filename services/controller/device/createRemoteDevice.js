@@ -1,7 +1,7 @@
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
 import { createConnection } from '../../bacnet/createConnection.js';
-import { assertValidAddress } from '../../bacnet/link/addresses.js';
+import { assertValidAddress } from '../../bacnet/link/deviceAddress.js';
 import { maintainRegistration } from '../../bacnet/link/foreignDevice.js';
 import { createPointCommands } from '../points/createPointCommands.js';
 import { createPointReader } from '../points/createPointReader.js';

@@ -2,7 +2,7 @@ import { ErrorCode } from '../../../constants/errorCodes.js';
 import { createLinkedAbortController, waitForDelay } from '../../../utils/abortSignals.js';
 import { encodeFrame } from '../../bacnet/codec/frame.js';
 import { createWhoIsApdu, decodeIAm } from '../../bacnet/codec/whoIs.js';
-import { ALL_NETWORKS, canMatchHost } from '../../bacnet/link/addresses.js';
+import { ALL_NETWORKS, canMatchHost } from '../../bacnet/link/deviceAddress.js';
 import { waitForFrame } from '../../bacnet/link/waitForFrame.js';
 
 /** A router without a Device object answers no request of its own. */

@@ -5,7 +5,11 @@ import { PlenumError } from '../../../utils/PlenumError.js';
 import { encodeFrame } from '../../bacnet/codec/frame.js';
 import { decodeIAm, WHO_IS_APDU } from '../../bacnet/codec/whoIs.js';
 import { createConnection } from '../../bacnet/createConnection.js';
-import { ALL_NETWORKS, canMatchHost, getRoutedAddressKey } from '../../bacnet/link/addresses.js';
+import {
+    ALL_NETWORKS,
+    canMatchHost,
+    getRoutedAddressKey,
+} from '../../bacnet/link/deviceAddress.js';
 import {
     createBbmdRefusedError,
     getBbmdResult,

@@ -96,6 +96,7 @@ export function isValidValue({ type, max }, value) {
     }
 }
 
+/** Returns the names of the flags that are set in `bits`, a decoded Status_Flags. */
 export function toStatusFlags(bits) {
     return STATUS_FLAG_NAMES.filter((_, index) => bits[index]);
 }

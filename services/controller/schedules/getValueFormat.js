@@ -1,3 +1,4 @@
+import { intersectRanges } from '../../../utils/ranges.js';
 import { DATATYPE_TAGS } from '../../bacnet/codec/schedule.js';
 
 const DATATYPE_BY_POINT_TYPE = { analog: 'real', binary: 'enumerated', multistate: 'unsigned' };
@@ -18,10 +19,8 @@ function getDatatype(properties, targets) {
     return datatype in DATATYPE_TAGS ? datatype : null;
 }
 
-/** Returns the tightest of the known `limits`; `choose` is Math.min or Math.max. */
-function chooseLimit(choose, limits) {
-    const knownLimits = limits.filter(Number.isFinite);
-    return knownLimits.length > 0 ? choose(...knownLimits) : null;
+function getTargetRange({ type, states, min, max }) {
+    return type === 'multistate' ? { min: 1, max: states?.length ?? max } : { min, max };
 }
 
 function isBinary(properties, datatype, target) {
@@ -33,7 +32,7 @@ function isBinary(properties, datatype, target) {
 }
 
 /**
- * Works out how a schedule's values are encoded, shown and limited. A Schedule object has no units,
+ * Determines how a schedule's values are encoded, shown and limited. A Schedule object has no units,
  * state texts or range of its own, so they come from the points that it commands.
  * @param {object} properties One result of readScheduleProperties.
  * @param {object[]} targets Those points.
@@ -47,17 +46,12 @@ export function getValueFormat(properties, targets) {
         return { datatype, valueFormat: { ...BINARY_FORMAT, states } };
     }
     const isMultistate = target?.type === 'multistate';
-    const minimums = targets.map(({ type, min }) => (type === 'multistate' ? 1 : min));
-    const maximums = targets.map(({ type, states, max }) =>
-        type === 'multistate' ? (states?.length ?? max) : max,
-    );
-    const datatypeMinimum = NON_NEGATIVE_DATATYPES.includes(datatype) ? 0 : null;
+    const datatypeRange = { min: NON_NEGATIVE_DATATYPES.includes(datatype) ? 0 : null };
     const valueFormat = {
         type: isMultistate ? 'multistate' : 'analog',
         units: target?.units ?? null,
         states: target?.states ?? null,
-        min: chooseLimit(Math.max, [datatypeMinimum, ...minimums]),
-        max: chooseLimit(Math.min, maximums),
+        ...intersectRanges([datatypeRange, ...targets.map(getTargetRange)]),
         isInteger: isMultistate || !FLOAT_DATATYPES.includes(datatype),
     };
     return { datatype, valueFormat };

@@ -1,11 +1,15 @@
 import { PropertyId } from '../../../constants/bacnetProperties.js';
 import { decodeCalendarEntry } from '../../bacnet/codec/schedulePeriod.js';
+import { readNamedProperties } from '../device/readNamedProperties.js';
 import { readText } from '../device/readText.js';
 
-const DATE_LIST_REQUEST = {
-    propertyId: PropertyId.DATE_LIST,
-    decode: (reader) => reader.readList(decodeCalendarEntry),
-    valueLength: 100,
+const CALENDAR_READS = {
+    name: { propertyId: PropertyId.OBJECT_NAME, decode: readText },
+    dateList: {
+        propertyId: PropertyId.DATE_LIST,
+        decode: (reader) => reader.readList(decodeCalendarEntry),
+        valueLength: 100,
+    },
 };
 
 /**
@@ -14,14 +18,11 @@ const DATE_LIST_REQUEST = {
  *     calendar whose dates the controller does not return.
  */
 export async function readCalendars(connection, refs, options) {
-    const requests = refs.flatMap((ref) => [
-        { ref, propertyId: PropertyId.OBJECT_NAME, decode: readText },
-        { ref, ...DATE_LIST_REQUEST },
-    ]);
-    const results = await connection.readProperties(requests, options);
+    const objects = refs.map((ref) => ({ ref, reads: CALENDAR_READS }));
+    const results = await readNamedProperties(connection, objects, options);
     return Object.fromEntries(
         refs.map((ref, index) => {
-            const [name, dateList] = results.slice(index * 2, index * 2 + 2);
+            const { name, dateList } = results[index];
             return [
                 ref,
                 dateList.error ? null : { name: name.value ?? ref, periods: dateList.value },

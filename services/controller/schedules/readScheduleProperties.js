@@ -10,11 +10,12 @@ import {
 import { readPropertyReference } from '../../bacnet/codec/propertyReference.js';
 import { decodeDay, decodeException, decodeScheduleValue } from '../../bacnet/codec/schedule.js';
 import { decodeDateRange } from '../../bacnet/codec/schedulePeriod.js';
+import { readNamedProperties } from '../device/readNamedProperties.js';
 import { readText } from '../device/readText.js';
 import { DAYS_PER_WEEK } from './scheduleModel.js';
 
 /** `valueLength` is a typical encoded length in bytes, for sizing batches. */
-const REQUESTS = {
+const SCHEDULE_READS = {
     name: { propertyId: PropertyId.OBJECT_NAME, decode: readText },
     presentValue: { propertyId: PropertyId.PRESENT_VALUE, decode: decodeScheduleValue },
     scheduleDefault: { propertyId: PropertyId.SCHEDULE_DEFAULT, decode: decodeScheduleValue },
@@ -36,7 +37,6 @@ const REQUESTS = {
         valueLength: 160,
     },
 };
-const REQUEST_KEYS = Object.keys(REQUESTS);
 
 function isAbsent({ error }) {
     return hasDeviceReason(error, 'unknown-property');
@@ -118,13 +118,10 @@ async function assembleProperties(connection, ref, results, options) {
  *     garbles is `{ref, name, error}`; a timeout rejects.
  */
 export async function readScheduleProperties(connection, refs, options) {
-    const requests = refs.flatMap((ref) => REQUEST_KEYS.map((key) => ({ ref, ...REQUESTS[key] })));
-    const allResults = await connection.readProperties(requests, options);
-    const schedules = refs.map(async (ref, refIndex) => {
-        const offset = refIndex * REQUEST_KEYS.length;
-        const results = Object.fromEntries(
-            REQUEST_KEYS.map((key, keyIndex) => [key, allResults[offset + keyIndex]]),
-        );
+    const objects = refs.map((ref) => ({ ref, reads: SCHEDULE_READS }));
+    const allResults = await readNamedProperties(connection, objects, options);
+    const schedules = allResults.map(async (results, index) => {
+        const ref = refs[index];
         try {
             return await assembleProperties(connection, ref, results, options);
         } catch (error) {
@@ -139,7 +136,7 @@ export async function readScheduleProperties(connection, refs, options) {
 
 /** Reads the Present_Value of Schedule objects. An unreadable one is undefined. */
 export async function readPresentValues(connection, refs, options) {
-    const requests = refs.map((ref) => ({ ref, ...REQUESTS.presentValue }));
-    const results = await connection.readProperties(requests, options);
+    const reads = refs.map((ref) => ({ ref, ...SCHEDULE_READS.presentValue }));
+    const results = await connection.readProperties(reads, options);
     return results.map((result) => result.value?.value);
 }

@@ -1,3 +1,4 @@
+import { PRIORITY_COUNT } from '../../../constants/bacnetObjects.js';
 import { getPeriodKey } from '../../bacnet/codec/schedulePeriod.js';
 import { getExceptionKey, listChangedDays } from './compareSchedules.js';
 import {
@@ -23,7 +24,6 @@ export const ProblemType = Object.freeze({
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d\d)?)?$/;
 /** A BACnet date stores the year minus 1900 in one octet, and 255 is the wildcard. */
 const DATE_RANGE = { min: '1900-01-01', max: '2154-12-31' };
-const LOWEST_PRIORITY = 16;
 
 function isValidDate(isoDate) {
     const wallClockMs = parseIsoDate(isoDate);
@@ -31,7 +31,7 @@ function isValidDate(isoDate) {
     return isRealDate && isoDate >= DATE_RANGE.min && isoDate <= DATE_RANGE.max;
 }
 
-function isValidValue(value, { datatype, valueFormat }) {
+function isValidEntryValue(value, { datatype, valueFormat }) {
     if (value === null) {
         return true;
     }
@@ -55,7 +55,7 @@ function findEntryProblem(entry, previousEntry, original) {
     if (previousEntry && normalizeEntryTime(entry.time) <= normalizeEntryTime(previousEntry.time)) {
         return ProblemType.TIME_ORDER;
     }
-    return isValidValue(entry.value, original) ? null : ProblemType.INVALID_VALUE;
+    return isValidEntryValue(entry.value, original) ? null : ProblemType.INVALID_VALUE;
 }
 
 function listEntryProblems(entries, originalEntryCount, original) {
@@ -77,7 +77,7 @@ function findExceptionProblem(exception, isNewPeriod) {
     if (start && end && start > end) {
         return ProblemType.DATE_ORDER;
     }
-    if (!Number.isInteger(priority) || priority < 1 || priority > LOWEST_PRIORITY) {
+    if (!Number.isInteger(priority) || priority < 1 || priority > PRIORITY_COUNT) {
         return ProblemType.INVALID_PRIORITY;
     }
     return entries.length === 0 ? ProblemType.NO_ENTRIES : null;

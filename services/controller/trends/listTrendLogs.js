@@ -4,21 +4,22 @@ import { MS_PER_HUNDREDTH } from '../../../utils/wallClock.js';
 import { LoggingType } from '../../bacnet/codec/logRecord.js';
 import { getObjectInstance, getObjectTypeName } from '../../bacnet/codec/objectRef.js';
 import { readPropertyReference } from '../../bacnet/codec/propertyReference.js';
+import { readNamedProperties } from '../device/readNamedProperties.js';
 import { readText } from '../device/readText.js';
 import { getPointType } from '../points/pointTypes.js';
 
 const LOG_SOURCE_LENGTH_BYTES = 12;
-const LOG_PROPERTIES = [
-    { propertyId: PropertyId.OBJECT_NAME, decode: readText },
-    {
+const LOG_READS = {
+    name: { propertyId: PropertyId.OBJECT_NAME, decode: readText },
+    source: {
         propertyId: PropertyId.LOG_DEVICE_OBJECT_PROPERTY,
         decode: readPropertyReference,
         valueLength: LOG_SOURCE_LENGTH_BYTES,
     },
-    { propertyId: PropertyId.LOG_INTERVAL },
-    { propertyId: PropertyId.LOGGING_TYPE },
-    { propertyId: PropertyId.ENABLE },
-];
+    logInterval: { propertyId: PropertyId.LOG_INTERVAL },
+    loggingType: { propertyId: PropertyId.LOGGING_TYPE },
+    enable: { propertyId: PropertyId.ENABLE },
+};
 
 /** Returns the type of point whose Present_Value `source` names, or null. */
 function getSourcePointType(source) {
@@ -37,9 +38,9 @@ function isOwnPoint(source, deviceRef) {
 }
 
 function createLog(ref, results, deviceRef) {
-    const [name, source, logInterval, loggingType, isEnabled] = results.map(
-        ({ value }) => value ?? null,
-    );
+    const source = results.source.value;
+    const logInterval = results.logInterval.value;
+    const loggingType = results.loggingType.value ?? null;
     const pointType = getSourcePointType(source);
     // Devices older than Logging_Type mark a change-of-value log with a Log_Interval of 0.
     const isChangeOfValue =
@@ -47,12 +48,12 @@ function createLog(ref, results, deviceRef) {
     const isPolled = (loggingType ?? LoggingType.POLLED) === LoggingType.POLLED && logInterval > 0;
     return {
         ref,
-        name: name ?? ref,
+        name: results.name.value ?? ref,
         pointRef: pointType !== null && isOwnPoint(source, deviceRef) ? source.ref : null,
         point: { name: null, type: pointType ?? 'analog', units: null, states: null },
         intervalMs: isPolled ? logInterval * MS_PER_HUNDREDTH : null,
         isChangeOfValue,
-        isEnabled: isEnabled !== false,
+        isEnabled: results.enable.value !== false,
     };
 }
 
@@ -68,18 +69,9 @@ function addPointDescription(log, point) {
 export async function listTrendLogs(connection, readPoints, { signal }) {
     const objectRefs = await connection.listObjects({ signal });
     const logRefs = objectRefs.filter((ref) => getObjectTypeName(ref) === 'trend-log');
-    const results = await connection.readProperties(
-        logRefs.flatMap((ref) => LOG_PROPERTIES.map((property) => ({ ref, ...property }))),
-        { signal },
-    );
-    const logs = logRefs.map((ref, index) => {
-        const start = index * LOG_PROPERTIES.length;
-        return createLog(
-            ref,
-            results.slice(start, start + LOG_PROPERTIES.length),
-            connection.deviceRef,
-        );
-    });
+    const objects = logRefs.map((ref) => ({ ref, reads: LOG_READS }));
+    const results = await readNamedProperties(connection, objects, { signal });
+    const logs = logRefs.map((ref, index) => createLog(ref, results[index], connection.deviceRef));
 
     const pointRefs = new Set(logs.map((log) => log.pointRef).filter((ref) => ref !== null));
     const points = await readPoints([...pointRefs], { signal });

@@ -1,7 +1,4 @@
-function pickLimit(pick, ...limits) {
-    const knownLimits = limits.filter((limit) => typeof limit === 'number');
-    return knownLimits.length > 0 ? pick(...knownLimits) : null;
-}
+import { intersectRanges } from '../../../utils/ranges.js';
 
 /**
  * Merges what the elements of a view say about each point, so that a limit holds wherever the
@@ -12,12 +9,11 @@ export function collectPointSettings(view) {
     const settingsByRef = new Map();
     for (const element of view.pages.flatMap((page) => page.elements)) {
         if (element.pointRef) {
-            const settings = settingsByRef.get(element.pointRef);
+            const settings = settingsByRef.get(element.pointRef) ?? {};
             settingsByRef.set(element.pointRef, {
-                min: pickLimit(Math.max, settings?.min, element.min),
-                max: pickLimit(Math.min, settings?.max, element.max),
-                isDifference: Boolean(settings?.isDifference || element.isDifference),
-                pointName: settings?.pointName || element.pointName || null,
+                ...intersectRanges([settings, element]),
+                isDifference: Boolean(settings.isDifference || element.isDifference),
+                pointName: settings.pointName || element.pointName || null,
             });
         }
     }

@@ -1,11 +1,10 @@
-import { ErrorCode } from '../../../constants/errorCodes.js';
+import { isDeviceFailure, hasDeviceReason } from '../../bacnet/codec/deviceErrors.js';
 import { decodeViewFile, decodeViewHeader, MAX_HEADER_BYTES, VIEW_FILE_REF } from './viewFile.js';
 import { createViewError } from './viewSchema.js';
 
 /** Upper bound of the bytes around the file data in an AtomicReadFile acknowledgement. */
 const REPLY_OVERHEAD_BYTES = 16;
 const PARALLEL_READ_COUNT = 4;
-const REFUSAL_CODES = [ErrorCode.DEVICE_ERROR, ErrorCode.DEVICE_REJECTED, ErrorCode.DEVICE_ABORTED];
 /** Answers to a read at position 0 that mean there is no file, or that it is empty. */
 const ABSENT_FILE_REASONS = [
     'unknown-object',
@@ -18,7 +17,7 @@ const ABSENT_FILE_REASONS = [
  * Reads `length` bytes from `start`, or fewer at the end of the file. A device may return less than
  * a request asks for, so this repeats until it has `minLength` bytes.
  */
-async function readRange(connection, { start, length, minLength = length, signal }) {
+async function readFileRange(connection, { start, length, minLength = length, signal }) {
     const buffer = new Uint8Array(length);
     let readLength = 0;
     while (readLength < minLength) {
@@ -46,14 +45,14 @@ function getChunkLength(connection) {
 async function readFirstBytes(connection, { cachedChecksum, signal }) {
     const length = Math.max(MAX_HEADER_BYTES, cachedChecksum ? 0 : getChunkLength(connection));
     try {
-        return await readRange(connection, {
+        return await readFileRange(connection, {
             start: 0,
             length,
             minLength: MAX_HEADER_BYTES,
             signal,
         });
     } catch (error) {
-        if (ABSENT_FILE_REASONS.includes(error.details?.reason)) {
+        if (hasDeviceReason(error, ...ABSENT_FILE_REASONS)) {
             return new Uint8Array(0);
         }
         throw error;
@@ -74,7 +73,7 @@ async function readRemainingBytes(connection, firstBytes, { fileLength, onProgre
             const length = Math.min(chunkLength, fileLength - start);
             nextStart += length;
             onProgress(loadedLength / fileLength);
-            const chunk = await readRange(connection, { start, length, signal });
+            const chunk = await readFileRange(connection, { start, length, signal });
             if (chunk.length < length) {
                 throw createViewError([
                     `The file is shorter than its declared ${fileLength} bytes`,
@@ -115,6 +114,7 @@ async function readViewFile(connection, { cachedChecksum, onProgress, signal }) 
     return { status: 'loaded', ...decodeViewFile(file) };
 }
 
+/** The client's call for the view file. */
 export function createViewCalls(getConnection) {
     /**
      * Loads the controller's view file. Only the controller's answer means 'absent', never a timeout.
@@ -126,7 +126,7 @@ export function createViewCalls(getConnection) {
         try {
             return await readViewFile(getConnection(), { cachedChecksum, onProgress, signal });
         } catch (error) {
-            if (REFUSAL_CODES.includes(error.code)) {
+            if (isDeviceFailure(error)) {
                 throw createViewError(
                     [`The controller refused the read: ${error.details.reason}`],
                     error,

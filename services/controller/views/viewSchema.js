@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_INSTANCE } from '../../../constants/bacnetObjects.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
 import { listPageProblems, listViewProblems } from './viewRules.js';
@@ -11,7 +12,7 @@ const MAX_PROBLEM_COUNT = 20;
 const MAX_ID_LENGTH = 64;
 export const MAX_TEXT_LENGTH = 255;
 const MAX_COORDINATE = 100_000;
-const MAX_INSTANCE = 4_194_302;
+
 const POINT_REF_PATTERN = /^(analog|binary|multi-state)-(input|output|value):(0|[1-9]\d*)$/;
 const TONES = ['outside', 'return', 'supply', 'heating', 'cooling'];
 const SYMBOLS = [

@@ -1,8 +1,7 @@
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { createLinkedAbortController, throwIfAborted } from '../../../utils/abortSignals.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
-
-const REFUSAL_CODES = [ErrorCode.DEVICE_ERROR, ErrorCode.DEVICE_REJECTED, ErrorCode.DEVICE_ABORTED];
+import { isDeviceFailure } from '../../bacnet/codec/deviceErrors.js';
 
 /** Keeps what `describeError` needs. Other details can hold a whole schedule. */
 function summarizeError(error) {
@@ -90,8 +89,7 @@ export function createCommandRunner(dependencies) {
                 return recordAndSend(connection, {
                     entry: { kind, targetRef, targetName, detail, note },
                     send: () => send(connection.client, { signal: connection.signal }),
-                    getErrorStatus: ({ code }) =>
-                        REFUSAL_CODES.includes(code) ? 'refused' : 'unknown',
+                    getErrorStatus: (error) => (isDeviceFailure(error) ? 'refused' : 'unknown'),
                 });
             });
         },

@@ -1,6 +1,6 @@
+import { RESERVED_PRIORITY } from '../../../constants/bacnetObjects.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
-import { RESERVED_PRIORITY } from '../../../utils/priorities.js';
 import {
     getSlotValue,
     getViewSettings,

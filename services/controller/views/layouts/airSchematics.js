@@ -29,6 +29,7 @@ const COIL_SECTION_READINGS = [
     { role: FAN_ROLES, text: 'Fan', align: 'center', x: 244, w: 68 },
 ];
 
+/** Adds a mixing box, filter, coils and supply fan to `schematic` (see createSchematic.js). */
 export function drawAirHandler(schematic) {
     schematic.addHeader({
         reading: { role: 'supplyAirTemp', text: 'Supply air' },
@@ -67,6 +68,7 @@ export function drawAirHandler(schematic) {
     ]);
 }
 
+/** Adds a filter, coils and fan in one duct to `schematic`. */
 export function drawFanCoil(schematic) {
     schematic.addHeader(ZONE_HEADER);
     schematic.addReadings([
@@ -85,6 +87,7 @@ export function drawFanCoil(schematic) {
     schematic.addReadings(COIL_SECTION_READINGS);
 }
 
+/** Adds a damper and a reheat coil to `schematic`. */
 export function drawVavBox(schematic) {
     const h = SUPPLY_ROW_HEIGHT;
     schematic.addHeader(ZONE_HEADER);

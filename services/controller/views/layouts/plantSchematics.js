@@ -49,10 +49,12 @@ function drawPlant(schematic, { symbol, plantName, tone }) {
     ]);
 }
 
+/** Adds a boiler, its valve and its pump to `schematic` (see createSchematic.js). */
 export function drawBoilerPlant(schematic) {
     drawPlant(schematic, { symbol: 'boiler', plantName: 'Boiler', tone: 'heating' });
 }
 
+/** Adds a chiller, its valve and its pump to `schematic`. */
 export function drawChillerPlant(schematic) {
     drawPlant(schematic, { symbol: 'chiller', plantName: 'Chiller', tone: 'cooling' });
 }

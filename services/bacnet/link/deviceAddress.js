@@ -1,9 +1,11 @@
-import { GLOBAL_BROADCAST_NETWORK } from '../../../constants/bacnetProtocol.js';
+import {
+    GLOBAL_BROADCAST_NETWORK,
+    MAX_NETWORK_NUMBER,
+    MAX_PORT,
+} from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
+import { isIpv4Address } from '../../../utils/addresses.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
-
-const IPV4_PATTERN = /^\d{1,3}(\.\d{1,3}){3}$/;
-const MAX_PORT = 65535;
 
 export const ALL_NETWORKS = {
     networkNumber: GLOBAL_BROADCAST_NETWORK,
@@ -21,7 +23,7 @@ function isIntegerBetween(value, min, max) {
 export function assertValidAddress({ host, port, routedAddress }) {
     const isRouteValid =
         routedAddress === null ||
-        (isIntegerBetween(routedAddress.networkNumber, 1, GLOBAL_BROADCAST_NETWORK - 1) &&
+        (isIntegerBetween(routedAddress.networkNumber, 1, MAX_NETWORK_NUMBER) &&
             routedAddress.macAddress?.length > 0);
     if (
         typeof host !== 'string' ||
@@ -32,10 +34,6 @@ export function assertValidAddress({ host, port, routedAddress }) {
         const address = JSON.stringify({ host, port, routedAddress });
         throw new PlenumError(ErrorCode.INVALID_ARGUMENT, `${address} is not a device address`);
     }
-}
-
-export function isIpv4Address(host) {
-    return IPV4_PATTERN.test(host);
 }
 
 /** Returns a string that is equal for equal routed addresses, and '' for null. */
