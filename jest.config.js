@@ -38,6 +38,8 @@ const phoneProject = {
 
 export default {
     projects: [nodeProject, phoneProject],
+    // The default leaves one core idle, which on two cores runs the files one at a time.
+    maxWorkers: '100%',
     // A cold Babel transform of React Native exceeds the default of 5 s.
     testTimeout: 120_000,
 };

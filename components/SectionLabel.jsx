@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../constants/theme.js';
+import { spacing, SPLIT_ROW_STYLE } from '../constants/theme.js';
 import AppText from './AppText';
 
 /** A heading in capitals, with an optional `note` at the end of the line. */
@@ -20,13 +20,6 @@ export default function SectionLabel({ title, note, style }) {
 }
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        columnGap: spacing.md,
-        paddingTop: spacing.sm,
-    },
+    row: { ...SPLIT_ROW_STYLE, columnGap: spacing.md, paddingTop: spacing.sm },
     title: { flexShrink: 1 },
 });

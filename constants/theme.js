@@ -118,6 +118,14 @@ export const sizes = {
 /** The largest system font scale for text whose room is fixed, such as a title or an axis label. */
 export const MAX_CONSTRAINED_FONT_SCALE = 1.3;
 
+/** A row with content at both ends, which wraps when large text leaves no room. */
+export const SPLIT_ROW_STYLE = {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+};
+
 export const opacities = { pressed: 0.65, disabled: 0.45, glow: 0.37 };
 
 export const motion = { durationMs: 250 };

@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Reading from '../../components/Reading';
-import { spacing } from '../../constants/theme.js';
+import { spacing, SPLIT_ROW_STYLE } from '../../constants/theme.js';
 import { useLivePoints } from '../../hooks/useLivePoints.js';
 import { usePoint } from '../../hooks/usePoint.js';
 import { useValueFormat } from '../../hooks/useValueFormat.js';
@@ -43,13 +43,6 @@ export default function SourceReading({ pointRef, sourceName, onOpenPoint }) {
 }
 
 const styles = StyleSheet.create({
-    card: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        gap: spacing.md,
-        padding: spacing.xl,
-    },
+    card: { ...SPLIT_ROW_STYLE, gap: spacing.md, padding: spacing.xl },
     reading: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import CardHeading from '../../components/CardHeading';
 import StatusPill from '../../components/StatusPill';
-import { spacing } from '../../constants/theme.js';
+import { spacing, SPLIT_ROW_STYLE } from '../../constants/theme.js';
 import { formatTimeOfDay } from '../../utils/formatTime.js';
 import { getPhoneWallClockMs } from '../../utils/wallClock.js';
 import { describeEntry } from './describeEntry.js';
@@ -39,12 +39,6 @@ export default function ActivityCard({ entry }) {
 
 const styles = StyleSheet.create({
     card: { gap: spacing.md },
-    result: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        gap: spacing.sm,
-    },
+    result: { ...SPLIT_ROW_STYLE, gap: spacing.sm },
     summary: { flexShrink: 1 },
 });

@@ -8,12 +8,13 @@ import ButtonRow from '../../components/ButtonRow';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import ScrollArea from '../../components/ScrollArea';
-import { useControllersStore, useNetworkStore } from '../../hooks/useStores.js';
+import { useControllersStore } from '../../hooks/useStores.js';
 import { useUnsavedChanges } from '../../hooks/useUnsavedChanges.js';
 import { MAX_NAME_LENGTH } from '../../services/storage/controllerSchema.js';
 import { describeError } from '../../utils/describeError.js';
 import ControllerFields from './ControllerFields';
 import { createFormValues, parseEndpoint, parseFormValues } from './controllerForm.js';
+import DiscoverButton from './DiscoverButton';
 import DiscoverySheet from './DiscoverySheet';
 import PermissionBanner from './PermissionBanner';
 
@@ -24,7 +25,6 @@ export default function ControllerFormScreen() {
         controllers.find((other) => other.id === id),
     );
     const saveController = useControllersStore((store) => store.saveController);
-    const isPermissionDenied = useNetworkStore((network) => network.isPermissionDenied);
     const [values, setValues] = useState(() => createFormValues(controller));
     const [showsErrors, setShowsErrors] = useState(false);
     const [isDiscovering, setIsDiscovering] = useState(discover === 'true');
@@ -76,13 +76,7 @@ export default function ControllerFormScreen() {
                 <Banner tone="alarm" title="Not saved" message={describeError(saveError)} />
             )}
             <ButtonRow>
-                <Button
-                    label="Discover"
-                    icon="radar"
-                    variant="secondary"
-                    isDisabled={isPermissionDenied}
-                    onPress={startDiscovery}
-                />
+                <DiscoverButton onPress={startDiscovery} />
                 <Button label="Save" icon="check" isBusy={isSaving} onPress={submitForm} />
             </ButtonRow>
         </>

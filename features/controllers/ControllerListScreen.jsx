@@ -14,9 +14,10 @@ import VirtualList from '../../components/VirtualList';
 import { sizes, spacing } from '../../constants/theme.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
-import { useControllersStore, useNetworkStore, useServices } from '../../hooks/useStores.js';
+import { useControllersStore, useServices } from '../../hooks/useStores.js';
 import ControllerCard from './ControllerCard';
 import ControllerMenu from './ControllerMenu';
+import DiscoverButton from './DiscoverButton';
 import NetworkSummary from './NetworkSummary';
 import PermissionBanner from './PermissionBanner';
 
@@ -28,7 +29,6 @@ export default function ControllerListScreen() {
     const isTablet = useIsTablet();
     const nowMs = useCurrentTime(AGE_REFRESH_MS);
     const controllers = useControllersStore((store) => store.controllers);
-    const isPermissionDenied = useNetworkStore((network) => network.isPermissionDenied);
     const [menuController, setMenuController] = useState(null);
     const latestConnectedAt = Math.max(
         ...controllers.map(({ lastConnectedAt }) => lastConnectedAt ?? 0),
@@ -55,11 +55,7 @@ export default function ControllerListScreen() {
     const footer = (
         <View style={styles.footer}>
             <ButtonRow>
-                <Button
-                    label="Discover"
-                    icon="radar"
-                    variant="secondary"
-                    isDisabled={isPermissionDenied}
+                <DiscoverButton
                     onPress={() =>
                         router.navigate({
                             pathname: '/controller-form',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import StatusPill from '../../components/StatusPill';
-import { colors, sizes, spacing } from '../../constants/theme.js';
+import { colors, sizes, spacing, SPLIT_ROW_STYLE } from '../../constants/theme.js';
 import { getPriorityName } from '../../utils/priorities.js';
 
 /** One occupied level of a point. Without `onRelease` it has no button. */
@@ -39,10 +39,7 @@ export default function SlotRow({ slot, pointName, valueText, isDisabled, onRele
 
 const styles = StyleSheet.create({
     row: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'space-between',
+        ...SPLIT_ROW_STYLE,
         gap: spacing.sm,
         minHeight: sizes.touchTarget + spacing.md,
         paddingTop: spacing.md,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button';
 import StatusPill from '../../components/StatusPill';
-import { spacing } from '../../constants/theme.js';
+import { spacing, SPLIT_ROW_STYLE } from '../../constants/theme.js';
 import { listPointStatuses } from '../../utils/pointStatus.js';
 
 export default function PointStatusRow({ point, writePriority, isStale }) {
@@ -39,12 +39,7 @@ export default function PointStatusRow({ point, writePriority, isStale }) {
 }
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-    },
+    row: SPLIT_ROW_STYLE,
     pills: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     trendButton: { paddingHorizontal: 0 },
 });

@@ -5,7 +5,7 @@ import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
-import { spacing } from '../../../constants/theme.js';
+import { spacing, SPLIT_ROW_STYLE } from '../../../constants/theme.js';
 import { listMissingExceptions } from '../../../services/controller/schedules/compareSchedules.js';
 import { listIntervals } from '../../../services/controller/schedules/evaluateSchedule.js';
 import { hasFixedDates, toIsoDate } from '../../../services/controller/schedules/scheduleModel.js';
@@ -129,11 +129,5 @@ export default function ExceptionCard({
 const styles = StyleSheet.create({
     card: { paddingVertical: spacing.xs },
     details: { gap: spacing.sm, paddingBottom: spacing.md },
-    footer: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        gap: spacing.sm,
-    },
+    footer: { ...SPLIT_ROW_STYLE, gap: spacing.sm },
 });

@@ -4,7 +4,7 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Reading from '../../../components/Reading';
 import StatusPill from '../../../components/StatusPill';
-import { sizes, spacing } from '../../../constants/theme.js';
+import { sizes, spacing, SPLIT_ROW_STYLE } from '../../../constants/theme.js';
 
 /** A schedule's value now, its next change, and why it may not follow its week. */
 export default function ScheduleStatus({ status, isStale }) {
@@ -31,13 +31,7 @@ export default function ScheduleStatus({ status, isStale }) {
 
 const styles = StyleSheet.create({
     status: { gap: spacing.sm },
-    row: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        columnGap: spacing.md,
-    },
+    row: { ...SPLIT_ROW_STYLE, columnGap: spacing.md },
     value: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     shrinking: { flexShrink: 1 },
     notice: { alignSelf: 'flex-start' },

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import { spacing } from '../../../constants/theme.js';
+import { spacing, SPLIT_ROW_STYLE } from '../../../constants/theme.js';
 import PageReading from './PageReading';
 import StatusLine from './StatusLine';
 import ValueCard from './ValueCard';
@@ -25,13 +25,6 @@ export default function ListValue({ display }) {
 }
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        columnGap: spacing.md,
-        paddingVertical: spacing.md,
-    },
+    row: { ...SPLIT_ROW_STYLE, columnGap: spacing.md, paddingVertical: spacing.md },
     labels: { maxWidth: '100%', gap: spacing.xxs },
 });
