@@ -12,6 +12,10 @@ export const GLOBAL_BROADCAST_NETWORK = 0xffff;
 /** The highest number of one network. */
 export const MAX_NETWORK_NUMBER = GLOBAL_BROADCAST_NETWORK - 1;
 
+/** How often an unanswered Who-Is is repeated, and how long a discovery listens. */
+export const WHO_IS_INTERVAL_MS = 1000;
+export const DISCOVERY_TIMEOUT_MS = 3000;
+
 export const BvlcFunction = Object.freeze({
     RESULT: 0x00,
     FORWARDED_NPDU: 0x04,
@@ -36,6 +40,14 @@ export const PduType = Object.freeze({
     ERROR: 5,
     REJECT: 6,
     ABORT: 7,
+});
+
+/** The bytes of an APDU before its service parameters. */
+export const ApduHeaderLength = Object.freeze({
+    REQUEST: 4,
+    REQUEST_SEGMENT: 6,
+    COMPLEX_ACK: 3,
+    COMPLEX_ACK_SEGMENT: 5,
 });
 
 export const ConfirmedService = Object.freeze({

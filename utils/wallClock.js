@@ -77,3 +77,13 @@ export function getPhoneOffsetMs(epochMs = Date.now()) {
 export function getPhoneWallClockMs(epochMs) {
     return epochMs + getPhoneOffsetMs(epochMs);
 }
+
+/** Returns 'YYYY-MM-DD' for a wall-clock time. */
+export function toIsoDate(wallClockMs) {
+    return new Date(wallClockMs).toISOString().slice(0, 10);
+}
+
+/** Returns the wall-clock time of midnight on a 'YYYY-MM-DD' date. */
+export function parseIsoDate(isoDate) {
+    return Date.parse(`${isoDate}T00:00:00Z`);
+}

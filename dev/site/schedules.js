@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { toIsoDate } from '../../services/controller/schedules/scheduleModel.js';
+import { toIsoDate } from '../../utils/wallClock.js';
 import { addCalendar } from '../simulator/schedules/addCalendar.js';
 import { addSchedule } from '../simulator/schedules/addSchedule.js';
 import {

@@ -1,9 +1,7 @@
 import { PropertyId } from '../../constants/bacnetProperties.js';
-import { ConfirmedService, PduType } from '../../constants/bacnetProtocol.js';
+import { ApduHeaderLength, ConfirmedService, PduType } from '../../constants/bacnetProtocol.js';
 import { createGeneratedDevice } from '../../dev/simulator/createGeneratedDevice.js';
 import { createTestBench, expectCompleteList, getApdu, runUntilSettled } from './testBench.js';
-
-const REQUEST_HEADER_LENGTH = 4;
 
 let bench;
 
@@ -80,7 +78,7 @@ test.each([50, 128, 206, 480, 1024])(
         await expectCompleteList(bench.client, device);
 
         const lengths = device.requests.map(
-            ({ payload }) => REQUEST_HEADER_LENGTH + payload.length,
+            ({ payload }) => ApduHeaderLength.REQUEST + payload.length,
         );
         expect(Math.max(...lengths)).toBeLessThanOrEqual(maxApduLength);
     },

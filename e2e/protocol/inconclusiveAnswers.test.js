@@ -74,10 +74,13 @@ test('does not show a point without its priority array because the device is bus
     });
 });
 
-test('does not write while the maximum is unread', async () => {
-    refuseReads(PropertyId.MAX_PRES_VALUE, createAbortReply('out-of-resources'));
+test.each([
+    ['an Abort', createAbortReply('out-of-resources'), 'deviceAborted'],
+    ['"busy"', createErrorReply('device', 'device-busy'), 'deviceError'],
+])('does not write when the read of the maximum gets %s', async (_, refusal, code) => {
+    refuseReads(PropertyId.MAX_PRES_VALUE, refusal);
 
-    await expect(writePoint(90)).rejects.toMatchObject({ code: 'deviceAborted' });
+    await expect(writePoint(90)).rejects.toMatchObject({ code });
     expect(device.writes).toEqual([]);
 });
 

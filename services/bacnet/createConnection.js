@@ -1,7 +1,11 @@
 import { Fallback } from '../../constants/bacnetFallbacks.js';
 import { WILDCARD_INSTANCE } from '../../constants/bacnetObjects.js';
 import { PropertyId } from '../../constants/bacnetProperties.js';
-import { ConfirmedService, MAX_APDU_LENGTH } from '../../constants/bacnetProtocol.js';
+import {
+    ApduHeaderLength,
+    ConfirmedService,
+    MAX_APDU_LENGTH,
+} from '../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../constants/errorCodes.js';
 import { PlenumError } from '../../utils/PlenumError.js';
 import { decodeAtomicReadFileAck, encodeAtomicReadFile } from './codec/atomicReadFile.js';
@@ -19,8 +23,6 @@ import { MAX_SEGMENT_COUNT } from './transport/Transaction.js';
 /** Assumed until the device states its own limit: the smallest in common use. */
 const INITIAL_APDU_LENGTH = 206;
 const MIN_APDU_LENGTH = 50;
-const REQUEST_HEADER_LENGTH = 4;
-const SEGMENT_HEADER_LENGTH = 5;
 const OBJECT_IDENTIFIER_LENGTH = 5;
 /** The reply for this many Object_List entries, read by index, is 450 bytes. */
 const OBJECT_READ_AHEAD = { count: 40, minApduLength: 480 };
@@ -85,7 +87,7 @@ export function createConnection({ link, invokeIds }, address) {
                 maxApduLength: length,
                 maxUnsegmentedReplyLength: length,
                 maxReplyLength: canSegmentReplies
-                    ? (length - SEGMENT_HEADER_LENGTH) * MAX_SEGMENT_COUNT
+                    ? (length - ApduHeaderLength.COMPLEX_ACK_SEGMENT) * MAX_SEGMENT_COUNT
                     : length,
             });
         },
@@ -94,7 +96,7 @@ export function createConnection({ link, invokeIds }, address) {
         async sendRequest(request) {
             const limit = connection.maxApduLength;
             const length =
-                REQUEST_HEADER_LENGTH + (request.segmentLength ?? request.payload.length);
+                ApduHeaderLength.REQUEST + (request.segmentLength ?? request.payload.length);
             if (length > limit) {
                 throw new PlenumError(
                     ErrorCode.LIMIT_EXCEEDED,

@@ -1,5 +1,5 @@
 import { WILDCARD_INSTANCE } from '../../constants/bacnetObjects.js';
-import { BACNET_PORT } from '../../constants/bacnetProtocol.js';
+import { BACNET_PORT, DISCOVERY_TIMEOUT_MS } from '../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../constants/errorCodes.js';
 import { PlenumError } from '../../utils/PlenumError.js';
 import { createLink } from '../bacnet/link/createLink.js';
@@ -14,8 +14,6 @@ import { createPointCalls } from './points/createPointCalls.js';
 import { createScheduleCalls } from './schedules/createScheduleCalls.js';
 import { createTrendCalls } from './trends/createTrendCalls.js';
 import { createViewCalls } from './views/createViewCalls.js';
-
-const DISCOVERY_TIMEOUT_MS = 3000;
 
 /**
  * Creates the client of one controller at a time. Every failure is a PlenumError.

@@ -6,7 +6,7 @@ const ANDROID_DENIAL_PATTERN = /\bEPERM\b/;
 
 /**
  * Tells a denied local-network permission from other send failures. Android names it (EPERM).
- * iOS drops the send without a word, as it does for a host that is down or a missing route. There
+ * iOS drops the send without an error, as it does for a host that is down or a missing route. There
  * it counts as a denial only on a local network, and when no send has succeeded since the app was
  * last in the background, which is the only time when the user can change the permission.
  */

@@ -3,7 +3,7 @@ import { PlenumError } from '../../utils/PlenumError.js';
 import { createSendErrorClassifier } from './createSendErrorClassifier.js';
 import { closeNativeSocket, openNativeSocket } from './nativeSocket.js';
 
-/** On a send error iOS closes the socket and never calls back. This is how long we wait. */
+/** On a send error iOS closes the socket and never calls back. This timeout detects that. */
 const SEND_CALLBACK_TIMEOUT_MS = 2000;
 
 /** Resolves with null once sent, else with `{ isDropped, cause }`. */

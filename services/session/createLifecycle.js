@@ -1,7 +1,7 @@
 import { ErrorCode } from '../../constants/errorCodes.js';
 import { PlenumError } from '../../utils/PlenumError.js';
 import { isSameAddress } from '../storage/controllerSchema.js';
-import { createConnection } from './createConnection.js';
+import { createConnectionDriver } from './createConnectionDriver.js';
 import { isSessionConnected, transitionSession } from './sessionState.js';
 
 /**
@@ -48,7 +48,7 @@ export function createLifecycle(dependencies) {
     function closeSession({ isReplaced }) {
         if (current) {
             connectedPeriod?.abort();
-            current.connection.closeConnection();
+            current.driver.closeConnection();
             if (!isReplaced) {
                 current.dispatch({ type: 'closed' });
             }
@@ -64,9 +64,9 @@ export function createLifecycle(dependencies) {
         }
         current.isSuspended = isSuspended;
         if (isSuspended) {
-            current.connection.suspendConnection();
+            current.driver.suspendConnection();
         } else {
-            current.connection.resumeConnection();
+            current.driver.resumeConnection();
         }
     }
 
@@ -75,11 +75,11 @@ export function createLifecycle(dependencies) {
         const sessionId = platform.createId();
         const dispatch = (event) => dispatchEvent({ ...event, sessionId });
         const client = platform.createControllerClient();
-        const connection = createConnection(
+        const driver = createConnectionDriver(
             { ...dependencies, client, dispatch },
             { controller, skipNetworkCheck },
         );
-        current = { controller, client, connection, dispatch, isSuspended: false };
+        current = { controller, client, driver, dispatch, isSuspended: false };
         dispatch({
             type: 'started',
             controllerId: controller.id,
@@ -89,7 +89,7 @@ export function createLifecycle(dependencies) {
         if (platform.appState.getState() === 'background') {
             setSuspended(true);
         } else {
-            connection.openConnection();
+            driver.openConnection();
         }
     }
 
@@ -118,11 +118,11 @@ export function createLifecycle(dependencies) {
         /** Returns the current session's `dispatch`, which does nothing once it is replaced. */
         getDispatch: () => current.dispatch,
 
-        renewLogin: () => current.connection.renewLogin(),
+        renewLogin: () => current.driver.renewLogin(),
 
         submitLogin(credentials) {
             if (stores.session.getState().loginPrompt) {
-                current.connection.submitLogin(credentials);
+                current.driver.submitLogin(credentials);
             }
         },
     };

@@ -1,3 +1,4 @@
+import { DISCOVERY_TIMEOUT_MS } from '../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../constants/errorCodes.js';
 import {
     createLinkedAbortController,
@@ -6,7 +7,6 @@ import {
 } from '../../utils/abortSignals.js';
 import { PlenumError } from '../../utils/PlenumError.js';
 
-const DISCOVERY_TIMEOUT_MS = 3000;
 const PERMISSION_PROMPT_POLL_MS = 500;
 const LOCAL_CONNECTION_TYPES = ['wifi', 'ethernet'];
 

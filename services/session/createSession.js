@@ -8,7 +8,7 @@ import { createLifecycle } from './createLifecycle.js';
 import { createLivePoints } from './createLivePoints.js';
 import { createLocalNetwork } from './createLocalNetwork.js';
 import { createPointCache } from './createPointCache.js';
-import { followClock } from './followClock.js';
+import { pollClock } from './pollClock.js';
 import { replaceDevice } from './replaceDevice.js';
 
 /**
@@ -60,7 +60,7 @@ export function createSession({ platform, stores, storage, reportError, reportSt
                 platform.keepAwake.deactivate().catch(reportError);
             });
             const dispatch = lifecycle.getDispatch();
-            followClock(connection, { dispatch, reportError }).catch(reportError);
+            pollClock(connection, { dispatch, reportError }).catch(reportError);
             reconcileRecords(records, connection).catch(reportError);
         },
     });

@@ -32,7 +32,7 @@ function selectCreatedView(createdScreens) {
 }
 
 /** For each event type: the states that accept it, and the fields that it changes. */
-const TRANSITIONS = {
+const SESSION_TRANSITIONS = {
     attemptStarted: {
         from: ['reaching'],
         getChanges: ({ attemptNumber }) => ({ attemptNumber }),
@@ -137,7 +137,7 @@ export function transitionSession(session, event) {
         return INITIAL_SESSION;
     }
 
-    const { from, getChanges } = TRANSITIONS[event.type];
+    const { from, getChanges } = SESSION_TRANSITIONS[event.type];
     if (!from.includes(session.state)) {
         return session;
     }

@@ -71,7 +71,7 @@ test.each([
     ['malformed', '{"schemaVersion":1,"da'],
     ['invalid', '{"schemaVersion":1,"data":[7]}'],
     ['newer', '{"schemaVersion":2,"data":["a"]}'],
-])('keeps a %s document aside, and reports it', async (_, text) => {
+])('quarantines a %s document, and reports it', async (_, text) => {
     const { addName, fileSystem, onInvalidDocument } = openStorage();
     fileSystem.files.set('names.json', text);
     await addName('b');

@@ -1,4 +1,5 @@
 import { EventState, TRANSITIONS } from '../../../constants/bacnetEvents.js';
+import { ApduHeaderLength } from '../../../constants/bacnetProtocol.js';
 import { TagWriter } from '../../../services/bacnet/codec/TagWriter.js';
 import { createErrorReply, createRejectReply } from '../refusals.js';
 
@@ -6,7 +7,6 @@ const NOTIFY_TYPE_ALARM = 0;
 
 /** The closing tag of the list and the moreEvents flag. */
 const PAGE_TRAILER_LENGTH = 3;
-const ACK_HEADER_LENGTH = 3;
 
 function isListed(event) {
     return event.eventState !== EventState.NORMAL || event.getAckedTransitions().includes(false);
@@ -55,7 +55,8 @@ export function getEventInformation({ device, events, options }, { reader, maxUn
         }
         writer.writeRawBytes(summary);
     }
-    const isFullPage = maxUnsegmentedLength + ACK_HEADER_LENGTH === device.options.maxApduLength;
+    const isFullPage =
+        maxUnsegmentedLength + ApduHeaderLength.COMPLEX_ACK === device.options.maxApduLength;
     if (options.overflowsFullPage && hasMoreEvents && isFullPage) {
         throw createErrorReply('object', 'unknown-object');
     }

@@ -1,14 +1,16 @@
-import { PduType, UnconfirmedService } from '../../../constants/bacnetProtocol.js';
+import {
+    ApduHeaderLength,
+    PduType,
+    UnconfirmedService,
+} from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { decodeApdu } from '../../../services/bacnet/codec/apdu.js';
 import { TagReader } from '../../../services/bacnet/codec/TagReader.js';
 import { Refusal, createAbortReply, createRejectReply } from '../refusals.js';
 import { answerWhoIs } from '../services/answerWhoIs.js';
 import { createSegmentReceiver } from './createSegmentReceiver.js';
-import { SEGMENT_HEADER_LENGTH, createSegmentSender } from './createSegmentSender.js';
+import { createSegmentSender } from './createSegmentSender.js';
 
-const REQUEST_HEADER_LENGTH = 4;
-const ACK_HEADER_LENGTH = 3;
 const MAX_SEGMENT_COUNT = 256;
 
 /**
@@ -23,12 +25,12 @@ const MAX_SEGMENT_COUNT = 256;
 function getReplyLimits(options, request) {
     const ownLimit = options.ignoresOwnApduLimit ? Infinity : options.maxApduLength;
     const apduLength = Math.min(request.maxApduLength, ownLimit);
-    const maxUnsegmentedLength = apduLength - ACK_HEADER_LENGTH;
+    const maxUnsegmentedLength = apduLength - ApduHeaderLength.COMPLEX_ACK;
     const canSegment =
         ['supported', 'both'].includes(options.segmentation) && request.maxSegmentCount > 1;
     const segmentCount = Math.min(request.maxSegmentCount, MAX_SEGMENT_COUNT);
     const maxReplyLength = canSegment
-        ? segmentCount * (apduLength - SEGMENT_HEADER_LENGTH)
+        ? segmentCount * (apduLength - ApduHeaderLength.COMPLEX_ACK_SEGMENT)
         : maxUnsegmentedLength;
     return { apduLength, canSegment, maxUnsegmentedLength, maxReplyLength };
 }
@@ -44,7 +46,7 @@ function executeRequest(
     if (request.segment) {
         return createAbortReply('segmentation-not-supported');
     }
-    const apduLength = REQUEST_HEADER_LENGTH + request.payload.length;
+    const apduLength = ApduHeaderLength.REQUEST + request.payload.length;
     if (!request.isReassembled && apduLength > device.options.maxApduLength) {
         return createAbortReply('buffer-overflow');
     }

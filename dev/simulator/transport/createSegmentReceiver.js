@@ -1,9 +1,8 @@
-import { PduType } from '../../../constants/bacnetProtocol.js';
+import { ApduHeaderLength, PduType } from '../../../constants/bacnetProtocol.js';
 import { concatBytes } from '../../../services/bacnet/codec/concatBytes.js';
 import { createAbortReply } from '../refusals.js';
 
 export const MAX_REQUEST_SEGMENT_COUNT = 16;
-const SEGMENT_HEADER_LENGTH = 6;
 
 /**
  * Returns `receiveSegment(apdu, peer)`, which acknowledges each segment of a request (a window of
@@ -19,7 +18,7 @@ export function createSegmentReceiver(device) {
         const payloads = segment.sequenceNumber === 0 ? [] : payloadsByKey.get(key);
         const isTooLong =
             segment.sequenceNumber >= MAX_REQUEST_SEGMENT_COUNT ||
-            SEGMENT_HEADER_LENGTH + payload.length > device.options.maxApduLength;
+            ApduHeaderLength.REQUEST_SEGMENT + payload.length > device.options.maxApduLength;
         payloadsByKey.delete(key);
         if (payloads === undefined || isTooLong) {
             const reason = isTooLong ? 'buffer-overflow' : 'invalid-apdu-in-this-state';

@@ -1,6 +1,5 @@
-import { PduType } from '../../../constants/bacnetProtocol.js';
+import { ApduHeaderLength, PduType } from '../../../constants/bacnetProtocol.js';
 
-export const SEGMENT_HEADER_LENGTH = 5;
 export const SEGMENT_TIMEOUT_MS = 2000;
 export const RETRY_COUNT = 3;
 
@@ -70,7 +69,7 @@ export function createSegmentSender(device) {
 
         /** Sends the Complex-ACK `reply` in APDUs of at most `apduLength` bytes. */
         sendSegmentedReply(peer, reply, apduLength) {
-            const segmentLength = apduLength - SEGMENT_HEADER_LENGTH;
+            const segmentLength = apduLength - ApduHeaderLength.COMPLEX_ACK_SEGMENT;
             const transfer = {
                 key: getKey(peer, reply.invokeId),
                 peer,

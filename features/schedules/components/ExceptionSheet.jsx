@@ -7,8 +7,8 @@ import SwitchRow from '../../../components/SwitchRow';
 import {
     MIDNIGHT,
     NEW_EXCEPTION_PRIORITY,
-    toIsoDate,
 } from '../../../services/controller/schedules/scheduleModel.js';
+import { toIsoDate } from '../../../utils/wallClock.js';
 import { suggestValue } from '../editing/suggestEntry.js';
 import { useDateSelection } from '../hooks/useDateSelection.js';
 import { useValueInput } from '../hooks/useValueInput.js';

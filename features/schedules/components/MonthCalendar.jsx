@@ -15,10 +15,9 @@ import {
 import {
     DAYS_PER_WEEK,
     getDayIndex,
-    parseIsoDate,
-    toIsoDate,
 } from '../../../services/controller/schedules/scheduleModel.js';
 import { formatWallClock } from '../../../utils/formatTime.js';
+import { parseIsoDate, toIsoDate } from '../../../utils/wallClock.js';
 import { DAY_NAMES } from '../wording/describePeriod.js';
 
 function getMonthStart(wallClockMs, monthOffset = 0) {

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import Banner from '../../../components/Banner';
-import { toIsoDate } from '../../../services/controller/schedules/scheduleModel.js';
 import { formatDate } from '../../../utils/formatTime.js';
+import { toIsoDate } from '../../../utils/wallClock.js';
 import { findPrevailingException } from '../editing/editSchedule.js';
 import { describePeriod } from '../wording/describePeriod.js';
 

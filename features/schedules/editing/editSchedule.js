@@ -5,8 +5,8 @@ import {
     hasFixedDates,
     MAX_ENTRIES_PER_DAY,
     parseEntryTime,
-    parseIsoDate,
 } from '../../../services/controller/schedules/scheduleModel.js';
+import { parseIsoDate } from '../../../utils/wallClock.js';
 
 /** Edits return a new schedule, and share whatever they do not change with the old one. */
 

@@ -6,9 +6,8 @@ import {
     ODD_DAYS,
     ODD_MONTHS,
 } from '../../../services/controller/schedules/matchPeriod.js';
-import { parseIsoDate } from '../../../services/controller/schedules/scheduleModel.js';
 import { formatDate, formatWallClock } from '../../../utils/formatTime.js';
-import { toWallClockMs } from '../../../utils/wallClock.js';
+import { parseIsoDate, toWallClockMs } from '../../../utils/wallClock.js';
 
 export const DAY_NAMES = [
     'Monday',

@@ -62,6 +62,11 @@ export function isDeviceFailure(error) {
     return DEVICE_FAILURE_CODES.includes(error?.code);
 }
 
+/** Returns whether the device answered, so that another form of the request may succeed. */
+export function isRefusal(error) {
+    return isDeviceFailure(error) || error.code === ErrorCode.MALFORMED_MESSAGE;
+}
+
 /** Returns whether the device answered with one of `reasons`, such as 'unknown-object'. */
 export function hasDeviceReason(error, ...reasons) {
     return isDeviceFailure(error) && reasons.includes(error.details.reason);
@@ -70,6 +75,11 @@ export function hasDeviceReason(error, ...reasons) {
 /** Returns whether the device answered that the object does not exist. */
 export function isUnknownObject(error) {
     return hasDeviceReason(error, 'unknown-object', 'unsupported-object-type');
+}
+
+/** Returns whether the device answered that the object has no such property. */
+export function isUnknownProperty(error) {
+    return hasDeviceReason(error, 'unknown-property');
 }
 
 /** Returns whether the device answered that it does not implement the service. */

@@ -110,26 +110,38 @@ describe('any valid encoding', () => {
             .tuple(...parts.map((part) => (typeof part === 'string' ? fc.constant(part) : part)))
             .map((texts) => texts.join(''));
     const joinMany = (part, maxLength) => fc.array(part, { maxLength }).map((all) => all.join(''));
-    const octets = (length) =>
+    const createOctets = (length) =>
         fc.uint8Array({ minLength: length, maxLength: length }).map(formatHex);
-    const field = (min, max) =>
+    const createField = (min, max) =>
         fc.oneof(fc.integer({ min, max }), fc.constant(0xff)).map((octet) => formatHex([octet]));
 
     const value = fc.oneof(
         fc.constantFrom('00', '10', '11', '447fc00001', '4480000000', '7403004869', '750304005a'),
-        ...['21', '31', '91'].map((tag) => joinAll(tag, octets(1))),
-        ...['22', '92'].map((tag) => joinAll(tag, octets(2))),
-        joinAll('44', octets(4)),
-        joinAll('5508', octets(8)),
+        ...['21', '31', '91'].map((tag) => joinAll(tag, createOctets(1))),
+        ...['22', '92'].map((tag) => joinAll(tag, createOctets(2))),
+        joinAll('44', createOctets(4)),
+        joinAll('5508', createOctets(8)),
     );
-    const entry = joinAll('b4', field(0, 23), field(0, 59), field(0, 59), field(0, 99), value);
+    const entry = joinAll(
+        'b4',
+        createField(0, 23),
+        createField(0, 59),
+        createField(0, 59),
+        createField(0, 99),
+        value,
+    );
     const week = fc.array(joinAll('0e', joinMany(entry, 9), '0f'), { minLength: 7, maxLength: 7 });
-    const date = joinAll(field(0, 254), field(1, 14), field(1, 34), field(1, 7));
+    const date = joinAll(
+        createField(0, 254),
+        createField(1, 14),
+        createField(1, 34),
+        createField(1, 7),
+    );
     const period = fc.oneof(
         joinAll('0e0c', date, '0f'),
         joinAll('0e1ea4', date, 'a4', date, '1f0f'),
-        joinAll('0e2b', field(1, 14), field(1, 9), field(1, 7), '0f'),
-        joinAll('1c0180', octets(2)),
+        joinAll('0e2b', createField(1, 14), createField(1, 9), createField(1, 7), '0f'),
+        joinAll('1c0180', createOctets(2)),
     );
     const priority = fc.constantFrom('3901', '3908', '3910', '3a0008');
     const exceptions = joinMany(joinAll(period, '2e', joinMany(entry, 8), '2f', priority), 25);

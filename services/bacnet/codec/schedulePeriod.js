@@ -1,4 +1,9 @@
-import { splitWallClockMs, toWallClockMs } from '../../../utils/wallClock.js';
+import {
+    parseIsoDate,
+    splitWallClockMs,
+    toIsoDate,
+    toWallClockMs,
+} from '../../../utils/wallClock.js';
 import { createMalformedError } from './createMalformedError.js';
 import { decodeField, UNSPECIFIED_FIELD } from './primitives.js';
 
@@ -11,11 +16,11 @@ const UNSPECIFIED_DATE = { year: null, month: null, day: null, weekday: null };
 /** Returns 'YYYY-MM-DD', or null unless the fields name one real date. */
 function formatIsoDate(date) {
     const wallClockMs = toWallClockMs(date);
-    return wallClockMs === null ? null : new Date(wallClockMs).toISOString().slice(0, 10);
+    return wallClockMs === null ? null : toIsoDate(wallClockMs);
 }
 
 function parseDate(isoDate) {
-    return isoDate === null ? UNSPECIFIED_DATE : splitWallClockMs(Date.parse(isoDate)).date;
+    return isoDate === null ? UNSPECIFIED_DATE : splitWallClockMs(parseIsoDate(isoDate)).date;
 }
 
 function isRangeBound(date) {

@@ -1,6 +1,6 @@
 import { PropertyId } from '../../../constants/bacnetProperties.js';
+import { ApduHeaderLength } from '../../../constants/bacnetProtocol.js';
 
-const COMPLEX_ACK_HEADER_LENGTH = 3;
 /** The object identifier, and the opening and closing tag of its results. */
 const OBJECT_OVERHEAD = 7;
 /** The tag of the property identifier, and the opening and closing tag of the value. */
@@ -37,7 +37,7 @@ function sumReplyLength(reads, getValueLength) {
     return reads.reduce(
         (length, read, index) =>
             length + getReadOverhead(read, reads[index - 1]) + getValueLength(read, index),
-        COMPLEX_ACK_HEADER_LENGTH,
+        ApduHeaderLength.COMPLEX_ACK,
     );
 }
 
@@ -98,7 +98,7 @@ export function createBatchPlanner(initialApduLength) {
         /** Returns the index after the batch that starts at `start`. It holds at least one read. */
         findBatchEnd(reads, start) {
             const limit = getLimit();
-            let length = COMPLEX_ACK_HEADER_LENGTH;
+            let length = ApduHeaderLength.COMPLEX_ACK;
             let objectStart = start;
             for (let index = start; index < reads.length; index++) {
                 const previousRead = index > start ? reads[index - 1] : undefined;
@@ -135,7 +135,7 @@ export function createBatchPlanner(initialApduLength) {
                 return;
             }
             if (replyLength <= longestReplyLength) {
-                // This size has worked before, so a single refusal may be a passing fault.
+                // This size has worked before, so a single refusal may be a transient fault.
                 longestReplyLength = 0;
                 return;
             }

@@ -3,9 +3,9 @@ import { ConfirmedService } from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { throwIfAborted } from '../../../utils/abortSignals.js';
 import {
-    hasDeviceReason,
-    isDeviceFailure,
+    isRefusal,
     isUnknownObject,
+    isUnknownProperty,
     isUnsupportedService,
 } from '../codec/deviceErrors.js';
 import { getObjectTypeName } from '../codec/objectRef.js';
@@ -21,16 +21,9 @@ import {
 const SAFE_APDU_LENGTH = 480;
 const PROBE_TIMEOUT_MS = 2000;
 
-/** Returns whether the device answered, so that another form of the request may succeed. */
-export function isRefusal(error) {
-    return isDeviceFailure(error) || error.code === ErrorCode.MALFORMED_MESSAGE;
-}
-
 function createRefusedOutcome(error) {
     return { error, byteLength: EMBEDDED_ERROR_LENGTH, isRefusedAlone: true };
 }
-
-const isUnknownProperty = (error) => hasDeviceReason(error, 'unknown-property');
 
 /** Objects of one type usually lack the same optional properties. */
 const getPropertyKey = ({ ref, propertyId }) => `${getObjectTypeName(ref)}/${propertyId}`;
@@ -212,7 +205,7 @@ export function createPropertyReader({ transport, planner, fallbacks }) {
             }
         }
 
-        /** Once part of a long read has arrived, one unlucky request does not discard it. */
+        /** Once part of a long read has arrived, one lost request does not discard it. */
         async function readBatchWithRetry(batch) {
             try {
                 return await readAroundIsolatedKeys(batch, options);

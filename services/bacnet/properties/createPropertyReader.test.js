@@ -7,9 +7,9 @@ import { createAbortReply, createErrorReply } from '../../../dev/simulator/refus
 import {
     createTestBench,
     defineRawValue,
+    expectCompleteList,
     getApdu,
     runUntilSettled,
-    summarizePoints,
 } from '../../../e2e/protocol/testBench.js';
 
 const { READ_PROPERTY_MULTIPLE } = ConfirmedService;
@@ -23,11 +23,6 @@ function interceptBatches(handleRequest) {
     device.addService(READ_PROPERTY_MULTIPLE, (request) =>
         handleRequest(() => readPropertyMultiple(request), request),
     );
-}
-
-async function expectEveryPoint() {
-    const points = await runUntilSettled(bench.client.listPoints());
-    expect(summarizePoints(points)).toEqual(summarizePoints(device.listPoints()));
 }
 
 const getFallbacks = () => bench.client.getNetworkStatus().fallbacks;
@@ -49,7 +44,7 @@ test.each([
     });
     await bench.connect(device);
 
-    await expectEveryPoint();
+    await expectCompleteList(bench.client, device);
 
     expect(getFallbacks()).toEqual([Fallback.SMALLER_BATCHES]);
 });
@@ -58,7 +53,7 @@ test('shrinks its batches when the network drops long datagrams', async () => {
     bench.network.addFilter(({ bytes }) => bytes.length <= 501);
     await bench.connect(device);
 
-    await expectEveryPoint();
+    await expectCompleteList(bench.client, device);
 
     expect(getFallbacks()).toEqual([Fallback.SMALLER_BATCHES]);
 });
@@ -68,7 +63,7 @@ test('keeps its batch size when one long value caused the abort', async () => {
     device.addPoint({ ref: 'analog-input:99', name: 'N'.repeat(420), value: 1 });
     await bench.connect(device);
 
-    await expectEveryPoint();
+    await expectCompleteList(bench.client, device);
 
     expect(getFallbacks()).toEqual([]);
 });
@@ -92,11 +87,12 @@ test.each([
     interceptBatches(handleRequest);
     await bench.connect(device);
 
-    await expectEveryPoint();
+    await expectCompleteList(bench.client, device);
 });
 
 test('finishes a scan in which one request times out', async () => {
-    await bench.connect(createGeneratedDevice({ pointCount: 60, options: { maxApduLength: 480 } }));
+    device.setOptions({ maxApduLength: 480 });
+    await bench.connect(device);
     let lostInvokeId;
     let batchCount = 0;
     bench.network.addFilter((datagram) => {
@@ -107,14 +103,14 @@ test('finishes a scan in which one request times out', async () => {
         return invokeId !== lostInvokeId;
     });
 
-    await expectEveryPoint();
+    await expectCompleteList(bench.client, device);
 });
 
 test('reads an array by index when the device never answers for the whole of it', async () => {
     bench.network.addFilter(({ bytes }) => !Buffer.from(bytes).includes('194c3e', 0, 'hex'));
     await bench.connect(device);
 
-    await expectEveryPoint();
+    await expectCompleteList(bench.client, device);
 
     expect(getFallbacks()).toEqual([Fallback.ARRAYS_BY_INDEX]);
 });
@@ -144,7 +140,7 @@ test.each([3, 39, 40, 200])(
         });
         await bench.connect(device);
 
-        await expectEveryPoint();
+        await expectCompleteList(bench.client, device);
     },
 );
 
@@ -155,7 +151,7 @@ test('lists every point when the device refuses a read past the end of Object_Li
     });
     await bench.connect(device);
 
-    await expectEveryPoint();
+    await expectCompleteList(bench.client, device);
 
     expect(getFallbacks()).toEqual([]);
 });

@@ -1,8 +1,13 @@
 import { Fallback } from '../../../constants/bacnetFallbacks.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
-import { hasDeviceReason, isTransientFailure, isUnknownObject } from '../codec/deviceErrors.js';
-import { isRefusal } from './createPropertyReader.js';
+import {
+    hasDeviceReason,
+    isRefusal,
+    isTransientFailure,
+    isUnknownObject,
+    isUnknownProperty,
+} from '../codec/deviceErrors.js';
 
 const DEFAULT_LIMIT = { subject: 'entries in one list', limit: 20_000 };
 /** The Complex-ACK header, the object and property identifiers, and the tags around the value. */
@@ -138,7 +143,7 @@ export async function readArray(connection, ref, propertyId, options = {}) {
     ]);
     if (
         isUnknownObject(length.error) ||
-        hasDeviceReason(length.error, 'unknown-property') ||
+        isUnknownProperty(length.error) ||
         isTransientFailure(length.error)
     ) {
         throw length.error;

@@ -1,10 +1,13 @@
 import { PropertyId } from '../../../constants/bacnetProperties.js';
-import { ConfirmedService, Segmentation } from '../../../constants/bacnetProtocol.js';
+import {
+    ApduHeaderLength,
+    ConfirmedService,
+    Segmentation,
+} from '../../../constants/bacnetProtocol.js';
 import { hasDeviceReason } from '../codec/deviceErrors.js';
 import { encodeWriteProperty } from '../codec/writeProperty.js';
 import { MAX_SEGMENT_COUNT } from '../transport/Transaction.js';
 
-const SEGMENTED_REQUEST_HEADER_LENGTH = 6;
 /** Some devices advertise that they receive segments, and abort the first one. */
 const NOT_RECEIVED_REASONS = ['segmentation-not-supported', 'buffer-overflow', 'apdu-too-long'];
 
@@ -30,7 +33,7 @@ async function readMaxSegmentCount(connection, signal) {
  */
 export async function writeInSegments(connection, write, { signal }) {
     const payload = encodeWriteProperty(write);
-    const segmentLength = connection.maxApduLength - SEGMENTED_REQUEST_HEADER_LENGTH;
+    const segmentLength = connection.maxApduLength - ApduHeaderLength.REQUEST_SEGMENT;
     if (payload.length > segmentLength * (await readMaxSegmentCount(connection, signal))) {
         return false;
     }

@@ -9,7 +9,7 @@ const MIN_SCORE = -24;
 const SERIAL_DEVICE_SCORE = 10;
 
 /**
- * Decides how many requests may be in flight, from the fate of overlapping transmissions: those
+ * Decides how many requests may be in flight, from the outcome of overlapping transmissions: those
  * sent while the device was serving another request. A device that serves one request at a time
  * loses nearly all of them, so its score climbs. Random loss takes a minority, so the score falls.
  */

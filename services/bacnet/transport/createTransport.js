@@ -87,7 +87,7 @@ export function createTransport({ link, peer, invokeIds }) {
             // A command is sent only once, so one lost datagram explains this silence.
             progressCount++;
         } else {
-            // The device is gone. A command must not wait in the queue for it to come back.
+            // The device is unreachable. A command must not wait in the queue for it to come back.
             for (const command of [...userQueue].filter(({ request }) => request.isCommand)) {
                 removeCall(command);
                 command.reject(error);

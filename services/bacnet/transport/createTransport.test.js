@@ -34,7 +34,7 @@ async function openTransport(routedAddress = null) {
     await link.open();
 }
 
-async function receive(apduHex, npduHeaderHex = '01 00') {
+async function receiveApdu(apduHex, npduHeaderHex = '01 00') {
     const payload = parseHex(npduHeaderHex + apduHex);
     socket.onDatagram(encodeBvlc({ bvlcFunction: 0x0a, payload }), ADDRESS);
     await jest.advanceTimersByTimeAsync(0);
@@ -97,8 +97,8 @@ describe('to an IP device', () => {
     ])('keeps waiting after a reply with %s', async (_, apduHex, headerHex) => {
         const outcome = startRead();
 
-        await receive(apduHex, headerHex);
-        await receive('30 01 0c 2107');
+        await receiveApdu(apduHex, headerHex);
+        await receiveApdu('30 01 0c 2107');
 
         expect(outcome).toEqual({ value: 7 });
     });
@@ -106,8 +106,8 @@ describe('to an IP device', () => {
     test('counts malformed datagrams', async () => {
         startRead();
 
-        await receive('30 01 0c 24');
-        await receive('f0');
+        await receiveApdu('30 01 0c 24');
+        await receiveApdu('f0');
 
         expect(link.getStatus().malformedCount).toBe(2);
     });
@@ -115,9 +115,9 @@ describe('to an IP device', () => {
     test('fails a read whose retransmission also gets a malformed reply', async () => {
         const outcome = startRead();
 
-        await receive('30 01 0c 24');
+        await receiveApdu('30 01 0c 24');
         await jest.advanceTimersByTimeAsync(500);
-        await receive('30 01 0c 24');
+        await receiveApdu('30 01 0c 24');
         await jest.advanceTimersByTimeAsync(1000);
 
         expect(outcome).toEqual({ errorCode: ErrorCode.MALFORMED_MESSAGE });
@@ -127,7 +127,7 @@ describe('to an IP device', () => {
         startRead();
         const outcome = startRead();
 
-        await receive('50 02 0c 9100 9103');
+        await receiveApdu('50 02 0c 9100 9103');
 
         expect(outcome).toEqual({});
         expect(transport.getStatus().maxInFlight).toBe(1);
@@ -136,8 +136,8 @@ describe('to an IP device', () => {
     test('starts a read again, with a new invoke ID, when the device lost its state', async () => {
         const outcome = startRead();
 
-        await receive('71 01 02');
-        await receive('30 02 0c 2107');
+        await receiveApdu('71 01 02');
+        await receiveApdu('30 02 0c 2107');
 
         expect(outcome).toEqual({ value: 7 });
     });
@@ -145,15 +145,15 @@ describe('to an IP device', () => {
     test('starts a read again when its segments stop arriving', async () => {
         const outcome = startRead();
 
-        await receive('3c 01 00 02 0c 22');
+        await receiveApdu('3c 01 00 02 0c 22');
         await jest.advanceTimersByTimeAsync(6000);
-        await receive('30 02 0c 2107');
+        await receiveApdu('30 02 0c 2107');
 
         expect(outcome).toEqual({ value: 7 });
     });
 
-    test('aborts a segmented reply that nobody waits for', async () => {
-        await receive('3c 09 00 02 0c 22');
+    test('aborts a segmented reply that matches no request', async () => {
+        await receiveApdu('3c 09 00 02 0c 22');
 
         expect(sentApdus).toMatchObject([{ pduType: PduType.ABORT, invokeId: 9 }]);
     });
@@ -163,7 +163,7 @@ describe('to an IP device', () => {
         const outcome = startRead();
 
         await jest.advanceTimersByTimeAsync(500);
-        await receive('30 01 0c 2107');
+        await receiveApdu('30 01 0c 2107');
 
         expect(outcome).toEqual({ value: 7 });
     });
@@ -187,7 +187,7 @@ describe('to a routed device', () => {
         startRead();
         startCommand();
 
-        await receive('30 01 0c 2107', ROUTED_HEADER);
+        await receiveApdu('30 01 0c 2107', ROUTED_HEADER);
 
         expect(sentApdus.map((apdu) => apdu.serviceChoice)).toEqual([12, 15]);
     });
@@ -218,7 +218,7 @@ describe('to a routed device', () => {
 
         for (const invokeId of [1, 2, 3, 4]) {
             await jest.advanceTimersByTimeAsync(5000);
-            await receive(`30 0${invokeId} 0c 2107`, ROUTED_HEADER);
+            await receiveApdu(`30 0${invokeId} 0c 2107`, ROUTED_HEADER);
         }
 
         expect(outcomes.at(-1)).toEqual({ value: 7 });
@@ -227,7 +227,7 @@ describe('to a routed device', () => {
     test('fails a request that the router rejects as too long', async () => {
         const outcome = startRead();
 
-        await receive('03 04 07d1', '01 80');
+        await receiveApdu('03 04 07d1', '01 80');
 
         expect(outcome).toEqual({ errorCode: ErrorCode.DEVICE_ABORTED });
     });

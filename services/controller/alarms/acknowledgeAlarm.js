@@ -1,6 +1,6 @@
 import { AlarmState } from '../../../constants/alarms.js';
 import { EventState, Transition } from '../../../constants/bacnetEvents.js';
-import { ConfirmedService } from '../../../constants/bacnetProtocol.js';
+import { ApduHeaderLength, ConfirmedService } from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
 import { getPhoneWallClockMs } from '../../../utils/wallClock.js';
@@ -13,7 +13,6 @@ import { readEventSummary } from './readEventSummaries.js';
 const MAX_SEND_COUNT = 3;
 const READ_BACK_TIMEOUT_MS = 2000;
 const READ_BACK_INTERVAL_MS = 500;
-const CONFIRMED_REQUEST_HEADER_LENGTH = 4;
 const DEFAULT_SOURCE = 'Plenum';
 
 /**
@@ -43,7 +42,7 @@ async function sendTransition(connection, { summary, transition, note }, options
             source: note || DEFAULT_SOURCE,
             acknowledgedWallClockMs: getPhoneWallClockMs(Date.now()),
         };
-        const maxLength = connection.maxApduLength - CONFIRMED_REQUEST_HEADER_LENGTH;
+        const maxLength = connection.maxApduLength - ApduHeaderLength.REQUEST;
         try {
             await connection.sendRequest({
                 serviceChoice: ConfirmedService.ACKNOWLEDGE_ALARM,

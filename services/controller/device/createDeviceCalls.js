@@ -1,8 +1,8 @@
 import { SYSTEM_STATUS_NAMES } from '../../../constants/bacnetObjects.js';
 import { PropertyId } from '../../../constants/bacnetProperties.js';
 import { toWallClockMs } from '../../../utils/wallClock.js';
+import { isRefusal } from '../../bacnet/codec/deviceErrors.js';
 import { getObjectInstance, getObjectTypeName } from '../../bacnet/codec/objectRef.js';
-import { isRefusal } from '../../bacnet/properties/createPropertyReader.js';
 import { readIdentity } from './identifyDevice.js';
 import { readNamedProperties } from './readNamedProperties.js';
 import { readText } from './readText.js';

@@ -3,7 +3,7 @@ import { PlenumError } from '../../../utils/PlenumError.js';
 import { createConnection } from '../../bacnet/createConnection.js';
 import { assertValidAddress } from '../../bacnet/link/deviceAddress.js';
 import { maintainRegistration } from '../../bacnet/link/foreignDevice.js';
-import { createPointCommands } from '../points/createPointCommands.js';
+import { createCommandSender } from '../points/createCommandSender.js';
 import { createPointReader } from '../points/createPointReader.js';
 import { createPointSubscriptions } from '../points/createPointSubscriptions.js';
 import { identifyDevice } from './identifyDevice.js';
@@ -30,7 +30,7 @@ export function createRemoteDevice(network, { bbmd, ...address }) {
         connection,
         pointReader,
         pointSubscriptions,
-        pointCommands: createPointCommands(connection, pointReader),
+        commandSender: createCommandSender(connection, pointReader),
         isIdentified: () => isIdentified,
 
         async identify(options) {

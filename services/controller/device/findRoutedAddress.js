@@ -1,3 +1,4 @@
+import { WHO_IS_INTERVAL_MS } from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { createLinkedAbortController, waitForDelay } from '../../../utils/abortSignals.js';
 import { encodeFrame } from '../../bacnet/codec/frame.js';
@@ -8,9 +9,8 @@ import { waitForFrame } from '../../bacnet/link/waitForFrame.js';
 /** A router without a Device object answers no request of its own. */
 const SILENCE_TIMEOUT_MS = 2000;
 const SEARCH_TIMEOUT_MS = 2000;
-const WHO_IS_INTERVAL_MS = 1000;
 
-function askRouter(link, { host, port, deviceInstance }, signal) {
+function sendWhoIsToRouter(link, { host, port, deviceInstance }, signal) {
     const request = encodeFrame(createWhoIsApdu(deviceInstance), { destination: ALL_NETWORKS });
     return waitForFrame(link, {
         timeoutMs: SEARCH_TIMEOUT_MS,
@@ -41,7 +41,7 @@ export async function findRoutedAddress(link, target, directAttempt, { signal })
     });
     const [result] = await Promise.allSettled([
         Promise.race([attemptEnd, waitForDelay(SILENCE_TIMEOUT_MS, search.signal)]).then(() =>
-            askRouter(link, target, search.signal),
+            sendWhoIsToRouter(link, target, search.signal),
         ),
     ]);
     search.abort();

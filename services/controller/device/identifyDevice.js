@@ -1,21 +1,23 @@
 import { Fallback } from '../../../constants/bacnetFallbacks.js';
 import { PropertyId } from '../../../constants/bacnetProperties.js';
-import { ConfirmedService, Segmentation } from '../../../constants/bacnetProtocol.js';
+import {
+    ConfirmedService,
+    Segmentation,
+    WHO_IS_INTERVAL_MS,
+} from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { createLinkedAbortController } from '../../../utils/abortSignals.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
-import { isTransientFailure } from '../../bacnet/codec/deviceErrors.js';
+import { isRefusal, isTransientFailure } from '../../bacnet/codec/deviceErrors.js';
 import { getObjectInstance } from '../../bacnet/codec/objectRef.js';
 import { WILDCARD_DEVICE_REF } from '../../bacnet/codec/readProperty.js';
 import { decodeIAm, WHO_IS_APDU } from '../../bacnet/codec/whoIs.js';
 import { waitForFrame } from '../../bacnet/link/waitForFrame.js';
-import { isRefusal } from '../../bacnet/properties/createPropertyReader.js';
 import { REQUEST_TIMEOUT_MS } from '../../bacnet/transport/createTransport.js';
 import { LOGIN_OBJECT_NAME, LOGIN_OBJECT_REF } from '../login/loginObject.js';
 import { VIEW_FILE_NAME, VIEW_FILE_REF } from '../views/viewFile.js';
 import { readText } from './readText.js';
 
-const WHO_IS_INTERVAL_MS = 1000;
 const SILENCE_PROBE_DELAY_MS = 4000;
 const SECOND_BATCH_TIMEOUT_MS = 4000;
 

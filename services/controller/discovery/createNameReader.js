@@ -8,7 +8,7 @@ const IP_TIMEOUT_MS = 1200;
 const ROUTED_TIMEOUT_MS = 2500;
 
 /** Devices with the same key share a field bus or a host, so their names are read in turn. */
-function getLaneKey({ host, routedAddress }) {
+function getBusKey({ host, routedAddress }) {
     return routedAddress ? routedAddress.networkNumber : host;
 }
 
@@ -18,7 +18,7 @@ function getLaneKey({ host, routedAddress }) {
  */
 export function createNameReader(network, { requestPort, onName, signal }) {
     const queue = [];
-    const activeLaneKeys = new Set();
+    const activeBusKeys = new Set();
 
     /** Resolves with undefined when the device does not answer at `port`. */
     async function readNameAt(device, port) {
@@ -50,16 +50,16 @@ export function createNameReader(network, { requestPort, onName, signal }) {
     }
 
     function startReads() {
-        while (activeLaneKeys.size < MAX_ACTIVE_COUNT && !signal.aborted && network.link.isOpen()) {
-            const index = queue.findIndex((device) => !activeLaneKeys.has(getLaneKey(device)));
+        while (activeBusKeys.size < MAX_ACTIVE_COUNT && !signal.aborted && network.link.isOpen()) {
+            const index = queue.findIndex((device) => !activeBusKeys.has(getBusKey(device)));
             if (index === -1) {
                 return;
             }
             const [device] = queue.splice(index, 1);
-            activeLaneKeys.add(getLaneKey(device));
+            activeBusKeys.add(getBusKey(device));
             // A device whose name cannot be read is still listed, by its instance.
             Promise.allSettled([readName(device)]).then(() => {
-                activeLaneKeys.delete(getLaneKey(device));
+                activeBusKeys.delete(getBusKey(device));
                 startReads();
             });
         }

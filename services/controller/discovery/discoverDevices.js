@@ -1,4 +1,9 @@
-import { BACNET_PORT, BvlcFunction, BvlcResult } from '../../../constants/bacnetProtocol.js';
+import {
+    BACNET_PORT,
+    BvlcFunction,
+    BvlcResult,
+    WHO_IS_INTERVAL_MS,
+} from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { createLinkedAbortController } from '../../../utils/abortSignals.js';
 import { PlenumError } from '../../../utils/PlenumError.js';
@@ -20,7 +25,6 @@ import { readWildcardIdentity } from '../device/identifyDevice.js';
 import { createNameReader } from './createNameReader.js';
 
 const LIMITED_BROADCAST_HOST = '255.255.255.255';
-const WHO_IS_INTERVAL_MS = 1000;
 const MAX_DEVICE_COUNT = 5000;
 
 /**

@@ -2,7 +2,7 @@
  * The client's calls for analog, binary and multi-state objects. pointModel.js describes Point
  * and PointDetail. Each call except `subscribe` takes a trailing `{ signal }`.
  *
- * @param {() => {pointReader, pointCommands, pointSubscriptions}} getDevice
+ * @param {() => {pointReader, commandSender, pointSubscriptions}} getDevice
  */
 export function createPointCalls(getDevice) {
     return {
@@ -50,10 +50,10 @@ export function createPointCalls(getDevice) {
          * 'preempted', 'mismatch', 'refused' or 'unknown'. It throws only when nothing was sent.
          */
         writePoint: async (ref, value, priority, options) =>
-            getDevice().pointCommands.writePoint(ref, value, priority, options),
+            getDevice().commandSender.writePoint(ref, value, priority, options),
 
         /** Writes NULL at `priority`. Resolves and throws as writePoint does. */
         release: async (ref, priority, options) =>
-            getDevice().pointCommands.release(ref, priority, options),
+            getDevice().commandSender.release(ref, priority, options),
     };
 }

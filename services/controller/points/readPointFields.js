@@ -2,8 +2,7 @@ import { PRIORITY_COUNT } from '../../../constants/bacnetObjects.js';
 import { PropertyId } from '../../../constants/bacnetProperties.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
 import { createMalformedError } from '../../bacnet/codec/createMalformedError.js';
-import { hasDeviceReason } from '../../bacnet/codec/deviceErrors.js';
-import { isRefusal } from '../../bacnet/properties/createPropertyReader.js';
+import { hasDeviceReason, isRefusal } from '../../bacnet/codec/deviceErrors.js';
 import { readText } from '../device/readText.js';
 
 /** Sixteen NULLs, with room for three of them to be Reals. */

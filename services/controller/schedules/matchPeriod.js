@@ -1,4 +1,5 @@
-import { getDayIndex, toIsoDate } from './scheduleModel.js';
+import { toIsoDate } from '../../../utils/wallClock.js';
+import { getDayIndex } from './scheduleModel.js';
 
 /** Special values of a BACnet date pattern (ASHRAE 135, clause 20.2.12). */
 export const ODD_MONTHS = 13;

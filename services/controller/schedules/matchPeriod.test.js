@@ -1,5 +1,5 @@
+import { parseIsoDate } from '../../../utils/wallClock.js';
 import { getDateFields, matchesPeriod } from './matchPeriod.js';
-import { parseIsoDate } from './scheduleModel.js';
 
 const ANY_DATE = { type: 'date', year: null, month: null, day: null, dayOfWeek: null };
 const ANY_WEEK = { type: 'weekAndDay', month: null, week: null, dayOfWeek: null };

@@ -1,11 +1,10 @@
 import { PropertyId } from '../../../constants/bacnetProperties.js';
-import { ErrorCode } from '../../../constants/errorCodes.js';
 import { createMalformedError } from '../../bacnet/codec/createMalformedError.js';
 import {
-    hasDeviceReason,
-    isDeviceFailure,
+    isRefusal,
     isTransientFailure,
     isUnknownObject,
+    isUnknownProperty,
 } from '../../bacnet/codec/deviceErrors.js';
 import { readPropertyReference } from '../../bacnet/codec/propertyReference.js';
 import { decodeDay, decodeException, decodeScheduleValue } from '../../bacnet/codec/schedule.js';
@@ -38,13 +37,9 @@ const SCHEDULE_READS = {
     },
 };
 
-function isAbsent({ error }) {
-    return hasDeviceReason(error, 'unknown-property');
-}
-
 /** Returns null for an absent property. Any other failure throws, so nothing is guessed. */
 function getOptionalValue(result) {
-    if (result.error && !isAbsent(result)) {
+    if (result.error && !isUnknownProperty(result.error)) {
         throw result.error;
     }
     return result.value ?? null;
@@ -52,7 +47,7 @@ function getOptionalValue(result) {
 
 /** Reads an array again, by index, when the batch could not carry it or returned part of it. */
 async function completeArray(result, expectedLength, readArray) {
-    if (isAbsent(result)) {
+    if (isUnknownProperty(result.error)) {
         return null;
     }
     const isComplete = !result.error && result.value.length >= expectedLength;
@@ -125,7 +120,7 @@ export async function readScheduleProperties(connection, refs, options) {
         try {
             return await assembleProperties(connection, ref, results, options);
         } catch (error) {
-            if (!isDeviceFailure(error) && error.code !== ErrorCode.MALFORMED_MESSAGE) {
+            if (!isRefusal(error)) {
                 throw error;
             }
             return { ref, name: results.name.value ?? ref, error };

@@ -51,16 +51,6 @@ export function normalizeEntryTime(time) {
     return time.replace(/\.00$/, '').replace(/^(\d\d:\d\d):00$/, '$1');
 }
 
-/** Returns 'YYYY-MM-DD' for a wall-clock time. */
-export function toIsoDate(wallClockMs) {
-    return new Date(wallClockMs).toISOString().slice(0, 10);
-}
-
-/** Returns the wall-clock time of midnight on a 'YYYY-MM-DD' date. */
-export function parseIsoDate(isoDate) {
-    return Date.parse(`${isoDate}T00:00:00Z`);
-}
-
 /** Returns the day of the week of a wall-clock time, from 0 (Monday) to 6 (Sunday). */
 export function getDayIndex(wallClockMs) {
     return (new Date(wallClockMs).getUTCDay() + 6) % DAYS_PER_WEEK;

@@ -1,13 +1,8 @@
 import { PRIORITY_COUNT } from '../../../constants/bacnetObjects.js';
+import { parseIsoDate, toIsoDate } from '../../../utils/wallClock.js';
 import { getPeriodKey } from '../../bacnet/codec/schedulePeriod.js';
 import { getExceptionKey, listChangedDays } from './compareSchedules.js';
-import {
-    MAX_ENTRIES_PER_DAY,
-    MAX_EXCEPTIONS,
-    normalizeEntryTime,
-    parseIsoDate,
-    toIsoDate,
-} from './scheduleModel.js';
+import { MAX_ENTRIES_PER_DAY, MAX_EXCEPTIONS, normalizeEntryTime } from './scheduleModel.js';
 
 export const ProblemType = Object.freeze({
     TIME_ORDER: 'timeOrder',

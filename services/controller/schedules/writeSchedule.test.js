@@ -1,4 +1,5 @@
 import { PropertyId } from '../../../constants/bacnetProperties.js';
+import { PduType } from '../../../constants/bacnetProtocol.js';
 import { formatHex, parseHex } from '../../../dev/hex.js';
 import { createErrorReply } from '../../../dev/simulator/refusals.js';
 import {
@@ -9,6 +10,7 @@ import {
     buildYearlyExceptions,
 } from '../../../dev/simulator/schedules/scheduleBuilders.js';
 import { setUpScheduleTests } from '../../../dev/simulator/schedules/setUpScheduleTests.js';
+import { runUntilSettled, getApdu } from '../../../e2e/protocol/testBench.js';
 import { decodeDay, decodeException } from '../../bacnet/codec/schedule.js';
 import { TagReader } from '../../bacnet/codec/TagReader.js';
 
@@ -16,7 +18,6 @@ const { EXCEPTION_SCHEDULE, WEEKLY_SCHEDULE } = PropertyId;
 const SMALL_APDU = { maxApduLength: 206, segmentation: 'none' };
 const SETPOINT = { targetRefs: ['analog-value:1'], defaultValue: 60 };
 const NEW_EXCEPTION = buildException('2027-03-01', { '00:00': 62 });
-const LONGEST_SAVE_MS = 40_000;
 
 const connectToSchedule = setUpScheduleTests();
 
@@ -38,17 +39,12 @@ function listWrittenIndexes(device) {
 }
 
 /** Runs `handleWrite` as the controller receives its write number `writeNumber`, from 1. */
-function onWrite(device, writeNumber, handleWrite) {
+function interceptWrite(device, writeNumber, handleWrite) {
     device.addWriteGuard(() => device.writes.length === writeNumber && handleWrite());
 }
 
 function refuseWrite() {
     throw createErrorReply('resources', 'no-space-to-write-property');
-}
-
-async function runTimersUntil(promise) {
-    await jest.advanceTimersByTimeAsync(LONGEST_SAVE_MS);
-    return promise;
 }
 
 describe('a successful save', () => {
@@ -120,9 +116,9 @@ describe('a successful save', () => {
 
     test('is applied when only the acknowledgement is lost', async () => {
         const { client, device, network, original } = await connectToSchedule(SETPOINT);
-        network.addFilter(({ bytes }) => bytes[6] !== 0x20);
+        network.addFilter((datagram) => getApdu(datagram).pduType !== PduType.SIMPLE_ACK);
         const save = client.writeSchedule(setMonday(original, { '08:00': 72 }), original);
-        expect((await runTimersUntil(save)).writeStatus).toBe('applied');
+        expect((await runUntilSettled(save)).writeStatus).toBe('applied');
         expect(device.writes).toHaveLength(1);
     });
 });
@@ -229,17 +225,17 @@ describe('a failed save', () => {
     test('is a mismatch when the controller acknowledges and ignores it', async () => {
         const { client, original } = await connectToSchedule(SETPOINT, { writeHandling: 'ignore' });
         const save = client.writeSchedule(setMonday(original, { '08:00': 72 }), original);
-        expect((await runTimersUntil(save)).writeStatus).toBe('mismatch');
+        expect((await runUntilSettled(save)).writeStatus).toBe('mismatch');
     });
 
     test('is unknown, and stops, when the controller goes silent', async () => {
         const { client, device, network, original } = await connectToSchedule(SETPOINT);
-        onWrite(device, 1, () => network.setConditions({ lossRate: 1 }));
+        interceptWrite(device, 1, () => network.setConditions({ lossRate: 1 }));
         const save = client.writeSchedule(
             appendException(setMonday(original, { '08:00': 72 })),
             original,
         );
-        expect(await runTimersUntil(save)).toMatchObject({
+        expect(await runUntilSettled(save)).toMatchObject({
             writeStatus: 'unknown',
             schedule: null,
         });
@@ -249,7 +245,7 @@ describe('a failed save', () => {
     test('sends no further write after its signal aborts', async () => {
         const { client, device, original } = await connectToSchedule(SETPOINT);
         const abortController = new AbortController();
-        onWrite(device, 1, () => abortController.abort());
+        interceptWrite(device, 1, () => abortController.abort());
         const edited = appendException(setMonday(original, { '08:00': 72 }));
         await client.writeSchedule(edited, original, { signal: abortController.signal });
         expect(device.writes).toHaveLength(1);
@@ -267,7 +263,7 @@ describe.each([3, 4, 5])('after write %i of a save is refused', (writeNumber) =>
             { ...original, exceptions: original.exceptions.toSpliced(9, 1) },
             { '08:00': 72 },
         );
-        onWrite(device, writeNumber, refuseWrite);
+        interceptWrite(device, writeNumber, refuseWrite);
         return { ...connection, edited, result: await client.writeSchedule(edited, original) };
     }
 

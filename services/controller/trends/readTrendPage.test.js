@@ -13,23 +13,23 @@ const MINUTE_MS = 60_000;
 const WEEK_MINUTES = 10_080;
 const FIELD_DEVICE = { maxApduLength: 480, segmentation: 'none' };
 
-let site;
+let connection;
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 11, 8) }));
 afterEach(() => {
-    site.stop();
+    connection.stop();
     jest.useRealTimers();
 });
 
 function getLastMinutes(minuteCount) {
-    const endWallClockMs = site.device.getWallClockMs();
+    const endWallClockMs = connection.device.getWallClockMs();
     return { startWallClockMs: endWallClockMs - minuteCount * MINUTE_MS, endWallClockMs };
 }
 
 async function readPages(range, onPage = () => {}) {
     const pages = [];
     do {
-        pages.push(await site.client.readTrend(LOG_REF, range, pages.at(-1)?.nextPage));
+        pages.push(await connection.client.readTrend(LOG_REF, range, pages.at(-1)?.nextPage));
         onPage();
     } while (pages.at(-1).nextPage);
     return pages;
@@ -49,7 +49,7 @@ function listIntegers(first, last) {
 
 describe('pages', () => {
     test('hold 200 records each, newest page first', async () => {
-        site = await connectToTrendLog({ recordCount: 450 });
+        connection = await connectToTrendLog({ recordCount: 450 });
 
         const pages = await readPages(getLastMinutes(WEEK_MINUTES));
 
@@ -61,7 +61,7 @@ describe('pages', () => {
     });
 
     test('include both ends of the range, and name the record before it', async () => {
-        site = await connectToTrendLog({ recordCount: 100 });
+        connection = await connectToTrendLog({ recordCount: 100 });
 
         const [page] = await readPages(getLastMinutes(60));
 
@@ -70,7 +70,7 @@ describe('pages', () => {
     });
 
     test('an empty log has one empty page', async () => {
-        site = await connectToTrendLog();
+        connection = await connectToTrendLog();
 
         expect(await readPages(getLastMinutes(60))).toEqual([
             { records: [], previousRecord: null, progress: 1, nextPage: null },
@@ -79,7 +79,7 @@ describe('pages', () => {
 
     test('a range after the last record is empty, and names that record', async () => {
         const createHistory = (nowMs) => createCountingHistory(5, nowMs - 90 * MINUTE_MS);
-        site = await connectToTrendLog({ definition: { createHistory } });
+        connection = await connectToTrendLog({ definition: { createHistory } });
 
         expect(await readPages(getLastMinutes(60))).toMatchObject([
             { records: [], previousRecord: { v: 4 } },
@@ -87,17 +87,20 @@ describe('pages', () => {
     });
 
     test('a range of more than 50,000 records is refused after one ReadRange', async () => {
-        site = await connectToTrendLog({ recordCount: 50_001, definition: { bufferSize: 60_000 } });
+        connection = await connectToTrendLog({
+            recordCount: 50_001,
+            definition: { bufferSize: 60_000 },
+        });
 
         await expect(readPages(getLastMinutes(60_000))).rejects.toMatchObject({
             code: ErrorCode.LIMIT_EXCEEDED,
         });
-        expect(site.countRangeRequests()).toBe(1);
+        expect(connection.countRangeRequests()).toBe(1);
     });
 
     test('a device without ReadRange gives its reason', async () => {
-        site = await connectToTrendLog({ recordCount: 5 });
-        site.device.removeService(ConfirmedService.READ_RANGE);
+        connection = await connectToTrendLog({ recordCount: 5 });
+        connection.device.removeService(ConfirmedService.READ_RANGE);
 
         await expect(readValues()).rejects.toMatchObject({
             details: { reason: 'unrecognized-service' },
@@ -117,22 +120,29 @@ describe('a device that returns fewer records than requested', () => {
     ])(
         'and %s is read whole, in few requests',
         async (name, deviceOptions, rangeOptions, recordsPerReply) => {
-            site = await connectToTrendLog({ recordCount: 2000, deviceOptions, rangeOptions });
+            connection = await connectToTrendLog({
+                recordCount: 2000,
+                deviceOptions,
+                rangeOptions,
+            });
 
             expect(await readValues()).toEqual(listIntegers(0, 1999));
-            expect(site.countRangeRequests()).toBeLessThanOrEqual(
+            expect(connection.countRangeRequests()).toBeLessThanOrEqual(
                 Math.ceil(2000 / recordsPerReply) + 3,
             );
         },
     );
 
     test('gives the first page of seven days after five requests', async () => {
-        site = await connectToTrendLog({ recordCount: WEEK_MINUTES });
+        connection = await connectToTrendLog({ recordCount: WEEK_MINUTES });
 
-        const { records } = await site.client.readTrend(LOG_REF, getLastMinutes(WEEK_MINUTES));
+        const { records } = await connection.client.readTrend(
+            LOG_REF,
+            getLastMinutes(WEEK_MINUTES),
+        );
 
         expect(records).toHaveLength(200);
-        expect(site.countRangeRequests()).toBe(5);
+        expect(connection.countRangeRequests()).toBe(5);
     });
 });
 
@@ -140,14 +150,17 @@ describe('wrapping', () => {
     test.each([1, 37, 150, 450])(
         '%i new records a page lose nothing that is still held',
         async (appendedCount) => {
-            site = await connectToTrendLog({ recordCount: 1000, definition: { bufferSize: 1000 } });
+            connection = await connectToTrendLog({
+                recordCount: 1000,
+                definition: { bufferSize: 1000 },
+            });
             let oldestHeldValue;
 
             const values = await readValues(undefined, () => {
-                oldestHeldValue = site.buffer.records[0].value;
+                oldestHeldValue = connection.buffer.records[0].value;
                 listIntegers(1, appendedCount).forEach(() =>
-                    site.buffer.appendRecord(
-                        createSample(POINT_REF, site.device.getWallClockMs(), 5000),
+                    connection.buffer.appendRecord(
+                        createSample(POINT_REF, connection.device.getWallClockMs(), 5000),
                     ),
                 );
             });
@@ -158,7 +171,7 @@ describe('wrapping', () => {
     );
 
     test('sequence numbers continue from 2^32 - 1 to 1', async () => {
-        site = await connectToTrendLog({
+        connection = await connectToTrendLog({
             recordCount: 500,
             definition: { firstSequenceNumber: 2 ** 32 - 230 },
         });
@@ -183,7 +196,7 @@ describe('records that are not samples', () => {
     }
 
     test('a log status is a gap, and later records are kept', async () => {
-        site = await connectWithMiddleRecord({
+        connection = await connectWithMiddleRecord({
             kind: LogDatumKind.LOG_STATUS,
             value: ['buffer-purged'],
         });
@@ -192,7 +205,7 @@ describe('records that are not samples', () => {
     });
 
     test('a clock change just before the range does not hide the record before it', async () => {
-        site = await connectWithMiddleRecord({ kind: LogDatumKind.TIME_CHANGE, value: 2 });
+        connection = await connectWithMiddleRecord({ kind: LogDatumKind.TIME_CHANGE, value: 2 });
 
         const [page] = await readPages(getLastMinutes(1));
 
@@ -200,7 +213,10 @@ describe('records that are not samples', () => {
     });
 
     test('a clock change is left out', async () => {
-        site = await connectWithMiddleRecord({ kind: LogDatumKind.TIME_CHANGE, value: -3600 });
+        connection = await connectWithMiddleRecord({
+            kind: LogDatumKind.TIME_CHANGE,
+            value: -3600,
+        });
 
         expect(await readValues()).toEqual([0, 1, 3, 4]);
     });
@@ -210,16 +226,16 @@ describe("the controller's clock", () => {
     test("keeps its own times when it is years off, in the phone's daylight-saving gap", async () => {
         const wallClockMs = Date.UTC(2024, 2, 10, 2, 30);
         const deviceOptions = { clockOffsetMs: wallClockMs - Date.UTC(2027, 0, 11, 8) };
-        site = await connectToTrendLog({ recordCount: 5, deviceOptions });
+        connection = await connectToTrendLog({ recordCount: 5, deviceOptions });
 
         expect((await readRecords()).at(-1).t).toBe(wallClockMs);
     });
 
     test('set back by an hour, gives both copies of that hour in logging order', async () => {
-        site = await connectToTrendLog({ recordCount: 300 });
-        site.device.setOptions({ clockOffsetMs: -60 * MINUTE_MS });
+        connection = await connectToTrendLog({ recordCount: 300 });
+        connection.device.setOptions({ clockOffsetMs: -60 * MINUTE_MS });
         jest.advanceTimersByTime(1000);
-        site.device.runDueTicks();
+        connection.device.runDueTicks();
         jest.advanceTimersByTime(70 * MINUTE_MS);
 
         expect(await readValues()).toEqual([...listIntegers(0, 299), ...Array(70).fill(72)]);
@@ -232,15 +248,15 @@ describe("the controller's clock", () => {
                     ? { ...sample, wallClockMs: Date.UTC(2000, 0, 1, 0, index) }
                     : sample,
             );
-        site = await connectToTrendLog({ definition: { createHistory } });
+        connection = await connectToTrendLog({ definition: { createHistory } });
 
         expect(await readValues()).toEqual([...listIntegers(0, 99), ...listIntegers(800, 899)]);
     });
 });
 
 test('every record arrives once over a network that loses a tenth of the datagrams', async () => {
-    site = await connectToTrendLog({ recordCount: 1000, definition: { isEnabled: false } });
-    site.network.setConditions({ latencyMs: 20, lossRate: 0.1 });
+    connection = await connectToTrendLog({ recordCount: 1000, definition: { isEnabled: false } });
+    connection.network.setConditions({ latencyMs: 20, lossRate: 0.1 });
 
     const values = readValues();
     await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
@@ -251,7 +267,7 @@ test('every record arrives once over a network that loses a tenth of the datagra
 test.each([30, 700, WEEK_MINUTES])(
     'reads the last %i minutes by position from a log without sequence numbers',
     async (minuteCount) => {
-        site = await connectToTrendLog({
+        connection = await connectToTrendLog({
             recordCount: 1000,
             deviceOptions: FIELD_DEVICE,
             rangeOptions: { readsOnlyByPosition: true },

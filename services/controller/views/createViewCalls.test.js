@@ -19,7 +19,7 @@ let connection;
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => connection.stop());
 
-async function connect(fileBytes, options) {
+async function connectToFile(fileBytes, options) {
     const device = createDevice({ instance: 1, name: 'Panel', options });
     if (fileBytes) {
         addFile(device, { ref: VIEW_FILE_REF, name: VIEW_FILE_NAME, getBytes: () => fileBytes });
@@ -32,14 +32,14 @@ async function connect(fileBytes, options) {
 test.each([1476, 480, 206])(
     'loads a file in chunks at a maximum APDU of %i',
     async (maxApduLength) => {
-        const { client } = await connect(FILE, { maxApduLength, segmentation: 'none' });
+        const { client } = await connectToFile(FILE, { maxApduLength, segmentation: 'none' });
 
         await expect(client.loadViewFile()).resolves.toEqual(LOADED_RESULT);
     },
 );
 
 test('fills each reply', async () => {
-    const { client, countReads } = await connect(FILE);
+    const { client, countReads } = await connectToFile(FILE);
 
     await client.loadViewFile();
 
@@ -47,7 +47,7 @@ test('fills each reply', async () => {
 });
 
 test('loads from a device that returns less than each request asks for', async () => {
-    const { client, device } = await connect(FILE);
+    const { client, device } = await connectToFile(FILE);
     device.addService(ConfirmedService.ATOMIC_READ_FILE, ({ reader }) => {
         reader.readObjectRef();
         reader.readOpeningTag(0);
@@ -65,7 +65,7 @@ test('loads from a device that returns less than each request asks for', async (
 });
 
 test('reports rising progress that ends at 1', async () => {
-    const { client } = await connect(FILE);
+    const { client } = await connectToFile(FILE);
     const fractions = [];
 
     await client.loadViewFile((fraction) => fractions.push(fraction));
@@ -76,7 +76,7 @@ test('reports rising progress that ends at 1', async () => {
 });
 
 test('validates the cache with one read', async () => {
-    const { client, countReads } = await connect(FILE);
+    const { client, countReads } = await connectToFile(FILE);
 
     const result = await client.loadViewFile(undefined, { cachedChecksum: checksum });
 
@@ -85,7 +85,7 @@ test('validates the cache with one read', async () => {
 });
 
 test('loads the file when the cached checksum differs', async () => {
-    const { client } = await connect(FILE);
+    const { client } = await connectToFile(FILE);
 
     const result = await client.loadViewFile(undefined, { cachedChecksum: '0'.repeat(64) });
 
@@ -96,20 +96,20 @@ test.each([
     ['no File object', null],
     ['an empty file', new Uint8Array(0)],
 ])('reports %s as absent', async (_, fileBytes) => {
-    const { client } = await connect(fileBytes);
+    const { client } = await connectToFile(fileBytes);
 
     await expect(client.loadViewFile()).resolves.toEqual({ status: 'absent' });
 });
 
 test('reports a device without AtomicReadFile as absent', async () => {
-    const { client, device } = await connect(null);
+    const { client, device } = await connectToFile(null);
     device.removeService(ConfirmedService.ATOMIC_READ_FILE);
 
     await expect(client.loadViewFile()).resolves.toEqual({ status: 'absent' });
 });
 
 test('never reports a timeout as absent', async () => {
-    const { client, device } = await connect(FILE);
+    const { client, device } = await connectToFile(FILE);
     device.setOptions({ isOffline: true });
 
     const errorCode = client.loadViewFile().catch((error) => error.code);
@@ -125,7 +125,7 @@ test.each([
         Buffer.from(`PLENUM-VIEW 1 ${checksum} ${MAX_VIEW_BYTES + 1}\n`.padEnd(100_000)),
     ],
 ])('refuses a file with %s after one read', async (_, fileBytes) => {
-    const { client, countReads } = await connect(fileBytes);
+    const { client, countReads } = await connectToFile(fileBytes);
 
     await expect(client.loadViewFile()).rejects.toMatchObject(INVALID_FILE_ERROR);
     expect(countReads()).toBe(1);
@@ -133,7 +133,7 @@ test.each([
 
 test('stops reading a file that is shorter than its header declares', async () => {
     const header = `PLENUM-VIEW 1 ${checksum} ${MAX_VIEW_BYTES}\n`;
-    const { client, countReads } = await connect(Buffer.from(header.padEnd(2000)));
+    const { client, countReads } = await connectToFile(Buffer.from(header.padEnd(2000)));
 
     await expect(client.loadViewFile()).rejects.toMatchObject(INVALID_FILE_ERROR);
     await jest.advanceTimersByTimeAsync(1000);
@@ -141,7 +141,7 @@ test('stops reading a file that is shorter than its header declares', async () =
 });
 
 test('reports a file that the device refuses to read as invalid', async () => {
-    const { client, device } = await connect(FILE);
+    const { client, device } = await connectToFile(FILE);
     device.addService(ConfirmedService.ATOMIC_READ_FILE, () => {
         throw createErrorReply('services', 'file-access-denied');
     });

@@ -23,7 +23,7 @@ function getReachOptions({ deviceInstance, identity, routedAddress, bbmd }) {
  * Drives one session with `controller` from reaching to its end, and reports to `dispatch`.
  * One task runs at a time: starting another, suspending or closing aborts it.
  */
-export function createConnection(dependencies, { controller, skipNetworkCheck }) {
+export function createConnectionDriver(dependencies, { controller, skipNetworkCheck }) {
     const { client, dispatch, localNetwork, stores, reportStorageError } = dependencies;
     const { recordConnection, rememberUsername, getRememberedUsername } =
         stores.controllers.getState();

@@ -4,7 +4,7 @@ import { assertCommandable, assertWritableValue } from './commandChecks.js';
 import { sendCommand } from './sendCommand.js';
 
 /** Checks and sends the commands of one connection, one at a time for each point. */
-export function createPointCommands(connection, pointReader) {
+export function createCommandSender(connection, pointReader) {
     const busyRefs = new Set();
 
     /** Returns `{ point, detail }` from the last read, and reads the point first if need be. */
