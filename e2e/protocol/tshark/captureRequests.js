@@ -17,7 +17,7 @@ import { ahuPanelView } from '../../../dev/site/views/ahuPanelView.js';
 const RECORD_COUNT = 600;
 
 /** Has one object of each kind. It is not the sample site, whose data may change freely. */
-function createCheckedDevice(options) {
+function createCheckedDevice({ options, scheduleDefinition, rangeOptions }) {
     const device = createDevice({ instance: 1234, options: { isBbmd: true, ...options } });
     device.addPoint({ ref: 'analog-input:1', name: 'Zone temp', value: 80 });
     device.addPoint({ ref: 'analog-value:3', name: 'Setpoint', value: 75 });
@@ -31,16 +31,21 @@ function createCheckedDevice(options) {
         defaultValue: 78,
         weekly: buildWeek(),
         exceptions: [],
+        ...scheduleDefinition,
     });
-    installTrendLogs(device, [
-        {
-            ref: 'trend-log:1',
-            name: 'Log',
-            pointRef: 'analog-input:1',
-            intervalMs: millisecondsInMinute,
-            createHistory: (wallClockMs) => createCountingHistory(RECORD_COUNT, wallClockMs),
-        },
-    ]);
+    installTrendLogs(
+        device,
+        [
+            {
+                ref: 'trend-log:1',
+                name: 'Log',
+                pointRef: 'analog-input:1',
+                intervalMs: millisecondsInMinute,
+                createHistory: (wallClockMs) => createCountingHistory(RECORD_COUNT, wallClockMs),
+            },
+        ],
+        rangeOptions,
+    );
     installAlarms(device, [
         {
             ref: 'analog-input:1',
@@ -52,9 +57,9 @@ function createCheckedDevice(options) {
 }
 
 /** Runs one of REQUEST_CASES, and returns the UDP payloads that the client sent. */
-export async function captureRequests({ options, reachOptions, run }) {
+export async function captureRequests({ reachOptions, run, ...deviceSettings }) {
     const network = createNetwork();
-    const device = createCheckedDevice(options);
+    const device = createCheckedDevice(deviceSettings);
     const station = { macAddress: [12], device: createDevice({ instance: 12 }) };
     const detachDevice = attachDevice(network, device, {
         host: DEVICE_HOST,
@@ -70,7 +75,7 @@ export async function captureRequests({ options, reachOptions, run }) {
     const client = createSimulatedClient(network);
     try {
         await client.reach(DEVICE_HOST, BACNET_PORT, reachOptions);
-        await run?.(client, device);
+        await run?.(client, device, network);
     } finally {
         client.closeConnection();
         detachDevice();

@@ -1,5 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { EventState } from '../../../constants/bacnetEvents.js';
-import { buildException, buildWeek } from '../../../dev/simulator/schedules/scheduleBuilders.js';
+import {
+    buildException,
+    buildWeek,
+    buildYearlyExceptions,
+} from '../../../dev/simulator/schedules/scheduleBuilders.js';
 import { setLoginRequired } from '../../../dev/site/setLoginRequired.js';
 import { TEST_LOGINS } from '../../../dev/site/testLogins.js';
 import { END_OF_FRAME } from './decodeWithTshark.js';
@@ -8,7 +13,19 @@ import { END_OF_FRAME } from './decodeWithTshark.js';
 export const CAPTURE_TIME_MS = Date.UTC(2027, 0, 11, 8);
 
 const CAPTURE_DATE = 'Date: January 11, 2027, (Day of Week = Monday)';
-const HOUR_MS = 3_600_000;
+const EXCEPTION_SCHEDULE = 'Property Identifier: exception-schedule (38)';
+const ALL_DAY_FIELDS = [
+    'Time: 0:00:00.0 A.M. = 00:00:00.0',
+    'Value: 60.000000 (Real)',
+    'event priority: (Unsigned) 8',
+];
+
+function readLastHours(client) {
+    return client.readTrend('trend-log:1', {
+        startWallClockMs: CAPTURE_TIME_MS - 5 * millisecondsInHour,
+        endWallClockMs: CAPTURE_TIME_MS,
+    });
+}
 
 async function saveSchedule(client, changes) {
     const original = await client.readSchedule('schedule:1');
@@ -46,27 +63,65 @@ export const FEATURE_REQUEST_CASES = [
             }),
         expected: [
             [
-                'Property Identifier: exception-schedule (38)',
+                EXCEPTION_SCHEDULE,
                 'Date: March 4, 2027, (Day of Week = Thursday)',
                 'Time: 9:00:00.0 A.M. = 09:00:00.0',
                 'Value: 68.000000 (Real)',
                 'event priority: (Unsigned) 8',
                 'Start Date: December 24, 2027, (Day of Week = Friday)',
                 'End Date: January 2, 2028, (Day of Week = Sunday)',
-                'Time: 0:00:00.0 A.M. = 00:00:00.0',
-                'Value: 60.000000 (Real)',
-                'event priority: (Unsigned) 8',
+                ...ALL_DAY_FIELDS,
                 END_OF_FRAME,
             ],
         ],
     },
     {
-        name: 'ReadRange',
-        run: (client) =>
-            client.readTrend('trend-log:1', {
-                startWallClockMs: CAPTURE_TIME_MS - 5 * HOUR_MS,
-                endWallClockMs: CAPTURE_TIME_MS,
-            }),
+        name: 'schedule exceptions by array index',
+        options: { maxApduLength: 206 },
+        scheduleDefinition: { exceptions: buildYearlyExceptions(12) },
+        run: (client) => saveSchedule(client, { exceptions: buildYearlyExceptions(13) }),
+        expected: [
+            [
+                EXCEPTION_SCHEDULE,
+                'property Array Index (Unsigned) 0',
+                'exception-schedule: (Unsigned) 13',
+                END_OF_FRAME,
+            ],
+            [
+                EXCEPTION_SCHEDULE,
+                'property Array Index (Unsigned) 13',
+                'Date: January 1, 2042, (Day of Week = Wednesday)',
+                ...ALL_DAY_FIELDS,
+            ],
+        ],
+    },
+    {
+        name: 'schedule exceptions in segments',
+        options: { maxApduLength: 206, segmentation: 'both' },
+        scheduleDefinition: { exceptions: buildYearlyExceptions(12), isResizableByIndex: false },
+        run: (client) => saveSchedule(client, { exceptions: buildYearlyExceptions(13) }),
+        expected: [
+            ['Segmented Request: Segmented Request', 'More Segments: More Segments Follow'],
+            ['Sequence Number: 1', 'Proposed Window Size: 1', 'Service Choice: writeProperty (15)'],
+            [EXCEPTION_SCHEDULE, 'Date: January 1, 2030, (Day of Week = Tuesday)'],
+            ['Date: January 1, 2042, (Day of Week = Wednesday)', ...ALL_DAY_FIELDS],
+        ],
+    },
+    {
+        name: 'ReadRange by position',
+        rangeOptions: { readsOnlyByPosition: true },
+        run: readLastHours,
+        expected: [
+            [
+                'range byPosition',
+                'reference Index: (Unsigned) 401',
+                'reference Count: (Signed) 200',
+            ],
+        ],
+    },
+    {
+        name: 'ReadRange by time and by sequence number',
+        run: readLastHours,
         expected: [
             [
                 'Service Choice: readRange (26)',

@@ -1,9 +1,13 @@
 import { setTimeout as waitForDelay } from 'node:timers/promises';
 
+import { BACNET_PORT } from '../../../constants/bacnetProtocol.js';
+import { parseHex } from '../../../dev/hex.js';
+import { DEVICE_HOST } from '../../../dev/simulator/connectToDevice.js';
+import { PHONE_HOST } from '../../../dev/simulator/createSimulatedClient.js';
 import { END_OF_FRAME } from './decodeWithTshark.js';
 
 const DISCOVERY_MS = 20;
-const BBMD = { host: '10.0.0.20', port: 47808 };
+const DEVICE_ADDRESS = { host: DEVICE_HOST, port: BACNET_PORT };
 const WHO_IS = 'Unconfirmed Service Choice: who-Is (8)';
 
 async function subscribeAndCancel(client) {
@@ -12,6 +16,11 @@ async function subscribeAndCancel(client) {
     await waitForDelay(DISCOVERY_MS);
     unsubscribe();
     await waitForDelay(DISCOVERY_MS);
+}
+
+function injectFrame(network, hex) {
+    const destination = { host: PHONE_HOST, port: BACNET_PORT };
+    network.injectDatagram({ bytes: parseHex(hex), source: DEVICE_ADDRESS, destination });
 }
 
 function listWriteFields(objectText, valueText, priority) {
@@ -26,8 +35,9 @@ function listWriteFields(objectText, valueText, priority) {
 }
 
 /**
- * Each case reaches a device that has `options`, then calls `run(client, device)`. Each list in
- * `expected` must appear as consecutive lines in tshark's decoding of one of the requests.
+ * Each case reaches a device that has `options`, `scheduleDefinition` and `rangeOptions`, then calls
+ * `run(client, device, network)`. Each list in `expected` must appear as consecutive lines in
+ * tshark's decoding of one of the requests.
  */
 export const REQUEST_CASES = [
     {
@@ -65,6 +75,18 @@ export const REQUEST_CASES = [
         expected: [[WHO_IS, END_OF_FRAME]],
     },
     {
+        name: 'Who-Is for one instance behind a router',
+        reachOptions: { deviceInstance: 12 },
+        expected: [
+            [
+                WHO_IS,
+                'Device Instance Range Low Limit: 12',
+                'Device Instance Range High Limit: 12',
+                END_OF_FRAME,
+            ],
+        ],
+    },
+    {
         name: 'global Who-Is',
         run: (client) => client.discover(DISCOVERY_MS),
         expected: [
@@ -75,7 +97,7 @@ export const REQUEST_CASES = [
     },
     {
         name: 'discovery through a BBMD',
-        run: (client) => client.discover(DISCOVERY_MS, { bbmd: BBMD }),
+        run: (client) => client.discover(DISCOVERY_MS, { bbmd: DEVICE_ADDRESS }),
         expected: [
             [
                 'Function: Register-Foreign-Device (0x05)',
@@ -106,6 +128,25 @@ export const REQUEST_CASES = [
         },
         expected: [
             ['APDU Type: Segment-ACK (4)', 'NAK: False', 'SRV: False', 'Sequence Number: 0'],
+        ],
+    },
+    {
+        name: 'Abort of a segmented reply that matches no request',
+        run: (client, device, network) => injectFrame(network, '810a000c 0100 3c7a00020c 0c'),
+        expected: [
+            ['APDU Type: Abort (7)', 'SRV: False', 'Abort Reason: invalid-apdu-in-this-state (2)'],
+        ],
+    },
+    {
+        name: 'Simple-ACK of a confirmed COV notification',
+        run: (client, device, network) =>
+            injectFrame(network, '810a001a 0104 00050101 0901 1c020004d2 2c00800003 393c 4e4f'),
+        expected: [
+            [
+                'APDU Type: Simple-ACK (2)',
+                'Service Choice: confirmedCOVNotification (1)',
+                END_OF_FRAME,
+            ],
         ],
     },
     {

@@ -85,6 +85,7 @@ test.each([
     ['810a000d010050350c9101911f', ErrorCode.DEVICE_ERROR, 'unknown-object'],
     ['810a000f010050350c0e9101911f0f', ErrorCode.DEVICE_ERROR, 'unknown-object'],
     ['810a000e010050050f9102920200', ErrorCode.DEVICE_ERROR, 'error 512'],
+    ['810a000d01005067009105910e', ErrorCode.DEVICE_ERROR, 'invalid-time-stamp'],
     ['810a00090100603209', ErrorCode.DEVICE_REJECTED, 'unrecognized-service'],
     ['810a00090100603904', ErrorCode.DEVICE_REJECTED, 'invalid-tag'],
     ['810a00090100713004', ErrorCode.DEVICE_ABORTED, 'segmentation-not-supported'],

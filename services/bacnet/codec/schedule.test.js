@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { formatHex, parseHex } from '../../../dev/hex.js';
+import { assertDecodesAnyBytes } from '../../../e2e/protocol/assertDecodesAnyBytes.js';
 import { decodeDay, decodeException, encodeDay, encodeException } from './schedule.js';
 import { decodeCalendarEntry } from './schedulePeriod.js';
 import { TagReader } from './TagReader.js';
@@ -102,6 +103,14 @@ test('decodes a date with a contradictory weekday as a pattern', () => {
 
 test('rejects a day without its closing tag', () => {
     expect(() => decodeAll('0eb4080000009101', decodeDay)).toThrow(/closing tag/);
+});
+
+test.each([
+    ['a week', STACK_WEEK, decodeDay],
+    ['exceptions', BACPYPES_EXCEPTIONS, decodeException],
+    ['a date list', BACPYPES_DATE_LIST, decodeCalendarEntry],
+])('any corruption of %s gives a value or MALFORMED_MESSAGE', (_, hex, decodeElement) => {
+    assertDecodesAnyBytes((reader) => reader.readList(decodeElement), hex);
 });
 
 describe('any valid encoding', () => {

@@ -7,6 +7,7 @@ import { decodeAtomicReadFileAck, encodeAtomicReadFile } from './atomicReadFile.
 import { decodeCovNotification, encodeSubscribeCov } from './cov.js';
 import { decodeFailure } from './deviceErrors.js';
 import { decodeFrame } from './frame.js';
+import { readPropertyReference } from './propertyReference.js';
 import {
     decodeReadPropertyAck,
     decodeReadPropertyMultipleAck,
@@ -37,12 +38,24 @@ const RECORDED = {
         '810a00280100100209071c020004d22c00400001393c4e09552e44429000002f096f2e8204002f4f',
     fileRequest: '810a0016010400052e06c4028000010e32189221400f',
     fileReply: '810a001c0100302e06110e321892650b223a2022414855227d5d7d0f',
+    firstChunkReply:
+        '810a00500100302d06100e310065407b227061676573223a205b7b226964223a20227030222c20227469746c65223a2022414855227d2c207b226964223a20227031222c20227469746c65223a20220f',
+    dayWriteRequest: '810a002101040265200f0c04400001197b29073e0eb40600000044428c00000f3f',
+    lengthRequest: '810a001301040265230c0c0440000119262900',
+    lengthReply: '810a0016010030230c0c04400001192629003e21083f',
     iAm: '810a001501001000c4020004d22205c49103220104',
     error: '810a000d010050050f91029128',
 };
 
 const { OBJECT_NAME, PRESENT_VALUE, UNITS, STATUS_FLAGS } = PropertyId;
 const VALUE_READ = { ref: 'analog-input:1', propertyId: PRESENT_VALUE };
+const LENGTH_READ = { ref: 'schedule:1', propertyId: PropertyId.EXCEPTION_SCHEDULE, arrayIndex: 0 };
+const SUNDAY_WRITE = {
+    ref: 'schedule:1',
+    propertyId: PropertyId.WEEKLY_SCHEDULE,
+    arrayIndex: 7,
+    valueBytes: parseHex('0eb40600000044428c00000f'),
+};
 const BATCH_READS = [
     ...['analog-input:1', 'binary-input:1'].flatMap((ref) =>
         [OBJECT_NAME, PRESENT_VALUE, UNITS, STATUS_FLAGS].map((propertyId) => ({
@@ -59,8 +72,8 @@ const BATCH_RESULTS = [
     'unknown-object',
 ];
 
-const decodeApduOf = (bytes) => decodeFrame(bytes, { host: '10.0.0.20', port: 47808 })?.apdu;
-const getPayload = (name) => decodeApduOf(parseHex(RECORDED[name])).payload;
+const decodeDatagramApdu = (bytes) => decodeFrame(bytes, { host: '10.0.0.20', port: 47808 })?.apdu;
+const getPayload = (name) => decodeDatagramApdu(parseHex(RECORDED[name])).payload;
 const createReader = (name) => new TagReader(getPayload(name));
 
 function decodeBatch(reads, name = 'batchReply') {
@@ -76,6 +89,8 @@ function encodeCommand(valueHex) {
 
 test.each([
     ['readRequest', encodeReadProperty(VALUE_READ)],
+    ['lengthRequest', encodeReadProperty(LENGTH_READ)],
+    ['dayWriteRequest', encodeWriteProperty(SUNDAY_WRITE)],
     ['batchRequest', encodeReadPropertyMultiple(BATCH_READS)],
     ['writeRequest', encodeCommand('4442900000')],
     ['releaseRequest', encodeCommand('00')],
@@ -95,6 +110,10 @@ test.each([
 describe('ReadProperty reply', () => {
     test('gives the value', () => {
         expect(decodeReadPropertyAck(createReader('readReply'), VALUE_READ).value).toBe(70);
+    });
+
+    test('gives the length of an array', () => {
+        expect(decodeReadPropertyAck(createReader('lengthReply'), LENGTH_READ).value).toBe(8);
     });
 
     test('answers the wildcard instance with the real one', () => {
@@ -169,6 +188,12 @@ test('decodes a COV notification', () => {
     });
 });
 
+test('decodes the first chunk of a file', () => {
+    const { bytes, isEndOfFile } = decodeAtomicReadFileAck(createReader('firstChunkReply'), 0);
+
+    expect([bytes.length, isEndOfFile]).toEqual([64, false]);
+});
+
 test('decodes the last chunk of a file', () => {
     expect(decodeAtomicReadFileAck(createReader('fileReply'), 6290)).toEqual({
         bytes: parseHex('223a2022414855227d5d7d'),
@@ -187,13 +212,14 @@ describe('any bytes give a value or MALFORMED_MESSAGE', () => {
         (apdu) => decodeCovNotification(new TagReader(apdu.payload)),
         (apdu) => decodeAtomicReadFileAck(new TagReader(apdu.payload), 6290),
         (apdu) => decodeFailure({ ...apdu, pduType: PduType.ERROR }),
+        (apdu) => readPropertyReference(new TagReader(apdu.payload)),
         decodeIAm,
     ];
 
     function hasOnlyCodedErrors(bytes) {
         return decoders.every((decode) => {
             try {
-                const apdu = decodeApduOf(bytes);
+                const apdu = decodeDatagramApdu(bytes);
                 const errors = [apdu?.payload && decode(apdu)].flat().map((each) => each?.error);
                 return errors.every((error) => !error || typeof error.code === 'string');
             } catch (error) {
@@ -202,14 +228,14 @@ describe('any bytes give a value or MALFORMED_MESSAGE', () => {
         });
     }
 
-    function withStatedLength(bytes) {
+    function setStatedLength(bytes) {
         return Uint8Array.from([0x81, bytes[1], 0, bytes.length, ...bytes.slice(4)]);
     }
 
     test('for random bytes', () => {
         const datagrams = fc.uint8Array({ minLength: 4, maxLength: 200 });
         const property = fc.property(datagrams, (bytes) =>
-            [bytes, withStatedLength([0, 0x0a, 0, 0, 1, ...bytes])].every(hasOnlyCodedErrors),
+            [bytes, setStatedLength([0, 0x0a, 0, 0, 1, ...bytes])].every(hasOnlyCodedErrors),
         );
 
         fc.assert(property, { seed: 47808, numRuns: 200 });
@@ -221,7 +247,7 @@ describe('any bytes give a value or MALFORMED_MESSAGE', () => {
         const property = fc.property(frames, edits, fc.nat(4), (hex, byteEdits, cutLength) => {
             const bytes = parseHex(hex);
             byteEdits.forEach(([index, byte]) => bytes.set([byte], index % bytes.length));
-            return hasOnlyCodedErrors(withStatedLength(bytes.slice(0, bytes.length - cutLength)));
+            return hasOnlyCodedErrors(setStatedLength(bytes.slice(0, bytes.length - cutLength)));
         });
 
         fc.assert(property, { seed: 47808, numRuns: 800 });
