@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { setUpSessionTests, startConnectedApp } from '../dev/createSessionHarness.js';
+import { setUpSessionTests, startConnectedApp } from '../dev/sessionHarness.js';
 import { ServicesContext } from './ServicesContext.js';
 import { useControllerQuery } from './useControllerQuery.js';
 

@@ -4,7 +4,7 @@ import {
     SITE_HOSTS,
     startApp,
     startConnectedApp,
-} from '../dev/createSessionHarness.js';
+} from '../dev/sessionHarness.js';
 import { CREATED_SCREENS_DOCUMENT, VIEW_CACHE_DOCUMENT } from '../services/storage/documents.js';
 
 setUpSessionTests();

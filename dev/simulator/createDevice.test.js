@@ -125,7 +125,7 @@ beforeEach(() => {
 
 afterEach(() => device.stop());
 
-test.each(RECORDED_EXCHANGES)('answers %s as bacnet-stack does', (kind, request, reply) => {
+test.each(RECORDED_EXCHANGES)('answers %s as bacnet-stack does', (_, request, reply) => {
     expect(sendDatagram(request)).toContain(reply);
 });
 
@@ -136,7 +136,7 @@ test.each([
     ['an index on a scalar', '0005 01 0c 0c00000001 1955 2901', '50010c91029132'],
     ['index 17 of a priority array', '0005 01 0c 0c00400001 1957 2911', '50010c9102912a'],
     ['a segmented request', '0c05 01 00 04 0c 0c00000001', '710104'],
-])('refuses %s', (kind, request, reply) => {
+])('refuses %s', (_, request, reply) => {
     expect(sendApdu(request)).toEqual([reply]);
 });
 

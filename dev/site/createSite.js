@@ -1,15 +1,15 @@
 import { createDevice } from '../simulator/createDevice.js';
 import { addStructuredView } from '../simulator/objects/addStructuredView.js';
-import { installSiteAlarms } from './alarms.js';
 import { installAirHandler } from './equipment/installAirHandler.js';
 import { installBoilerPlant } from './equipment/installBoilerPlant.js';
 import { installChillerPlant } from './equipment/installChillerPlant.js';
 import { installRooftopUnit } from './equipment/installRooftopUnit.js';
 import { installVavBox } from './equipment/installVavBox.js';
-import { installSiteSchedules } from './schedules.js';
+import { installSiteAlarms } from './installSiteAlarms.js';
+import { installSiteSchedules } from './installSiteSchedules.js';
+import { installSiteTrends } from './installSiteTrends.js';
 import { setLoginRequired } from './setLoginRequired.js';
 import { setViewFile } from './setViewFile.js';
-import { installSiteTrends } from './trends.js';
 import { ahuPanelView } from './views/ahuPanelView.js';
 import { chillerPlantView } from './views/chillerPlantView.js';
 

@@ -1,4 +1,4 @@
-import { setUpSessionTests, startApp } from '../../dev/createSessionHarness.js';
+import { setUpSessionTests, startApp } from '../../dev/sessionHarness.js';
 import { formatHex, parseHex } from '../../dev/hex.js';
 
 const DISCOVERY_MS = 3000;

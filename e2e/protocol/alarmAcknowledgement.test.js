@@ -190,7 +190,7 @@ describe('a lost datagram', () => {
     test.each([
         ['request', isRequest],
         ['reply', isReply],
-    ])('that is the %s leads to exactly one acknowledgement', async (description, isMatch) => {
+    ])('that is the %s leads to exactly one acknowledgement', async (_, isMatch) => {
         const id = await connectAndGetId();
         bench.dropDatagrams(isMatch);
 

@@ -123,7 +123,7 @@ describe('an alarm', () => {
     test.each([
         ['this device', '0c 00 00 00 01 19 55', REF],
         ['another device', '0c 00 00 00 01 19 55 3c 02 00 00 07', null],
-    ])('of an Event Enrollment that monitors %s', async (description, referenceHex, pointRef) => {
+    ])('of an Event Enrollment that monitors %s', async (_, referenceHex, pointRef) => {
         const properties = { [PropertyId.OBJECT_PROPERTY_REFERENCE]: defineRawValue(referenceHex) };
         device.addObject('event-enrollment:1', { name: 'Zone monitor', properties });
         addActiveAlarm({ ref: 'event-enrollment:1' });

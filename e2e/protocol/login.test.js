@@ -69,7 +69,7 @@ describe('the controller', () => {
     test.each([
         ['a wrong password', { ...operator, password: 'wrong' }],
         ['an unknown username', { ...operator, username: 'nobody' }],
-    ])('rejects %s', async (description, login) => {
+    ])('rejects %s', async (_, login) => {
         await expect(connectAndLogIn(login)).rejects.toMatchObject({
             code: ErrorCode.LOGIN_REJECTED,
         });
@@ -112,7 +112,7 @@ describe('the controller', () => {
     test.each([
         ['two addresses', '10.0.0.58'],
         ['two ports of one address', PHONE_HOST],
-    ])('keeps simultaneous logins from %s apart', async (description, secondHost) => {
+    ])('keeps simultaneous logins from %s apart', async (_, secondHost) => {
         await bench.connect(device);
         const secondClient = await connectSecondPhone(secondHost);
 

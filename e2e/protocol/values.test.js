@@ -41,7 +41,7 @@ test.each([
     ['ISO 8859-1', '74 05 54 B0 43', 'T°C'],
     ['UTF-8', '75 05 00 54 C2B0 43', 'T°C'],
     ['an unsupported character set', '73 02 30 21', SETPOINT.ref],
-])('decodes a name in %s', async (characterSet, hex, expectedName) => {
+])('decodes a name in %s', async (_, hex, expectedName) => {
     setRawValue(PropertyId.OBJECT_NAME, hex);
 
     expect((await readPoint(SETPOINT.ref)).name).toBe(expectedName);
@@ -61,7 +61,7 @@ test.each([
     ['text', '73 00 37 32', SETPOINT.ref],
     ['state 0', '21 00', MODE.ref],
     ['binary 2', '91 02', FAN.ref],
-])('has no reading for %s', async (kind, hex, ref) => {
+])('has no reading for %s', async (_, hex, ref) => {
     setRawValue(PropertyId.PRESENT_VALUE, hex, ref);
 
     expect((await readPoint(ref)).value).toBeNull();
@@ -72,18 +72,15 @@ test.each([
     ['the largest float', '44 FF7FFFFF', '44 7F7FFFFF'],
     ['±3.4e38', '44 FF7FC99E', '44 7F7FC99E'],
     ['NaN', '44 7FC00000', '44 7FC00000'],
-])(
-    'keeps a point writable, with no range, when its limits are %s',
-    async (kind, minHex, maxHex) => {
-        setRawValue(PropertyId.MIN_PRES_VALUE, minHex);
-        setRawValue(PropertyId.MAX_PRES_VALUE, maxHex);
+])('keeps a point writable, with no range, when its limits are %s', async (_, minHex, maxHex) => {
+    setRawValue(PropertyId.MIN_PRES_VALUE, minHex);
+    setRawValue(PropertyId.MAX_PRES_VALUE, maxHex);
 
-        expect(await writePoint(SETPOINT.ref, 72)).toMatchObject({
-            writeStatus: 'applied',
-            point: { min: null, max: null, writable: true },
-        });
-    },
-);
+    expect(await writePoint(SETPOINT.ref, 72)).toMatchObject({
+        writeStatus: 'applied',
+        point: { min: null, max: null, writable: true },
+    });
+});
 
 test('lists the points after a proprietary object', async () => {
     device.addObject('256:1', { name: 'Vendor object' });
@@ -142,7 +139,7 @@ test.each([
     ['an analog value as Real', SETPOINT.ref, 72, '4442900000'],
     ['a binary value as Enumerated', FAN.ref, 0, '9100'],
     ['a multi-state value as Unsigned', MODE.ref, 2, '2102'],
-])('writes %s', async (kind, ref, value, expectedHex) => {
+])('writes %s', async (_, ref, value, expectedHex) => {
     await writePoint(ref, value);
 
     expect(

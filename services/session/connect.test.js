@@ -4,7 +4,7 @@ import {
     SITE_HOSTS,
     startApp,
     startConnectedApp,
-} from '../../dev/createSessionHarness.js';
+} from '../../dev/sessionHarness.js';
 import { PHONE_HOST } from '../../dev/simulator/createSimulatedClient.js';
 
 setUpSessionTests();

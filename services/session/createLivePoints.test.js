@@ -1,4 +1,4 @@
-import { setUpSessionTests, startConnectedApp } from '../../dev/createSessionHarness.js';
+import { setUpSessionTests, startConnectedApp } from '../../dev/sessionHarness.js';
 
 setUpSessionTests();
 

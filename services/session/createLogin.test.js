@@ -1,10 +1,6 @@
 import { Buffer } from 'buffer';
 
-import {
-    setUpSessionTests,
-    SITE_HOSTS,
-    startConnectedApp,
-} from '../../dev/createSessionHarness.js';
+import { setUpSessionTests, SITE_HOSTS, startConnectedApp } from '../../dev/sessionHarness.js';
 import { installLogin, removeLogin } from '../../dev/simulator/login/installLogin.js';
 import { TEST_LOGINS } from '../../dev/site/testLogins.js';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { setUpSessionTests, startConnectedApp } from '../../dev/createSessionHarness.js';
+import { setUpSessionTests, startConnectedApp } from '../../dev/sessionHarness.js';
 import { PHONE_HOST } from '../../dev/simulator/createSimulatedClient.js';
 import { getApdu, isWriteRequest } from '../../e2e/protocol/testBench.js';
 import { OWN_OVERRIDES_DOCUMENT } from '../storage/documents.js';

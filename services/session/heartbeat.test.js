@@ -3,7 +3,7 @@ import {
     setUpSessionTests,
     SITE_HOSTS,
     startConnectedApp,
-} from '../../dev/createSessionHarness.js';
+} from '../../dev/sessionHarness.js';
 import { PHONE_HOST } from '../../dev/simulator/createSimulatedClient.js';
 import { AUDIT_LOG_DOCUMENT, OWN_OVERRIDES_DOCUMENT } from '../storage/documents.js';
 

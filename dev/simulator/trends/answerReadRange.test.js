@@ -57,7 +57,7 @@ test.each([
         '0c0500000119837ea482010102b40100000031037f',
         '0c0500000119833a050049005e5f',
     ],
-])('answers a read %s with the bytes recorded from bacnet-stack', (name, request, reply) => {
+])('answers a read %s with the bytes recorded from bacnet-stack', (_, request, reply) => {
     expect(formatHex(answerRequest(parseHex(request)))).toBe(reply);
 });
 

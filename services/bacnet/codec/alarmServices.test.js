@@ -46,7 +46,7 @@ describe('GetEventInformation', () => {
     test.each([
         ['an unacknowledged', UNACKED_REPLY, [false, true, true]],
         ['an acknowledged', ACKED_REPLY, [true, true, true]],
-    ])('decodes %s alarm', (description, hex, ackedTransitions) => {
+    ])('decodes %s alarm', (_, hex, ackedTransitions) => {
         expect(decodeGetEventInformationAck(createReader(hex))).toMatchObject({
             hasMoreEvents: false,
             summaries: [
@@ -78,7 +78,7 @@ test.each([
     ['an unused time', '0cffffffff', {}],
     ['a sequence number', '1a0102', { sequenceNumber: 258 }],
     ['an unused sequence number', '1900', {}],
-])('reads %s as a timestamp', (description, hex, expectedFields) => {
+])('reads %s as a timestamp', (_, hex, expectedFields) => {
     expect(readTimestamp(createReader(hex))).toEqual({
         bytes: parseHex(hex),
         wallClockMs: null,

@@ -67,7 +67,7 @@ test.each([
     ['a mandatory extension', `m=1,${SERVER_FIRST}`],
     ['a server error', 'e=no-resources'],
     ['no attributes', ''],
-])('refuses a server-first-message with %s', async (description, serverFirst) => {
+])('refuses a server-first-message with %s', async (_, serverFirst) => {
     await expect(answerServerFirst(serverFirst)).rejects.toEqual(protocolError);
 });
 

@@ -119,7 +119,7 @@ describe('a device that returns fewer records than requested', () => {
         ['segments a long reply', {}, { returnsWholeRange: true }, 200],
     ])(
         'and %s is read whole, in few requests',
-        async (name, deviceOptions, rangeOptions, recordsPerReply) => {
+        async (_, deviceOptions, rangeOptions, recordsPerReply) => {
             connection = await connectToTrendLog({
                 recordCount: 2000,
                 deviceOptions,

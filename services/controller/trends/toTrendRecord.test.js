@@ -25,7 +25,7 @@ test.each([
     ['Unsigned', '4A 01 00', 256],
     ['Signed', '59 FB', -5],
     ['Double', 'AE 55 08 40 52 20 00 00 00 00 00 AF', 72.5],
-])('a %s datum is a value', (name, datum, v) => {
+])('a %s datum is a value', (_, datum, v) => {
     expect(decodeRecord(`${TIMESTAMP} 1E ${datum} 1F`)).toMatchObject({ v, status: 'ok' });
 });
 
@@ -40,7 +40,7 @@ test.each([
     ['bit string', '6A 04 80', 'no-value'],
     ['character string', 'AE 72 00 35 AF', 'no-value'],
     ['constructed value', 'AE 0E 21 05 0F AF', 'no-value'],
-])('a %s is a gap', (name, datum, status) => {
+])('a %s is a gap', (_, datum, status) => {
     expect(decodeRecord(`${TIMESTAMP} 1E ${datum} 1F`)).toMatchObject({ v: null, status });
 });
 

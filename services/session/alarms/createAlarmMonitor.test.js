@@ -1,11 +1,7 @@
 import { EventState } from '../../../constants/bacnetEvents.js';
 import { ConfirmedService } from '../../../constants/bacnetProtocol.js';
 import { ErrorCode } from '../../../constants/errorCodes.js';
-import {
-    setUpSessionTests,
-    SITE_HOSTS,
-    startConnectedApp,
-} from '../../../dev/createSessionHarness.js';
+import { setUpSessionTests, SITE_HOSTS, startConnectedApp } from '../../../dev/sessionHarness.js';
 import { createErrorReply } from '../../../dev/simulator/refusals.js';
 import { AUDIT_LOG_DOCUMENT } from '../../storage/documents.js';
 

@@ -4,7 +4,7 @@ import {
     SITE_HOSTS,
     startApp,
     startConnectedApp,
-} from '../../../dev/createSessionHarness.js';
+} from '../../../dev/sessionHarness.js';
 import { AUDIT_LOG_DOCUMENT, OWN_OVERRIDES_DOCUMENT } from '../../storage/documents.js';
 import { MAX_AUDIT_ENTRY_COUNT } from './createAuditLog.js';
 

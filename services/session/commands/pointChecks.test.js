@@ -3,7 +3,7 @@ import {
     setUpSessionTests,
     SITE_HOSTS,
     startConnectedApp,
-} from '../../../dev/createSessionHarness.js';
+} from '../../../dev/sessionHarness.js';
 
 setUpSessionTests();
 
