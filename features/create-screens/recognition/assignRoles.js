@@ -77,26 +77,15 @@ function dropNumberedSiblings(candidates) {
 }
 
 /**
- * Tied synonyms ("OaTemp", "OAT") are one value, so the first is taken. Any other tie is between
- * different sensors or equipment, and returns null.
+ * Tied wordings ("OaTemp", "OAT") are each right, so the first is taken. A tie between equal names or
+ * different numbers is between different sensors or equipment, and returns null.
  */
 function findBest(candidates) {
     const bestScore = candidates.reduce((best, { score }) => Math.max(best, score), -Infinity);
     const bestCandidates = candidates.filter(({ score }) => score === bestScore);
     const wordings = new Set(bestCandidates.map(({ tokens }) => getTokensKey(tokens)));
-    const meanings = new Set(
-        bestCandidates.map(({ tags }) =>
-            tags
-                .filter((tag) => tag !== 'air')
-                .sort()
-                .join(),
-        ),
-    );
-    const areSynonyms =
-        meanings.size === 1 &&
-        wordings.size === bestCandidates.length &&
-        bestCandidates.every(({ tokens }) => listNumbers(tokens).length === 0);
-    return bestCandidates.length === 1 || areSynonyms ? bestCandidates[0] : null;
+    const numbers = new Set(bestCandidates.map(({ tokens }) => listNumbers(tokens).join()));
+    return wordings.size === bestCandidates.length && numbers.size === 1 ? bestCandidates[0] : null;
 }
 
 function meetsPrerequisite([roleId, { tags }], assignments) {

@@ -58,7 +58,7 @@ function getMeasure({ type, units }) {
 export function classifyPoint(point) {
     const measure = getMeasure(point);
     const direction = point.ref.slice(point.ref.lastIndexOf('-') + 1, point.ref.indexOf(':'));
-    const impliedTags = [`@${direction}`, `@${point.type}`];
+    const impliedTags = [`@${direction}`, `@${point.type}`, `@${measure}`];
     if (measure in TAG_BY_MEASURE) {
         impliedTags.push(TAG_BY_MEASURE[measure]);
     }

@@ -44,7 +44,7 @@ export function defineMotorRoles(id, label, subjects, { optional, component, ord
         [`${id}Command`]: {
             label: `${label} command`,
             measures: DISCRETE,
-            patterns: listPatterns('command|output', 'enable', '@output'),
+            patterns: listPatterns('command', '@binary output', 'enable', '@output'),
             optional: `drive run enable control ${optional}`,
             direction: 'output',
             ...selector,
@@ -54,7 +54,8 @@ export function defineMotorRoles(id, label, subjects, { optional, component, ord
             measures: [...DISCRETE, 'unitless'],
             patterns: listPatterns(
                 'status',
-                '@binary|@multistate feedback|state',
+                '@binary|@multistate feedback',
+                '@binary|@input state',
                 '@binary @input',
             ),
             optional: `drive run sensor switch ${optional}`,
@@ -64,8 +65,12 @@ export function defineMotorRoles(id, label, subjects, { optional, component, ord
         [`${id}Speed`]: {
             ...defineActuator(
                 `${label} speed`,
-                listPatterns('speed|capacity', '@analog output|command|drive|@output'),
-                `drive ${optional}`,
+                listPatterns(
+                    'speed|capacity',
+                    '@analog output|command|drive|@output',
+                    '@percent !effective',
+                ),
+                `drive sensor ${optional}`,
                 [...MODULATING, 'speed', 'multistate'],
             ),
             ...selector,
@@ -114,5 +119,5 @@ export function defineZoneSetpoint(label, patterns) {
 }
 
 export function defineValve(label, patterns) {
-    return defineActuator(label, patterns, 'coil water', [...MODULATING, 'binary']);
+    return defineActuator(label, patterns, 'coil water air current', [...MODULATING, 'binary']);
 }

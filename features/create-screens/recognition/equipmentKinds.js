@@ -38,6 +38,7 @@ const ROOM_UNIT_PATTERNS = {
     zoneSetpoint: ['effective|control setpoint', 'temp setpoint'],
     zoneHumidity: ['humidity'],
     zoneCo2: ['co2'],
+    operatingState: ['@multistate zone temp state'],
 };
 
 function definePlant(sourceLabel, loadName) {
@@ -73,7 +74,7 @@ function definePlant(sourceLabel, loadName) {
  * and `foreignTags` in none.
  * `markerTags` and `typicalRoleIds` are evidence for the kind. Unless its name gives the kind, a unit
  * needs one role from each list in `requiredRoleIds`. `extraPatterns` accept short names that are
- * clear only in this kind: "Valve" on a VAV box is its reheat valve.
+ * clear only in this kind: "Valve" on a VAV box is its reheat valve. `ownPatterns` replace a role's.
  */
 export const EQUIPMENT_KINDS = {
     airHandler: {
@@ -99,8 +100,9 @@ export const EQUIPMENT_KINDS = {
             'returnHumidity',
         ],
         contextTags: 'airHandler unit discharge',
-        markerTags: ['airHandler'],
+        markerTags: ['airHandler', 'economizer'],
         typicalRoleIds: [
+            'coolingValve',
             'mixedAirTemp',
             'outsideAirDamper',
             'returnAirDamper',
@@ -120,7 +122,10 @@ export const EQUIPMENT_KINDS = {
             ],
             [...AIR_SIDE_ROLE_IDS, 'outsideAirDamper', 'mixedAirTemp', 'ductStatic'],
         ],
-        extraPatterns: { supplyAirflow: ['air flow'] },
+        extraPatterns: {
+            supplyAirflow: ['air flow'],
+            compressorCommand: ['cooling @output command|output|@output'],
+        },
     },
     vavBox: {
         label: 'VAV box',
@@ -141,6 +146,14 @@ export const EQUIPMENT_KINDS = {
             ['zoneTemp', 'airflow'],
             ['zoneTemp', 'damperPosition', 'airflowSetpoint'],
         ],
+        // A supply temperature that is sent to a box, or selected by it, is the air handler's.
+        ownPatterns: {
+            supplyAirTemp: [
+                'supply discharge temp',
+                'leaving air temp',
+                'supply temp !effective !network',
+            ],
+        },
         extraPatterns: {
             ...ROOM_UNIT_PATTERNS,
             heatingValve: ['valve'],
@@ -161,7 +174,7 @@ export const EQUIPMENT_KINDS = {
         ],
         contextTags: 'fanCoil unit zone discharge',
         markerTags: ['fanCoil'],
-        typicalRoleIds: ['reversingValve'],
+        typicalRoleIds: ['reversingValve', 'coolingValve'],
         requiredRoleIds: [
             ['zoneTemp', 'supplyAirTemp', 'returnAirTemp'],
             [...SUPPLY_FAN_ROLE_IDS, ...COIL_ROLE_IDS, ...ZONE_SETPOINT_ROLE_IDS],

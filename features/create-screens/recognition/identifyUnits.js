@@ -1,5 +1,6 @@
 import { assignRoles } from './assignRoles.js';
 import { EQUIPMENT_KINDS } from './equipmentKinds.js';
+import { spellsTag } from './tokenizeName.js';
 
 const MIN_ROLE_COUNT = 3;
 const MIN_NAMED_ROLE_COUNT = 2;
@@ -11,13 +12,8 @@ const HINT_SCORE = 3.25;
 const AIR_KINDS = ['fanCoil', 'vavBox', 'airHandler'];
 const PLANT_KINDS = ['boilerPlant', 'chillerPlant'];
 
-/** A single letter is no evidence: "B" is a boiler, but also a chiller's second circuit. */
-function spellsTag(tokens, tag) {
-    return tokens.some(({ text, meanings }) => text.length > 1 && meanings?.flat().includes(tag));
-}
-
 /** Returns { kind, assignments, score } if `readings` make a unit of `kind`, else null. */
-function evaluateKind(kind, readings, { hintedKind, isNamed }) {
+function evaluateKind(kind, readings, { hintedKind, mentionedKind, isNamed }) {
     const { isPlant, markerTags, typicalRoleIds, requiredRoleIds } = EQUIPMENT_KINDS[kind];
     const assignments = assignRoles(kind, readings);
     const hasRole = (roleId) => assignments.has(roleId);
@@ -26,17 +22,21 @@ function evaluateKind(kind, readings, { hintedKind, isNamed }) {
             markerTags.some((tag) => tags.includes(tag) && spellsTag(tokens, tag)),
         ),
     );
+    const isMentioned = kind === mentionedKind;
     const isHinted = kind === hintedKind;
     const isUnit =
         isHinted && isNamed
             ? assignments.size >= MIN_NAMED_ROLE_COUNT
             : assignments.size >= MIN_ROLE_COUNT &&
               requiredRoleIds.every((roleIds) => roleIds.some(hasRole)) &&
-              (!isPlant || hasMarker || isHinted);
+              (!isPlant || hasMarker || isMentioned || isHinted);
+    // Controllers of every kind are sent the outside air temperature, so it is no evidence.
     const score =
-        assignments.size +
+        assignments.size -
+        (hasRole('outsideAirTemp') ? 1 : 0) +
         typicalRoleIds.filter(hasRole).length * TYPICAL_ROLE_SCORE +
         (hasMarker ? MARKER_SCORE : 0) +
+        (isMentioned ? MARKER_SCORE : 0) +
         (isHinted ? HINT_SCORE : 0);
     return isUnit ? { kind, assignments, score } : null;
 }

@@ -6,32 +6,43 @@ const MAX_INTERPRETATION_COUNT = 32;
 
 /** Tags that any name may carry. They only rank the candidates for one role. */
 const SCORE_BY_RANKING_TAG = { effective: 45, local: -1, dial: -25, network: -25 };
+const RANKING_TAGS = Object.keys(SCORE_BY_RANKING_TAG).join(' ');
 /** A room unit's "supply air" may be the air that it receives; "discharge air" never is. */
 const SCORE_BY_LOCATION_TAG = { system: 2, secondary: 1, discharge: 1 };
 const PATTERN_STEP_SCORE = -10;
 const USUAL_DIRECTION_SCORE = 4;
 const SINGLE_SOURCE_SCORE = -3;
 const IMPLIED_QUANTITY_SCORE = -2;
+const UNUSUAL_UNITS_SCORE = -30;
 const COMMAND_SCORE = 1;
 const FEEDBACK_SCORE = -1;
 const MEASURED_CLASSES = ['temperature', 'humidity', 'pressure', 'airflow', 'concentration'];
 const QUANTITY_TAGS = ['temp', 'humidity', 'pressure', 'flow'];
 
 function compileRules(kind) {
-    const { roleIds, contextTags, foreignTags = [], extraPatterns } = EQUIPMENT_KINDS[kind];
+    const {
+        roleIds,
+        contextTags,
+        foreignTags = [],
+        extraPatterns,
+        ownPatterns,
+    } = EQUIPMENT_KINDS[kind];
     return roleIds.flatMap((roleId) => {
         const role = ROLES[roleId];
-        return [...role.patterns, ...(extraPatterns[roleId] ?? [])].map((pattern, rank) => ({
+        const patterns = ownPatterns?.[roleId] ?? role.patterns;
+        return [...patterns, ...(extraPatterns[roleId] ?? [])].map((pattern, rank) => ({
             roleId,
             role,
             rank,
-            terms: pattern.split(' ').map((term) => term.split('|')),
-            allowedTags: new Set([
-                ...`${pattern} ${role.optional} ${contextTags}`
+            terms: pattern
+                .split(' ')
+                .filter((term) => !term.startsWith('!'))
+                .map((term) => term.split('|')),
+            allowedTags: new Set(
+                `${pattern} ${role.optional} ${contextTags} ${RANKING_TAGS}`
                     .split(/[ |]+/)
-                    .filter((tag) => !foreignTags.includes(tag)),
-                ...Object.keys(SCORE_BY_RANKING_TAG),
-            ]),
+                    .filter((tag) => !foreignTags.includes(tag) && !pattern.includes(`!${tag}`)),
+            ),
         }));
     });
 }
@@ -89,8 +100,11 @@ function fitsRule({ role, terms, allowedTags }, tags, { measure, direction, impl
     );
 }
 
-function scoreMatch({ role, rank, terms }, tags, { direction, impliedTags }) {
+function scoreMatch({ role, rank, terms }, tags, { measure, direction, impliedTags }) {
     let score = rank * PATTERN_STEP_SCORE;
+    if (impliedTags.includes('@analog') && measure !== role.measures[0]) {
+        score += UNUSUAL_UNITS_SCORE;
+    }
     for (const tag of tags) {
         const isRequired = terms.some((term) => term.includes(tag));
         score += SCORE_BY_RANKING_TAG[tag] ?? SCORE_BY_LOCATION_TAG[tag] ?? 0;

@@ -21,8 +21,11 @@ function isExcluded(tokens) {
     return tokens.some((token) => token.meanings?.every(([tag]) => EXCLUDING_TAGS.includes(tag)));
 }
 
-function mentionsExhaust(tokens) {
-    return tokens.some((token) => token.meanings?.every((tags) => tags.includes('exhaust')));
+/** False for "Return/exhaust fan", which is still the unit's return fan. */
+function mentionsOnlyExhaust(tokens) {
+    const mentionsTag = (tag) =>
+        tokens.some((token) => token.meanings?.every((tags) => tags.includes(tag)));
+    return mentionsTag('exhaust') && !mentionsTag('return') && !mentionsTag('outside');
 }
 
 /** Returns the parsed text, unless an unknown word qualifies it ("Kitchen supply temp"). */
@@ -72,19 +75,18 @@ export function createReadingCache() {
 }
 
 /**
- * Reads a point's name and description in each way that can give it a role. A reading is
+ * Reads a point's parsed `name` and its description in each way that can give it a role. A reading is
  * { ref, scope, tokens, matches, baseScore }, or null:
  * - `byName`: the name after its prefix
  * - `byRoom`: a leading number or location is part of the prefix ("Room 101 damper")
  * - `byInstance`: a trailing number is part of the prefix ("zone_temp_2")
  * - `byDescription`: the description or the Structured View's annotation, for a cryptic name
  */
-export function readPoint(point, { parentScope, annotation, cache }) {
-    const name = parseName(point.name, cache.partsByWord);
+export function readPoint(point, { name, parentScope, annotation, cache }) {
     const { prefix, body } = name;
     const pointClass = classifyPoint(point);
-    const isExhaustByName = mentionsExhaust(body);
-    const isExhaustByDescription = mentionsExhaust(
+    const isExhaustByName = mentionsOnlyExhaust(body);
+    const isExhaustByDescription = mentionsOnlyExhaust(
         tokenizeName(point.description ?? '', cache.partsByWord),
     );
     const description =

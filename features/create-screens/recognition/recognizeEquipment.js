@@ -3,6 +3,7 @@ import { assignRoles } from './assignRoles.js';
 import { EQUIPMENT_KINDS, ZONE_ROLE_IDS } from './equipmentKinds.js';
 import { groupReadings } from './groupReadings.js';
 import { isTemperatureDifference } from './isTemperatureDifference.js';
+import { parseNames } from './parseName.js';
 import { createReadingCache, readPoint } from './readPoint.js';
 import { createControllerScope, indexStructuredViews } from './scopes.js';
 
@@ -101,11 +102,15 @@ function findOwner({ name, parentScope }, unitsByScopeKey) {
  */
 export function recognizeEquipment({ points, structuredViews = [], deviceName = '' }) {
     const cache = createReadingCache();
-    const controllerScope = createControllerScope(deviceName);
     const membershipByRef = indexStructuredViews(structuredViews);
-    const entries = points.map((point) => {
+    const names = parseNames(
+        points.map((point) => point.name),
+        cache.partsByWord,
+    );
+    const controllerScope = createControllerScope(deviceName, names);
+    const entries = points.map((point, index) => {
         const { scope = controllerScope, annotation } = membershipByRef.get(point.ref) ?? {};
-        return readPoint(point, { parentScope: scope, annotation, cache });
+        return readPoint(point, { name: names[index], parentScope: scope, annotation, cache });
     });
 
     const groups = groupReadings(entries);

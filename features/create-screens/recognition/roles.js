@@ -15,6 +15,7 @@ const PRESSURE = ['pressure', 'unitless'];
 const WATER_PRESSURE = ['highPressure', ...PRESSURE];
 const HUMIDITY = ['humidity', 'percent', 'unitless'];
 const AIRFLOW = ['airflow', 'flow', 'unitless'];
+const BOX_AIRFLOW = [...AIRFLOW, 'percent'];
 const DRIVEN = 'command|output|position|control|@output';
 const FILTER_SWITCH = 'status|dirty|switch|differential|@input';
 
@@ -24,8 +25,8 @@ const FILTER_SWITCH = 'status|dirty|switch|differential|@input';
  * `patterns` are in order of preference. Each lists the tags (see vocabulary.js) that a name must
  * have, with "|" between alternatives. `@input` and `@output` are met by the object type, and a
  * quantity such as `temp` is also met by the units. Any other tag in the name must be in `optional`,
- * or in the equipment kind's `contextTags`.
- * `measures` are the accepted classes of value (see classifyPoint.js).
+ * or in the equipment kind's `contextTags`; "!" before a tag forbids it.
+ * `measures` are the accepted classes of value (see classifyPoint.js); the first is preferred.
  * `direction` is the object type that the role usually has; it ranks candidates.
  * `series` picks, by `ordinal`, one of several numbered fans, pumps, boilers or chillers; the
  * number follows a word with one of its `tags`.
@@ -67,10 +68,10 @@ export const ROLES = {
         'air pressure',
     ),
     supplyAirflow: defineSensor('Supply airflow', AIRFLOW, ['supply flow'], 'air fan duct'),
-    airflow: defineSensor('Airflow', AIRFLOW, ['flow'], 'air supply primary'),
+    airflow: defineSensor('Airflow', BOX_AIRFLOW, ['flow'], 'air supply primary'),
     airflowSetpoint: defineSetpoint(
         'Airflow setpoint',
-        AIRFLOW,
+        BOX_AIRFLOW,
         ['flow setpoint'],
         'air supply primary',
     ),
@@ -108,7 +109,7 @@ export const ROLES = {
     ),
     returnAirDamper: defineActuator('Return damper', ['return damper'], 'air'),
     exhaustDamper: defineActuator('Exhaust damper', ['exhaust damper'], 'air'),
-    damperPosition: defineActuator('Damper', ['damper'], 'air supply primary'),
+    damperPosition: defineActuator('Damper', ['damper'], 'air supply primary current'),
     ...defineMotorRoles('supplyFan', 'Fan', ['supply fan', 'fan'], {
         optional: 'air',
         component: 'fan',
@@ -125,7 +126,7 @@ export const ROLES = {
         patterns: ['compressor command|output|enable|@output', 'cooling stage command|@output'],
         optional: 'stage cooling run',
         direction: 'output',
-        series: { id: 'compressor', tags: ['compressor', 'stage'], ordinal: 0 },
+        series: { id: 'compressor', tags: ['compressor', 'stage', 'cooling'], ordinal: 0 },
     },
     reversingValve: defineActuator('Reversing valve', ['reversing valve'], '', ['binary']),
 
@@ -137,10 +138,12 @@ export const ROLES = {
     zoneCoolingSetpoint: defineZoneSetpoint('Cooling setpoint', [
         'cooling setpoint',
         'occupancy|day cooling setpoint|temp',
+        'effective cooling temp',
     ]),
     zoneHeatingSetpoint: defineZoneSetpoint('Heating setpoint', [
         'heating setpoint',
         'occupancy|day heating setpoint|temp',
+        'effective heating temp',
     ]),
     zoneHumidity: defineSensor('Zone humidity', HUMIDITY, ['zone humidity'], 'air'),
     zoneCo2: defineSensor('Zone CO₂', ['concentration', 'unitless'], ['zone co2'], 'air'),
@@ -163,10 +166,10 @@ export const ROLES = {
         measures: DISCRETE,
         patterns: [
             'operating state|status',
-            'heating cooling status|state|effective',
+            'heatCool status|state|effective',
             '@multistate unit|airHandler|vavBox|fanCoil state|status',
             '@multistate mode status|effective|@input',
-            '@binary heating cooling',
+            '@binary heatCool',
         ],
         optional: 'operating mode system current',
         direction: 'input',
@@ -180,6 +183,7 @@ export const ROLES = {
         'supply|leaving|flow temp setpoint',
         `hot|chilled|cooling|system|${SOURCE} temp setpoint`,
         'effective|operating temp setpoint',
+        'supply|leaving|hot|chilled water setpoint',
     ]),
     returnWaterTemp: defineSensor('Return water', TEMPERATURE, ['return temp', 'entering temp']),
     condenserSupplyTemp: defineSensor('Condenser supply', TEMPERATURE, [

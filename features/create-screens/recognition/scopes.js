@@ -1,5 +1,8 @@
+import { EQUIPMENT_KINDS } from './equipmentKinds.js';
 import { findNamedKind, parseName } from './parseName.js';
-import { hasMeaning } from './tokenizeName.js';
+import { hasMeaning, spellsTag } from './tokenizeName.js';
+
+const MIN_MENTION_RATIO = 2;
 
 /**
  * A scope is what the points of one unit have in common: a prefix, a Structured View, or only the
@@ -7,6 +10,7 @@ import { hasMeaning } from './tokenizeName.js';
  * - `key`: equal for "AHU-1" and "ahu_01"; empty for the controller itself
  * - `label`: the prefix or the view's name as written; a prefix also has a `shortLabel`, without its path
  * - `hintedKind`: the kind that the prefix, the view or the controller's name suggests, or null
+ * - `mentionedKind`: only for the controller, a kind that its points' names mention far more than others
  * - `isNamed`: that name is the unit's own, not that of something above it
  * - `isTagged`: the prefix ends in an equipment tag such as "AHU-1", which settles the kind
  * - `isTentative`: a number that may identify a room, or may only count pumps or sensors
@@ -16,9 +20,28 @@ export function getTokensKey(tokens) {
     return tokens.map((token) => token.text).join(' ');
 }
 
-export function createControllerScope(deviceName) {
+function findMentionedKind(names) {
+    const [first, second] = Object.entries(EQUIPMENT_KINDS)
+        .map(([kind, { markerTags }]) => ({
+            kind,
+            count: names.filter(({ tokens }) => markerTags.some((tag) => spellsTag(tokens, tag)))
+                .length,
+        }))
+        .sort((left, right) => right.count - left.count);
+    return first.count > second.count * MIN_MENTION_RATIO ? first.kind : null;
+}
+
+export function createControllerScope(deviceName, names) {
     const hintedKind = findNamedKind(parseName(deviceName).tokens);
-    return { key: '', label: '', hintedKind, isNamed: true, isTagged: false, isTentative: false };
+    return {
+        key: '',
+        label: '',
+        hintedKind,
+        mentionedKind: findMentionedKind(names),
+        isNamed: true,
+        isTagged: false,
+        isTentative: false,
+    };
 }
 
 /** Returns the scope of `prefix`, which is a run of the tokens of `text`, inside `parentScope`. */

@@ -7,10 +7,14 @@ const MAX_PHRASE_WORDS = 3;
 const MIN_COMPOUND_LENGTH = 4;
 const MAX_COMPOUND_LENGTH = 24;
 const MIN_PART_LENGTH = 2;
+const MIN_TRUNCATION_LENGTH = 5;
+/** The "1" of "zone_temp_ai_1" numbers the unit, as in Automated Logic's names; it is no terminal. */
+const INSTANCE_PATTERN = /[a-z]_\d+$/;
 
 const indivisibleWords = new Set(INDIVISIBLE_WORDS.split(' '));
 const standaloneWords = new Set(STANDALONE_WORDS.split(' '));
 const meaningsBySpelling = new Map();
+const meaningsByTruncation = new Map();
 const phraseStarts = new Set();
 
 for (const [meaning, spellings] of Object.entries(VOCABULARY)) {
@@ -19,6 +23,10 @@ for (const [meaning, spellings] of Object.entries(VOCABULARY)) {
         if (words.length > 1) {
             phraseStarts.add(words[0]);
             words.forEach((word) => indivisibleWords.add(word));
+        } else {
+            for (let length = MIN_TRUNCATION_LENGTH; length < spelling.length; length += 1) {
+                meaningsByTruncation.set(spelling.slice(0, length), [meaning.split(' ')]);
+            }
         }
         for (const form of new Set([spelling, words.join('')])) {
             const meanings = meaningsBySpelling.get(form) ?? [];
@@ -26,6 +34,8 @@ for (const [meaning, spellings] of Object.entries(VOCABULARY)) {
         }
     }
 }
+
+indivisibleWords.forEach((word) => meaningsByTruncation.delete(word));
 
 /** Splits `word` into the fewest known spellings, or returns null. Only a final "t" stands alone. */
 function findParts(word) {
@@ -101,6 +111,15 @@ export function hasMeaning(token, tag) {
     return token?.meanings?.some((tags) => tags.length === 1 && tags[0] === tag) ?? false;
 }
 
+/** True if a word can mean `tag`. A letter counts only as in "B1 Status": "B" is also a circuit. */
+export function spellsTag(tokens, tag) {
+    return tokens.some(
+        ({ text, start, meanings }, index) =>
+            (text.length > 1 || (start === 0 && tokens[index + 1]?.isNumber)) &&
+            meanings?.some((tags) => tags.includes(tag)),
+    );
+}
+
 /**
  * Splits a name into tokens at separators, changes of letter case, digits and known abbreviations.
  * `partsByWord` caches the split of run-together words between calls.
@@ -116,12 +135,13 @@ export function tokenizeName(name, partsByWord = new Map()) {
             start: words[index].start,
             end: words[index + wordCount - 1].end,
             isNumber,
-            meanings: meaningsBySpelling.get(text) ?? null,
+            meanings: meaningsBySpelling.get(text) ?? meaningsByTruncation.get(text) ?? null,
         };
         index += wordCount;
         const isNumberSign = hasMeaning(token, 'numberSign') && words[index]?.isNumber;
         if (hasMeaning(token, 'channel')) {
-            index += words[index]?.isNumber ? 1 : 0;
+            const isInstance = index === words.length - 1 && INSTANCE_PATTERN.test(name);
+            index += words[index]?.isNumber && !isInstance ? 1 : 0;
         } else if (!hasMeaning(token, 'filler') && !isNumberSign) {
             tokens.push(token);
         }

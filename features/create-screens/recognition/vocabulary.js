@@ -27,11 +27,11 @@ export const VOCABULARY = {
     'return air': 'ra',
     mixed: 'mixed mix mixing mixg mxd',
     'mixed air': 'ma',
-    outside: 'outside outdoor outdoors ambient amb fresh od outd outsd',
+    outside: 'outside outdoor outdoors ambient amb fresh intake od outd outsd',
     'outside air': 'oa osa oda out-air',
     exhaust: 'exhaust exh ex relief rlf',
     'exhaust air': 'ea',
-    zone: 'zone zn zon z space spc spce room rm indoor',
+    zone: 'zone zn zon z space spc spce room rm indoor thermostat t-stat',
     duct: 'duct dct',
     leaving: 'leaving lvg lvng leave leav lv outlet out',
     entering: 'entering ent entg enter inlet in',
@@ -47,7 +47,7 @@ export const VOCABULARY = {
     'condenser water': 'cw cdw cndw',
 
     // Quantities
-    temp: 'temperature temp temps tmp tem tp t ts te dry-bulb temp-f temperature-f',
+    temp: 'temperature temp temps tmp tem tp t ts te dry-bulb temp-f temperature-f temp-c temperature-c t-c',
     pressure: 'pressure press pres prs pr p psi',
     static: 'stat stc st',
     'static pressure': 'static sp',
@@ -67,7 +67,8 @@ export const VOCABULARY = {
     firing: 'firing firing-rate fire-rate modulation-rate mod-rate',
 
     // Components
-    fan: 'fan fn blower',
+    fan: 'fan fn blower bw',
+    'fan drive': 'ecm',
     drive: 'vfd vsd drive inverter ecm ec',
     damper: 'damper dampers damp dmpr dmp dpr dmper dampr air-valve',
     valve: 'valve vlv valv vl',
@@ -94,13 +95,15 @@ export const VOCABULARY = {
     output: 'output out o signal sig sgnl modulation mod reference ref',
     status: 'status sts sta stat st stts s proof prf prove proven proving running run-status cs current-switch',
     run: 'run',
+    'run twoState': 'on',
     feedback: 'feed-back fb fbk fdbk fdbck',
-    control: 'control ctl ctrl cntrl controlling',
+    control: 'control ctl ctr ctrl cntrl controlling',
     state: 'state',
     mode: 'mode',
     operating: 'operating operation operational oper op',
     cooling: 'cooling cool clg cl c',
     heating: 'heating heat htg hgt ht h gas-heat gas-heating electric-heat elec-heat scr',
+    heatCool: 'heat-cool cool-heat heating-cooling cooling-heating htg-clg clg-htg ht-cl hc',
     reheat: 're-heat reheating rht rhtg rehtg rh',
     preheat: 'pre-heat preheating pht phtg prht ph pre-htg pre-ht',
     occupancy:
@@ -109,7 +112,7 @@ export const VOCABULARY = {
     schedule: 'schedule sched sch scheduled',
     effective: 'effective eff effect active actual act working calculated calc',
     'effective current': 'current',
-    local: 'local wired',
+    local: 'local wired internal intern',
     dial: 'dial slider',
     network: 'network net bas bms nvi communicated remote rem global',
     sensor: 'sensor sens sen snsr sns input in reading measured meter',
@@ -122,13 +125,15 @@ export const VOCABULARY = {
     'return temp': 'rt',
     'mixed air temp': 'mat',
     'outside air temp': 'oat osat odt out-temp oa-db outside-air-db outdoor-air-db',
+    'leaving temp': 'out-temp',
     'leaving air temp': 'lat off-coil-temp',
     'zone temp': 'zt znt zat rmt rt',
     'zone temp setpoint': 'common-sp common-stpt',
     'temp setpoint': 'tsp',
-    'cooling setpoint': 'csp',
-    'heating setpoint': 'hsp',
-    'zone humidity': 'znh rmh sprh',
+    'pressure setpoint': 'pr-st',
+    'cooling setpoint': 'csp cl-st',
+    'heating setpoint': 'hsp ht-st',
+    'zone humidity': 'znh rmh sprh in-rh',
     'zone co2': 'zco-2 zn-q',
     'return air humidity': 'rah',
     'duct static pressure': 'dsp',
@@ -176,8 +181,8 @@ export const VOCABULARY = {
     'chilled water return': 'chwr',
     'chilled water supply temp': 'chw-st',
     'chilled water return temp': 'chwrt',
-    'leaving chilled water temp': 'lchwt cool-lwt',
-    'entering chilled water temp': 'echwt cool-ewt',
+    'leaving chilled water temp': 'lchwt lchw cool-lwt',
+    'entering chilled water temp': 'echwt echw cool-ewt',
     'chilled water pump': 'chwp chp',
     'primary chilled water': 'pchw',
     'secondary chilled water': 'schw',
@@ -191,26 +196,27 @@ export const VOCABULARY = {
     'condenser water return': 'cwr cdwr',
     'condenser water supply temp': 'cwst cdwst',
     'condenser water return temp': 'cwrt cdwrt',
-    'entering condenser water temp': 'ecwt',
-    'leaving condenser water temp': 'lcwt',
+    'entering condenser water temp': 'ecwt ecdw',
+    'leaving condenser water temp': 'lcwt lcdw',
     'condenser water pump': 'cwp cdwp',
     'water temp': 'w-temp w-tmp',
     'supply water temp': 'swt flow-temp flow-temperature t-fl',
     'return water temp': 'rwt',
-    'leaving water temp': 'lwt',
-    'entering water temp': 'ewt',
+    'leaving water temp': 'lwt water-output-temperature',
+    'entering water temp': 'ewt water-input-temperature',
 
     // A terminal or object label, dropped with its number ("UI3").
     channel: `ai ao av bi bo bv di do ui uo mv msv msi mso analog-input analog-output analog-value
-        binary-input binary-output binary-value digital-input digital-output`,
+        binary-input binary-output binary-value digital-input digital-output
+        avi avo bvi bvo msvi msvo asvi bai bao bav bavi bavo bbi bbo bbv bbvi bbvo bmsv bmsvi bmsvo`,
 
     // Dropped before a number ("Boiler No 2").
     numberSign: 'no nr num number',
 
     // Words that add nothing to a meaning.
     filler: `i-o value val present-value pv point points inputs outputs setpoints sensors variables the of
-        for percent percentage pct % deg-f deg-c in-wc iwc kpa ppm level lvl concentration nvo nci cp gui analog analogue
-        modulating motor actuator`,
+        for percent percentage perc pct % deg-f deg-c in-wc iwc kpa ppm level lvl concentration nvo nci cp gui analog analogue
+        modulating md motor actuator disp`,
 
     // The tags below are in no role's pattern, so each of these words leaves a point unassigned.
     difference: `dead-band db dband dbnd dead-zone neutral-zone off-set offst ofst ofs hysteresis hyst hys
@@ -234,7 +240,7 @@ export const VOCABULARY = {
         door window radiant radiation perimeter motion pir occupancy-sensor occ-sensor occ-s
         motor-cool motor-cooling link lnk linkage air-source hood eav evav gex ea-vav ex-vav
         exh-vav exhaust-vav vav-ex building-static bldg-static building-pressure bldg-press`,
-    travel: 'open close closed off on',
+    travel: 'open close closed off stop',
 };
 
 /** Meanings that a word has only when it is the whole name. Carrier's "SPT" is a sensor. */
@@ -243,9 +249,10 @@ export const WHOLE_NAME_MEANINGS = { spt: 'zone temp' };
 /** A name or description with one of these tags is about something other than a role's own point. */
 export const EXCLUDING_TAGS = ['difference', 'setting', 'alarm', 'tuning', 'statistic', 'other'];
 
-/** Ordinary words that would otherwise be split into abbreviations ("east" into "ea" and "st"). */
-export const INDIVISIBLE_WORDS = 'east stair cost lost loss match latch watch mast prof';
+/** Ordinary words that would otherwise be split into abbreviations ("east") or read as one ("extra"). */
+export const INDIVISIBLE_WORDS =
+    'east extra second different therm stair cost lost loss match latch watch mast prof';
 
 /** Spellings that are too common inside ordinary words to be split out of one. */
 export const STANDALONE_WORDS =
-    'te ts tp sta eav ec lv cp no nr on in of for the do di bi ai ui ki ll pu io ob';
+    'bw md tc te ts tp sta eav ec lv cp no nr on in of for the do di bi ai ui ki ll pu io ob';
