@@ -4,10 +4,9 @@ const KIND_TAGS = ['airHandler', 'vavBox', 'fanCoil'];
 const DESIGNATOR_TAGS = [...KIND_TAGS, 'unit', 'building'];
 const LETTERED_COMPONENT_TAGS = ['pump', 'boiler', 'chiller'];
 const NUMBER_BY_LETTER = { a: '1', b: '2' };
-const MIN_DECORATED_NAME_COUNT = 10;
 const PATH_SEPARATOR = /[.:/\\'|]/;
 
-function isUnknown(token) {
+export function isUnknown(token) {
     return !token.isNumber && token.meanings === null;
 }
 
@@ -120,29 +119,7 @@ export function findNamedKind(tokens) {
  * Returns { text, tokens, prefix, body, endsWithEquipmentTag }. The prefix of
  * "SA-T AHU-2" is its trailing equipment tag.
  */
-export function parseName(text, partsByWord) {
-    return parseTokens(text, tokenizeName(text, partsByWord));
-}
-
-/** Parses a controller's names. An unknown word that ends most of them says nothing, and is dropped. */
-export function parseNames(texts, partsByWord) {
-    const tokenLists = texts.map((text) => tokenizeName(text, partsByWord));
-    const lastWords = tokenLists.map((tokens) => tokens.findLast((token) => !token.isNumber));
-    const countByWord = new Map();
-    for (const { text } of lastWords.filter((token) => token && isUnknown(token))) {
-        countByWord.set(text, (countByWord.get(text) ?? 0) + 1);
-    }
-    const minCount = Math.max(MIN_DECORATED_NAME_COUNT, (texts.length + 1) / 2);
-    return tokenLists.map((tokens, index) => {
-        const isDecorated = countByWord.get(lastWords[index]?.text) >= minCount;
-        const keptTokens = isDecorated
-            ? tokens.filter((token) => token !== lastWords[index])
-            : tokens;
-        return parseTokens(texts[index], keptTokens);
-    });
-}
-
-function parseTokens(text, nameTokens) {
+export function parseTokens(text, nameTokens) {
     const tokens = numberLetteredComponents(nameTokens);
     const tag = findEquipmentTag(tokens);
     const suffixStart = findSuffixStart(text, tokens, tag);
@@ -158,6 +135,10 @@ function parseTokens(text, nameTokens) {
         body: tokens.slice(prefixEnd),
         endsWithEquipmentTag: prefixEnd === tag?.end,
     };
+}
+
+export function parseName(text, partsByWord) {
+    return parseTokens(text, tokenizeName(text, partsByWord));
 }
 
 /** For a name that ends in an unknown word: the part that can still identify its unit. */

@@ -3,9 +3,9 @@ import { assignRoles } from './assignRoles.js';
 import { EQUIPMENT_KINDS, ZONE_ROLE_IDS } from './equipmentKinds.js';
 import { groupReadings } from './groupReadings.js';
 import { isTemperatureDifference } from './isTemperatureDifference.js';
-import { parseNames } from './parseName.js';
+import { parseNames } from './parseNames.js';
 import { createReadingCache, readPoint } from './readPoint.js';
-import { createControllerScope, indexStructuredViews } from './scopes.js';
+import { createControllerScope, createProgramScope, indexStructuredViews } from './scopes.js';
 
 const MAX_UNIT_NAME_LENGTH = 40;
 
@@ -109,8 +109,12 @@ export function recognizeEquipment({ points, structuredViews = [], deviceName = 
     );
     const controllerScope = createControllerScope(deviceName, names);
     const entries = points.map((point, index) => {
-        const { scope = controllerScope, annotation } = membershipByRef.get(point.ref) ?? {};
-        return readPoint(point, { name: names[index], parentScope: scope, annotation, cache });
+        const name = names[index];
+        const defaultScope = name.programNumber
+            ? createProgramScope(controllerScope, name.programNumber)
+            : controllerScope;
+        const { scope = defaultScope, annotation } = membershipByRef.get(point.ref) ?? {};
+        return readPoint(point, { name, parentScope: scope, annotation, cache });
     });
 
     const groups = groupReadings(entries);

@@ -44,7 +44,6 @@ describe('units', () => {
             ['VAV-1 Door.', ''],
             ['VAV-1 Door', 'VAV-1 Open'],
         ],
-        ['numbers after an object type', ['', '_ai_1'], ['', '_ai_2'], ['VAV box 1', 'VAV box 2']],
         ['trailing numbers', ['', '_1'], ['', '_2'], ['VAV box 1', 'VAV box 2']],
     ])('separates units by %s', (_, first, second, expectedNames) => {
         const lines = [...listVavPoints(...first), ...listVavPoints(...second)];
@@ -82,6 +81,19 @@ describe('units', () => {
     test('names that fit no role are evidence for the kind', () => {
         const lines = ['AI; LWT; F', 'AI; EWT; F', 'AI; OAT; F', 'BV; Condenser Alarm'];
         expect(listKinds(recognizeUnits(lines))).toEqual(['chillerPlant']);
+    });
+
+    test('never joins programs, which number every name', () => {
+        const listProgram = (lines, number) =>
+            [...lines, ...[...'abcdefgh'].map((letter) => `AV; m${letter}x`)].map((line) =>
+                line.replace(/^(\w+; [^;]+)/, `$1_${number}`),
+            );
+        const lines = [
+            ...listProgram(AIR_HANDLER, 1),
+            ...listProgram(['AI; zone_temp_ai; F', 'BI; fan_status'], 2),
+        ];
+        const [{ roles }] = recognizeUnits(lines);
+        expect(Object.values(roles)).toEqual(['MA-T_1', 'RA-T_1', 'OAD-O_1']);
     });
 
     test('ignores an unknown word that ends most names', () => {

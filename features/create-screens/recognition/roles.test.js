@@ -40,7 +40,7 @@ describe('roles', () => {
         ['AV; SA_SPT', 'supplyAirSetpoint'],
         ['AI; Supply Fan Status', 'supplyFanStatus'],
         ['BV; Schedule', 'occupancy'],
-        ['AV; zone_temp_bavo_1; F', 'zoneTemp'],
+        ['AV; zone_temp_bavo; F', 'zoneTemp'],
         ['AI; Dischar Temper; F', 'supplyAirTemp'],
         ['BI; Supply Blower On', 'supplyFanStatus'],
         ['AV; Supply Fan; %', 'supplyFanSpeed'],

@@ -5,8 +5,8 @@ import { hasMeaning, spellsTag } from './tokenizeName.js';
 const MIN_MENTION_RATIO = 2;
 
 /**
- * A scope is what the points of one unit have in common: a prefix, a Structured View, or only the
- * controller. Its fields:
+ * A scope is what the points of one unit have in common: a prefix, a Structured View, a program
+ * number, or only the controller. Its fields:
  * - `key`: equal for "AHU-1" and "ahu_01"; empty for the controller itself
  * - `label`: the prefix or the view's name as written; a prefix also has a `shortLabel`, without its path
  * - `hintedKind`: the kind that the prefix, the view or the controller's name suggests, or null
@@ -39,6 +39,17 @@ export function createControllerScope(deviceName, names) {
         hintedKind,
         mentionedKind: findMentionedKind(names),
         isNamed: true,
+        isTagged: false,
+        isTentative: false,
+    };
+}
+
+export function createProgramScope({ hintedKind }, programNumber) {
+    return {
+        key: `/${programNumber}`,
+        label: programNumber,
+        hintedKind,
+        isNamed: false,
         isTagged: false,
         isTentative: false,
     };

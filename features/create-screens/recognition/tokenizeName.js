@@ -8,8 +8,6 @@ const MIN_COMPOUND_LENGTH = 4;
 const MAX_COMPOUND_LENGTH = 24;
 const MIN_PART_LENGTH = 2;
 const MIN_TRUNCATION_LENGTH = 5;
-/** The "1" of "zone_temp_ai_1" numbers the unit, as in Automated Logic's names; it is no terminal. */
-const INSTANCE_PATTERN = /[a-z]_\d+$/;
 
 const indivisibleWords = new Set(INDIVISIBLE_WORDS.split(' '));
 const standaloneWords = new Set(STANDALONE_WORDS.split(' '));
@@ -140,8 +138,7 @@ export function tokenizeName(name, partsByWord = new Map()) {
         index += wordCount;
         const isNumberSign = hasMeaning(token, 'numberSign') && words[index]?.isNumber;
         if (hasMeaning(token, 'channel')) {
-            const isInstance = index === words.length - 1 && INSTANCE_PATTERN.test(name);
-            index += words[index]?.isNumber && !isInstance ? 1 : 0;
+            index += words[index]?.isNumber ? 1 : 0;
         } else if (!hasMeaning(token, 'filler') && !isNumberSign) {
             tokens.push(token);
         }
