@@ -25,7 +25,7 @@ export default function ListDetail({ list, detail, hasDraft = false }) {
 const styles = StyleSheet.create({
     panes: { flex: 1, flexDirection: 'row', gap: spacing.lg },
     sideList: {
-        width: '34%',
+        width: '38%',
         minWidth: MIN_LIST_WIDTH_PT,
         maxWidth: MAX_LIST_WIDTH_PT,
         gap: spacing.md,

@@ -76,6 +76,20 @@ test('a controller without a view file goes from created screens to an override,
     assert.deepEqual(await listOperatorValues(ROOFTOP_UNIT), []);
 });
 
+test('the preview keeps a saved controller across a reload', async () => {
+    app = await openPreview(browser, {});
+    await app.pressControl('Add controller');
+    await app.typeText('Name', AHU_PANEL.name);
+    await app.typeText('Address', AHU_PANEL.host);
+    await app.pressControl('Save');
+    await app.findControl(/^Connect to AHU Panel/).waitFor();
+
+    await app.page.reload();
+
+    await app.waitForText('Tap to connect');
+    assert.equal(await app.findControl(/^Connect to AHU Panel/).count(), 1);
+});
+
 test('an operator signs in and gets a session that can write', async () => {
     app = await openPreview(browser, { options: { controllers: [CHILLER_PLANT] } });
     await app.pressControl(/^Connect to Chiller Plant/);

@@ -12,9 +12,7 @@ const NUMBER_WIDTH_PT = 20;
 function listRows(point) {
     const slotRows = listOccupiedSlots(point).map((slot, index) => ({
         ...slot,
-        name:
-            getPriorityName(slot.priority) ??
-            (index === 1 ? 'Next in line' : `Priority ${slot.priority}`),
+        name: getPriorityName(slot.priority) ?? (index === 1 ? 'Next in line' : 'Site-defined'),
     }));
     return [...slotRows, { priority: null, name: 'Default', value: point.relinquishDefault }];
 }
