@@ -34,9 +34,10 @@ function writeSlot(app, priority, value) {
 
 export const scenes = [
     createConnectedScene('find', openFind),
-    createPointScene('setpoint', 'Zone setpoint', async (app) => {
+    createConnectedScene('setpoint', async (app) => {
+        await app.pressControl(/^Zone setpoint,/);
         await writeSetpoint(app, 'Confirmed');
-        await app.typeText('New value', '72,0');
+        await app.pressControl('Increase new value');
     }),
     createPointScene('confirmed', 'Zone setpoint', (app) => writeSetpoint(app, 'Confirmed')),
     createPointScene('out-of-range', 'Zone setpoint', (app) => app.typeText('New value', '90')),
