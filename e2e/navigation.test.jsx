@@ -12,6 +12,7 @@ import {
     typeText,
 } from './support/renderApp';
 import { AHU_PANEL, BOILER_ROOM, VAV_BOX } from './support/sampleControllers.js';
+import { addScheduleEntry } from './support/scheduleSteps.js';
 
 async function pressSystemBack() {
     act(() => router.back());
@@ -74,6 +75,16 @@ test('disconnecting with an override in place shows a reminder, and the card cou
     await pressControl('Disconnect');
 
     expect(screen.getByText('1 override')).toBeOnTheScreen();
+});
+
+test('discarding a schedule draft on a tablet goes on to ask about disconnecting', async () => {
+    await renderConnectedApp({ window: TABLET_WINDOW, href: '/site/schedules' });
+    await addScheduleEntry('8:00 PM');
+    await pressControl('Controllers');
+
+    await pressControl('Discard');
+
+    expect(screen.getByText('Disconnect from AHU Panel?')).toBeOnTheScreen();
 });
 
 test('Reconnect after a failure keeps the open screen', async () => {

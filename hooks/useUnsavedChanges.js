@@ -33,7 +33,8 @@ export function useUnsavedChanges(hasChanges, message = 'They have not been save
 
     usePreventRemove(hasChanges, async ({ data }) => {
         if (isLeavingAllowed.current || (await confirmDiscard())) {
-            navigation.dispatch(data.action);
+            // `source` defaults to this route, and an outer stack ignores a source that it lacks.
+            navigation.dispatch({ source: undefined, ...data.action });
         }
     });
 
