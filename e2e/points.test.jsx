@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { PropertyId } from '../constants/bacnetProperties.js';
 import {
@@ -167,6 +167,17 @@ describe('write statuses', () => {
         await advanceTime(15_000);
 
         expect(screen.getByText(/may or may not have been made/)).toBeOnTheScreen();
+    });
+
+    test('a read after an unanswered write says that it was made', async () => {
+        const { device, appState } = await openPoint();
+        device.addWriteGuard(() => appState.setState('background'));
+        await writeSetpoint();
+
+        act(() => appState.setState('active'));
+        await advanceTime();
+
+        expect(screen.getByText(/the change is in the controller/)).toBeOnTheScreen();
     });
 });
 

@@ -53,8 +53,17 @@ function describeMismatch({ priority, value, point }, format) {
         : `It accepted the change, but holds ${format.formatExactValue(slotValue ?? point.value)}.`;
 }
 
+function describeUnknown({ check }) {
+    if (!check) {
+        return 'The change may or may not have been made. Plenum reads the point again once the controller answers.';
+    }
+    return check.isHeld
+        ? 'Plenum has read the point again, and the change is in the controller.'
+        : 'Plenum has read the point again, and the change is not in the controller.';
+}
+
 /**
- * @param {{kind: 'write'|'release', priority: number, value: ?number, writeStatus: string, point: ?object, error: ?Error}} outcome
+ * @param {{kind: 'write'|'release', priority: number, value: ?number, writeStatus: string, point: ?object, error: ?Error, check?: {isHeld: boolean}}} outcome
  * @returns {{tone: string, title: string, message: string}} The props of a Banner.
  */
 export function describeOutcome(outcome, format) {
@@ -81,12 +90,7 @@ export function describeOutcome(outcome, format) {
                 message: `${describeError(error)} The old value stays.`,
             };
         case 'unknown':
-            return {
-                tone: 'warning',
-                title: 'No answer',
-                message:
-                    'The change may or may not have been made. Plenum reads the point again once the controller answers.',
-            };
+            return { tone: 'warning', title: 'No answer', message: describeUnknown(outcome) };
         default:
             return { tone: 'alarm', title: 'Nothing was sent', message: describeError(error) };
     }

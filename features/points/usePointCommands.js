@@ -12,10 +12,18 @@ import {
 } from '../../services/session/commandRules.js';
 import { describeOutcome, describeRelease } from './commandMessages.js';
 
-/** Returns whether `point` no longer holds what a confirmed command left in it. */
-function isSuperseded({ writeStatus, priority, value }, point) {
+/**
+ * Returns `outcome` as the latest reading bears on it: null once a confirmed command has been
+ * replaced, and with `check` once an unanswered command has been followed by a read.
+ */
+function getCurrentOutcome(outcome, point) {
+    const { writeStatus, priority, value, endedAt } = outcome;
     const heldValue = point.priorityArray ? getSlotValue(point, priority) : point.value;
-    return ['applied', 'preempted'].includes(writeStatus) && !isSameValue(heldValue, value);
+    const isHeld = isSameValue(heldValue, value);
+    if (writeStatus === 'unknown' && point.readAt > endedAt && !point.errorCode) {
+        return { ...outcome, check: { isHeld } };
+    }
+    return ['applied', 'preempted'].includes(writeStatus) && !isHeld ? null : outcome;
 }
 
 /**
@@ -67,7 +75,7 @@ export function usePointCommands({ point, format, onPointRead }) {
             error,
         }));
         isRunningRef.current = false;
-        const nextOutcome = { ...result, ...command };
+        const nextOutcome = { ...result, ...command, endedAt: Date.now() };
         if (result.writeStatus === 'applied') {
             haptics.playSuccess();
         } else {
@@ -106,7 +114,7 @@ export function usePointCommands({ point, format, onPointRead }) {
         writePriority,
         releasePriority,
         pendingKind,
-        outcome: outcome && !isSuperseded(outcome, point) ? outcome : null,
+        outcome: outcome && getCurrentOutcome(outcome, point),
         clearOutcome: () => setOutcome(null),
         writeValue,
         releaseOverride,
