@@ -19,7 +19,9 @@ export default function IdentityMismatch({ expected, actual, isFullScreen = fals
     const showError = useShowError();
     const lines = [
         ...describeDifferences(expected, actual),
-        'Changes are blocked until you accept it.',
+        isFullScreen
+            ? 'Changes are blocked until you accept it.'
+            : 'Changes are blocked until you accept it, which discards unsaved edits.',
     ];
     return (
         <Notice

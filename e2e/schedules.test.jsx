@@ -193,6 +193,18 @@ describe('editing', () => {
         expect(getButton(/^Edit 8:00.PM/)).toBeOnTheScreen();
     });
 
+    test('accepting another controller drops the draft made for the earlier one', async () => {
+        const { device } = await openEditedSchedule();
+        device.getObject(device.ref).name = 'AHU-7';
+        await advanceTime(6000);
+
+        await pressControl('Use this controller');
+        await advanceTime();
+
+        expect(screen).toHavePathname('/site/equipment');
+        expect(screen.queryByText('Save', { includeHiddenElements: true })).toBeNull();
+    });
+
     test('a view-only session has no editing control', async () => {
         await openSchedules(OFFICE_HOURS, { controller: { ...AHU_PANEL, isViewOnly: true } });
         expect(screen.getByText(/^6:00.PM$/)).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { Stack, useRouter } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import RequireSession from '../../components/RequireSession';
 import { useSessionStore } from '../../hooks/useStores.js';
@@ -9,22 +9,30 @@ import { useIsAboveSystemScreens } from './useIsAboveSystemScreens.js';
 
 const SHEET_OPTIONS = { presentation: 'transparentModal', animation: 'none' };
 
-/** View Host and its screens. They can write, so a session without a view never shows them. */
+/**
+ * View Host and its screens. They can write, so a session without a view never shows them, and
+ * they close with their drafts when another device is accepted.
+ */
 export default function SiteNavigator() {
     const router = useRouter();
     const isViewMissing = useSessionStore(
         (session) => session.state === 'readyFallback' && session.view === null,
     );
+    const firstSessionId = useSessionStore((session) => session.firstSessionId);
+    const [mountedSessionId] = useState(firstSessionId);
+    const isDeviceReplaced = firstSessionId !== null && firstSessionId !== mountedSessionId;
+    const isClosing = isViewMissing || isDeviceReplaced;
     const isAboveSystemScreens = useIsAboveSystemScreens();
-    useDisconnectGuard(!isAboveSystemScreens && !isViewMissing);
+    const exitRoute = isViewMissing || isAboveSystemScreens ? '/system' : '/connect';
+    useDisconnectGuard(!isAboveSystemScreens && !isClosing);
 
     useEffect(() => {
-        if (isViewMissing) {
-            router.dismissTo('/system');
+        if (isClosing) {
+            router.dismissTo(exitRoute);
         }
-    }, [isViewMissing, router]);
+    }, [isClosing, exitRoute, router]);
 
-    if (isViewMissing) {
+    if (isClosing) {
         return null;
     }
     return (

@@ -2,6 +2,8 @@ export const INITIAL_SESSION = Object.freeze({
     sessionId: null,
     state: 'idle',
     controllerId: null,
+    /** The first `sessionId` with this device. Connecting again keeps it. */
+    firstSessionId: null,
     startedAt: null,
     attemptNumber: 1,
     isLoginRequired: false,
@@ -118,10 +120,11 @@ export function transitionSession(session, event) {
     if (event.type === 'started') {
         const { sessionId, controllerId, isViewOnly, startedAt } = event;
         // Screens stay mounted while the user connects again after a failure.
-        const { view, viewSource, createdScreens, clockOffsetMs } = session;
+        const { firstSessionId, view, viewSource, createdScreens, clockOffsetMs } = session;
         const isSameDevice = controllerId === session.controllerId && !session.identityMismatch;
         return {
             ...INITIAL_SESSION,
+            firstSessionId: isSameDevice ? firstSessionId : sessionId,
             ...(isSameDevice && { view, viewSource, createdScreens, clockOffsetMs }),
             state: 'reaching',
             sessionId,
