@@ -205,6 +205,16 @@ describe('editing', () => {
         expect(screen.queryByText('Save', { includeHiddenElements: true })).toBeNull();
     });
 
+    test('a draft is marked as unsaved once the session cannot write', async () => {
+        const { fakeController } = await openEditedSchedule();
+        await loseConnection({ fakeController }, 75_000);
+        fakeController.setSwitches({ isOffline: false, isLoginRequired: true });
+
+        await pressControl('Reconnect');
+
+        expect(screen.getByText(/shows changes that are not saved/)).toBeOnTheScreen();
+    });
+
     test('a view-only session has no editing control', async () => {
         await openSchedules(OFFICE_HOURS, { controller: { ...AHU_PANEL, isViewOnly: true } });
         expect(screen.getByText(/^6:00.PM$/)).toBeOnTheScreen();

@@ -89,7 +89,7 @@ function LoadedEditor({ editor, getReading, onSaveEnded }) {
                 />
             )}
             {section === undefined && <ScrollArea>{header}</ScrollArea>}
-            {editor.canWrite && editor.hasChanges && (
+            {editor.hasChanges && (
                 <SaveBar
                     editor={editor}
                     errorText={

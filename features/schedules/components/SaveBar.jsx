@@ -1,12 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
+import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import FieldError from '../../../components/FieldError';
 import { spacing } from '../../../constants/theme.js';
 import { FailureType } from '../editing/editorState.js';
 
-/** Undo all and Save, or Restore and Retry after a partial save. `errorText` says why Save stopped. */
+/**
+ * Undo all and Save, or Restore and Retry after a partial save. `errorText` says why Save stopped.
+ * A draft can outlast `canWrite`, as when a viewer signs in after a lost connection.
+ */
 export default function SaveBar({ editor, errorText, onSave, onRestore }) {
     const isPartial = editor.failure?.type === FailureType.PARTIAL;
 
@@ -16,6 +20,23 @@ export default function SaveBar({ editor, errorText, onSave, onRestore }) {
         }
     }
 
+    const undoButton = (
+        <Button
+            label="Undo all"
+            variant="secondary"
+            isDisabled={editor.isLocked}
+            onPress={discardDraft}
+        />
+    );
+
+    if (!editor.canWrite) {
+        return (
+            <View style={styles.bar}>
+                <Banner tone="warning" message="This schedule shows changes that are not saved." />
+                {undoButton}
+            </View>
+        );
+    }
     return (
         <View style={styles.bar}>
             {Boolean(errorText) && <FieldError message={errorText} />}
@@ -29,12 +50,7 @@ export default function SaveBar({ editor, errorText, onSave, onRestore }) {
                         onPress={onRestore}
                     />
                 ) : (
-                    <Button
-                        label="Undo all"
-                        variant="secondary"
-                        isDisabled={editor.isLocked}
-                        onPress={discardDraft}
-                    />
+                    undoButton
                 )}
                 <Button
                     label={isPartial ? 'Retry' : 'Save'}
