@@ -10,7 +10,6 @@ import { sizes, spacing } from '../../constants/theme.js';
 import { useControllerQuery } from '../../hooks/useControllerQuery.js';
 import { useController, useIsConnected } from '../../hooks/useStores.js';
 import { formatInteger } from '../../utils/numbers.js';
-import { throttleProgress } from '../../utils/throttleProgress.js';
 import { scanController } from './scanController.js';
 
 const STEP_NAMES = { points: 'Reading points', descriptions: 'Reading descriptions' };
@@ -27,8 +26,7 @@ export default function ScanProgress({ onDone, onCancel }) {
     const isConnected = useIsConnected();
     const [progress, setProgress] = useState({ fraction: 0, totalCount: 0 });
     const { data, error, isLoading, isRefreshing, reload } = useControllerQuery(
-        (client, { signal }) =>
-            scanController(client, { signal, onProgress: throttleProgress(setProgress) }),
+        (client, { signal }) => scanController(client, { signal, onProgress: setProgress }),
     );
 
     useEffect(() => {

@@ -1,4 +1,5 @@
 import { ErrorCode } from '../../constants/errorCodes.js';
+import { throttleProgress } from '../../utils/throttleProgress.js';
 
 const DESCRIPTION_BATCH_SIZE = 250;
 const POINT_LIST_SHARE = 0.65;
@@ -12,10 +13,10 @@ export async function scanController(client, { onProgress, signal }) {
     const allPoints = await client.listPoints({
         isRefresh: true,
         signal,
-        onProgress: ({ loadedCount, totalCount }) => {
+        onProgress: throttleProgress(({ loadedCount, totalCount }) => {
             const fraction = totalCount > 0 ? (POINT_LIST_SHARE * loadedCount) / totalCount : 0;
             onProgress({ step: 'points', loadedCount, totalCount, fraction });
-        },
+        }),
     });
 
     const listedPoints = allPoints.filter(
