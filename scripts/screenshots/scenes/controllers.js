@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import {
     AHU_PANEL,
     BOILER_ROOM,
@@ -61,6 +63,18 @@ export const scenes = [
         async run(app) {
             await app.setNetworkStatus({ isPermissionDenied: true });
             await discoverControllers(app);
+        },
+    },
+    {
+        name: 'crash',
+        async run(app) {
+            // An object without a prototype cannot be converted to text, so rendering it throws.
+            await app.page.evaluate(() =>
+                globalThis.plenum.network.setStatus({ ipAddress: Object.create(null) }),
+            );
+            await app.findControl('Restart Plenum').waitFor();
+            // React logs the error that the boundary caught.
+            assert.match(app.consoleProblems.pop(), /Cannot convert object to primitive value/);
         },
     },
     { name: 'settings', run: (app) => app.pressControl('Settings') },
